@@ -1,0 +1,41 @@
+export const roles = ['owner', 'staff', 'client'] as const
+export type Role = (typeof roles)[number]
+
+export const clientKinds = ['person', 'company'] as const
+export type ClientKind = (typeof clientKinds)[number]
+
+export const bookTypes = [
+  'balance_sheet',
+  'business_account',
+  'simplified',
+  'none',
+] as const
+export type BookType = (typeof bookTypes)[number]
+
+export const categories = [
+  'receipt',
+  'invoice',
+  'bank_slip',
+  'certificate',
+  'other',
+] as const
+export type Category = (typeof categories)[number]
+
+export const requestStatuses = ['open', 'fulfilled', 'cancelled'] as const
+export type RequestStatus = (typeof requestStatuses)[number]
+
+export const notificationKinds = [
+  'upload',
+  'document_request',
+  'request_answer',
+  'rejection',
+  'reminder',
+  'return_filed',
+  'appointment_request',
+  'appointment_decision',
+  'appointment_withdrawal',
+  'client_joined',
+  'login_review',
+  'deletion_request',
+] as const
+export type NotificationKind = (typeof notificationKinds)[number]
