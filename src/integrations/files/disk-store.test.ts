@@ -1,0 +1,65 @@
+import { createHash, randomBytes, randomUUID } from 'node:crypto'
+import { mkdtemp, readFile, readdir, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { buffer } from 'node:stream/consumers'
+import { afterEach, beforeEach, expect, test } from 'vitest'
+import { STAGING_FOLDER, createDiskStore } from './disk-store'
+import { FileMissingError, newFileKey } from './file-store'
+
+let dir, store
+const office = randomUUID()
+
+beforeEach(async () => {
+  dir = await mkdtemp(join(tmpdir(), 'files-'))
+  store = createDiskStore(dir)
+})
+afterEach(() => rm(dir, { recursive: true }))
+
+async function keysOf(officeId) {
+  const keys = []
+  for await (const file of store.list(officeId)) keys.push(file.key)
+  return keys
+}
+
+test('a kept file reads back byte for byte, until it is removed', async () => {
+  const bytes = randomBytes(700_000)
+  const key = newFileKey(office)
+  const staged = await store.stage(bytes)
+  expect(staged.size).toBe(bytes.length)
+  expect(staged.sha256).toBe(createHash('sha256').update(bytes).digest('hex'))
+  await store.keep(staged, key)
+  await staged.discard()
+
+  expect(bytes.equals(await buffer(await store.read(key)))).toBe(true)
+  expect(bytes.equals(await store.withLocalPath(key, readFile))).toBe(true)
+  await store.remove(key)
+  await store.remove(key)
+  await expect(store.read(key)).rejects.toThrow(FileMissingError)
+})
+
+test('a list holds kept files only, of one office or of all', async () => {
+  const keys = [newFileKey(office), newFileKey(randomUUID())]
+  for (const key of keys)
+    await store.keep(await store.stage(randomBytes(9)), key)
+  await store.stage(randomBytes(9))
+
+  expect(await keysOf(office)).toEqual([keys[0]])
+  expect((await keysOf()).sort()).toEqual([...keys].sort())
+})
+
+test('a stream that breaks leaves no file', async () => {
+  async function* broken() {
+    yield randomBytes(1000)
+    throw new Error('connection lost')
+  }
+  await expect(store.stage(broken())).rejects.toThrow('connection lost')
+  expect(await readdir(join(dir, STAGING_FOLDER))).toEqual([])
+})
+
+test.each(['../x', `${office}/../x`, `${office}/a/..`, 'staging/x', ''])(
+  'the key "%s" is refused',
+  async (key) => {
+    await expect(store.read(key)).rejects.toThrow('is not a file key')
+  },
+)
