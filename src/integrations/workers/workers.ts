@@ -1,0 +1,107 @@
+import { createRequire } from 'node:module'
+import { extname } from 'node:path'
+import { pathToFileURL } from 'node:url'
+import pLimit from 'p-limit'
+import { Tinypool } from 'tinypool'
+import { Refusal } from '@portal/contract/refusal'
+
+export interface WorkerSettings {
+  /** `x` for the file `x.worker.ts`. Unique, because the build puts all workers in one folder. */
+  name: string
+  /** The `import.meta.url` of a module in the worker's folder. */
+  beside: string
+  /** How many calls run at once. The rest wait their turn. */
+  processes?: number
+  /** Counted from a call's turn. Past it, the process is killed. */
+  timeoutMs?: number
+  idleMs?: number
+}
+
+/** A call that ran out of time, ran out of memory or threw anything but a `Refusal`. */
+export class WorkerFailure extends Error {
+  constructor(
+    readonly timedOut: boolean,
+    options: ErrorOptions,
+  ) {
+    super(timedOut ? 'A worker ran out of time' : 'A worker failed', options)
+  }
+}
+
+type Input<T> = T extends (input: infer TInput) => unknown ? TInput : never
+type Output<T> = T extends (input: never) => infer TOutput
+  ? Awaited<TOutput>
+  : never
+
+/** Input and output are cloned: plain data only, and a `Buffer` arrives as a `Uint8Array`. */
+export type RunInWorker<TModule> = <TName extends keyof TModule & string>(
+  name: TName,
+  input: Input<TModule[TName]>,
+) => Promise<Output<TModule[TName]>>
+
+function startPool(settings: WorkerSettings, processes: number): Tinypool {
+  const extension = extname(new URL(settings.beside).pathname)
+  const fromSource = extension === '.ts'
+  const pool = new Tinypool({
+    filename: new URL(`${settings.name}.worker${extension}`, settings.beside),
+    // A process, unlike a thread, gives its memory back and can crash alone.
+    runtime: 'child_process',
+    serialization: 'advanced',
+    execArgv: fromSource ? ['--import', typeScriptLoader()] : [],
+    env: process.env as Record<string, string>,
+    minThreads: 0,
+    maxThreads: processes,
+    idleTimeout: settings.idleMs ?? 15_000,
+  })
+  // A process that dies between calls harms none of them: the next call starts another.
+  return pool.on('error', () => undefined)
+}
+
+function typeScriptLoader(): string {
+  return pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href
+}
+
+/** An error crosses the process boundary as a plain copy of its members. */
+function asRefusal(thrown: unknown): Refusal | undefined {
+  const { status, code, phrase, fields, details, retryAfterSeconds } = Object(
+    thrown,
+  ) as Partial<Refusal>
+  if (!status || !code || !phrase) return undefined
+  return Object.assign(new Refusal(status, code, phrase), {
+    fields,
+    details,
+    retryAfterSeconds,
+  })
+}
+
+/**
+ * Runs the exported one-argument functions of a `*.worker.ts` file in child
+ * processes, which start on demand and end when idle.
+ *
+ *     import type * as sheets from './sheets.worker'
+ *     const run = defineWorker<typeof sheets>({ name: 'sheets', beside: import.meta.url })
+ *     const rows = await run('readRows', { path })
+ */
+export function defineWorker<TModule>(
+  settings: WorkerSettings,
+): RunInWorker<TModule> {
+  const { processes = 1, timeoutMs = 60_000 } = settings
+  const inTurn = pLimit(processes)
+  let pool: Tinypool | undefined
+
+  return (name, input) =>
+    inTurn(async () => {
+      pool ??= startPool(settings, processes)
+      const deadline = new AbortController()
+      const timer = setTimeout(() => deadline.abort(), timeoutMs)
+      try {
+        return await pool.run(input, { name, signal: deadline.signal })
+      } catch (cause) {
+        throw (
+          asRefusal(cause) ??
+          new WorkerFailure(deadline.signal.aborted, { cause })
+        )
+      } finally {
+        clearTimeout(timer)
+      }
+    })
+}
