@@ -29,9 +29,9 @@ export const documentRequest = z.object({
   outcome: z.enum(requestOutcomes).nullable(),
   reason: z.string().nullable().describe('Why it was last reopened'),
   file_count: z.number(),
-  last_reminded_at: z.date().nullable(),
+  last_reminded_at: z.string().nullable(),
   created_by: z.string().nullable(),
-  created_at: z.date(),
+  created_at: z.string(),
 })
 export type DocumentRequest = z.infer<typeof documentRequest>
 
