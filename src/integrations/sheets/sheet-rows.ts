@@ -1,0 +1,28 @@
+import {
+  sheetLimits,
+  tooManyColumns,
+  tooManyRows,
+} from '@portal/contract/sheets'
+
+export interface SheetRow {
+  /** As Excel shows it, from 1. */
+  number: number
+  cells: Array<string>
+}
+
+/** Titles and a header may stand above the rows that count towards the limit. */
+export const HEADING_ROWS = 30
+
+/** Adds a row to a sheet, unless it is blank or takes the sheet past its limits. */
+export function addRow(
+  rows: Array<SheetRow>,
+  number: number,
+  rawCells: Array<string>,
+): void {
+  const trimmed = rawCells.map((cell) => cell.trim())
+  const width = trimmed.findLastIndex((cell) => cell !== '') + 1
+  if (width === 0) return
+  if (width > sheetLimits.columns) throw tooManyColumns()
+  if (rows.length >= sheetLimits.rows + HEADING_ROWS) throw tooManyRows()
+  rows.push({ number, cells: trimmed.slice(0, width) })
+}
