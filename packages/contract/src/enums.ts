@@ -39,3 +39,34 @@ export const notificationKinds = [
   'deletion_request',
 ] as const
 export type NotificationKind = (typeof notificationKinds)[number]
+
+export const auditActions = [
+  'view',
+  'download',
+  'export',
+  'import',
+  'create',
+  'update',
+  'delete',
+] as const
+export type AuditAction = (typeof auditActions)[number]
+
+export const auditSubjects = [
+  'office',
+  'client',
+  'invite',
+  'login',
+  'staff',
+  'request',
+  'standing_request',
+  'document',
+  'return',
+  'obligation',
+  'extension',
+  'slot',
+  'appointment',
+  'task',
+  'invoice',
+  'deletion_request',
+] as const
+export type AuditSubject = (typeof auditSubjects)[number]

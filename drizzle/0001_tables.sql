@@ -1,0 +1,283 @@
+CREATE TABLE "audit_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"actor_id" uuid,
+	"client_id" uuid,
+	"action" text NOT NULL,
+	"subject" text NOT NULL,
+	"subject_id" uuid,
+	"detail" jsonb,
+	"at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "known_action" CHECK ("audit_events"."action" in ('view', 'download', 'export', 'import', 'create', 'update', 'delete')),
+	CONSTRAINT "known_subject" CHECK ("audit_events"."subject" in ('office', 'client', 'invite', 'login', 'staff', 'request', 'standing_request', 'document', 'return', 'obligation', 'extension', 'slot', 'appointment', 'task', 'invoice', 'deletion_request'))
+);
+--> statement-breakpoint
+ALTER TABLE "audit_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "credentials" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"account_id" text NOT NULL,
+	"provider_id" text NOT NULL,
+	"password" text
+);
+--> statement-breakpoint
+ALTER TABLE "credentials" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"ip_address" text,
+	"user_agent" text,
+	"client_id" uuid,
+	CONSTRAINT "sessions_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"email_verified" boolean DEFAULT true NOT NULL,
+	"image" text,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "verifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"identifier" text NOT NULL,
+	"value" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "verifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "clients" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"tax_office" text,
+	"tax_no" text,
+	"national_id" text,
+	"nace_code" text,
+	"book_type" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"archived" boolean DEFAULT false NOT NULL,
+	"track_from" text NOT NULL,
+	"sort_key" text collate "C" NOT NULL,
+	"search_text" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "clients_office_id_id_unique" UNIQUE("office_id","id"),
+	CONSTRAINT "clients_tax_no_unique" UNIQUE("office_id","tax_no"),
+	CONSTRAINT "clients_national_id_unique" UNIQUE("office_id","national_id"),
+	CONSTRAINT "known_kind" CHECK ("clients"."kind" in ('person', 'company')),
+	CONSTRAINT "known_book_type" CHECK ("clients"."book_type" in ('balance_sheet', 'business_account', 'simplified', 'none'))
+);
+--> statement-breakpoint
+ALTER TABLE "clients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"request_id" uuid,
+	"category" text NOT NULL,
+	"period" text,
+	"file_key" text NOT NULL,
+	"file_name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"uploaded_by" uuid,
+	"uploaded_at" timestamp(3) with time zone NOT NULL,
+	"seen_by_office" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "documents_office_id_id_unique" UNIQUE("office_id","id"),
+	CONSTRAINT "known_category" CHECK ("documents"."category" in ('receipt', 'invoice', 'bank_slip', 'certificate', 'other'))
+);
+--> statement-breakpoint
+ALTER TABLE "documents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"client_id" uuid,
+	"kind" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"detail" jsonb,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "known_kind" CHECK ("notifications"."kind" in ('upload', 'document_request', 'request_answer', 'rejection', 'reminder', 'return_filed', 'appointment_request', 'appointment_decision', 'appointment_withdrawal', 'client_joined', 'login_review', 'deletion_request'))
+);
+--> statement-breakpoint
+ALTER TABLE "notifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "offices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "offices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "client_logins" (
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"invited_by" uuid,
+	"joined_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "client_logins_user_id_client_id_pk" PRIMARY KEY("user_id","client_id")
+);
+--> statement-breakpoint
+ALTER TABLE "client_logins" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"role" text NOT NULL,
+	"display_name" text NOT NULL,
+	"email" text NOT NULL,
+	"language" text DEFAULT 'tr' NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"push_tokens" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "profiles_office_id_id_unique" UNIQUE("office_id","id"),
+	CONSTRAINT "known_role" CHECK ("profiles"."role" in ('owner', 'staff', 'client')),
+	CONSTRAINT "known_language" CHECK ("profiles"."language" in ('tr', 'en'))
+);
+--> statement-breakpoint
+ALTER TABLE "profiles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "staff_access" (
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	CONSTRAINT "staff_access_staff_id_client_id_pk" PRIMARY KEY("staff_id","client_id")
+);
+--> statement-breakpoint
+ALTER TABLE "staff_access" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "document_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"period" text,
+	"due_date" date,
+	"status" text DEFAULT 'open' NOT NULL,
+	"batch_id" uuid,
+	"created_by" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "document_requests_office_id_id_unique" UNIQUE("office_id","id"),
+	CONSTRAINT "known_category" CHECK ("document_requests"."category" in ('receipt', 'invoice', 'bank_slip', 'certificate', 'other')),
+	CONSTRAINT "known_status" CHECK ("document_requests"."status" in ('open', 'fulfilled', 'cancelled'))
+);
+--> statement-breakpoint
+ALTER TABLE "document_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stored_replies" (
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"fingerprint" text NOT NULL,
+	"sealed_reply" text NOT NULL,
+	"client_ids" uuid[] NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "stored_replies_user_id_fingerprint_pk" PRIMARY KEY("user_id","fingerprint")
+);
+--> statement-breakpoint
+ALTER TABLE "stored_replies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "recurring_tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid,
+	"title" text NOT NULL,
+	"rule" text NOT NULL,
+	"day" integer NOT NULL,
+	"month" integer,
+	"assignee" uuid,
+	"next_due" date NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "recurring_tasks_office_id_id_unique" UNIQUE("office_id","id"),
+	CONSTRAINT "known_rule" CHECK ("recurring_tasks"."rule" in ('monthly', 'quarterly', 'yearly')),
+	CONSTRAINT "real_date" CHECK (day between 1 and 31 and month between 1 and 12)
+);
+--> statement-breakpoint
+ALTER TABLE "recurring_tasks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "task_occurrences" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"due" date NOT NULL,
+	"done_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "task_occurrences_task_id_due_unique" UNIQUE("task_id","due")
+);
+--> statement-breakpoint
+ALTER TABLE "task_occurrences" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_fk" FOREIGN KEY ("office_id","actor_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("actor_id") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clients" ADD CONSTRAINT "clients_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_request_id_fk" FOREIGN KEY ("office_id","request_id") REFERENCES "public"."document_requests"("office_id","id") ON DELETE set null ("request_id") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_fk" FOREIGN KEY ("office_id","uploaded_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("uploaded_by") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_logins" ADD CONSTRAINT "client_logins_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_logins" ADD CONSTRAINT "client_logins_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_logins" ADD CONSTRAINT "client_logins_invited_by_fk" FOREIGN KEY ("office_id","invited_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("invited_by") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_access" ADD CONSTRAINT "staff_access_staff_id_fk" FOREIGN KEY ("office_id","staff_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_access" ADD CONSTRAINT "staff_access_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_requests" ADD CONSTRAINT "document_requests_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_requests" ADD CONSTRAINT "document_requests_created_by_fk" FOREIGN KEY ("office_id","created_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("created_by") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stored_replies" ADD CONSTRAINT "stored_replies_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurring_tasks" ADD CONSTRAINT "recurring_tasks_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurring_tasks" ADD CONSTRAINT "recurring_tasks_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurring_tasks" ADD CONSTRAINT "recurring_tasks_assignee_fk" FOREIGN KEY ("office_id","assignee") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("assignee") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_occurrences" ADD CONSTRAINT "task_occurrences_task_id_fk" FOREIGN KEY ("office_id","task_id") REFERENCES "public"."recurring_tasks"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_events_office_id_at_id_index" ON "audit_events" USING btree ("office_id","at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_client_id_at_id_index" ON "audit_events" USING btree ("client_id","at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_actor_id_at_id_index" ON "audit_events" USING btree ("actor_id","at","id");--> statement-breakpoint
+CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "clients_office_id_archived_sort_key_id_index" ON "clients" USING btree ("office_id","archived","sort_key","id");--> statement-breakpoint
+CREATE INDEX "documents_client_id_uploaded_at_id_index" ON "documents" USING btree ("client_id","uploaded_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "client_logins_client_id_index" ON "client_logins" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "profiles_office_id_role_index" ON "profiles" USING btree ("office_id","role");--> statement-breakpoint
+CREATE INDEX "staff_access_client_id_index" ON "staff_access" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "document_requests_client_id_period_index" ON "document_requests" USING btree ("client_id","period");--> statement-breakpoint
+CREATE INDEX "stored_replies_office_id_created_at_index" ON "stored_replies" USING btree ("office_id","created_at");--> statement-breakpoint
+CREATE INDEX "recurring_tasks_office_id_active_next_due_id_index" ON "recurring_tasks" USING btree ("office_id","active","next_due","id");--> statement-breakpoint
+CREATE POLICY "allow_select" ON "audit_events" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "audit_events" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (actor_id is not distinct from (select nullif(current_setting('app.user_id', true), '')::uuid) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "clients" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or id = (select nullif(current_setting('app.client_id', true), '')::uuid) or id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "clients" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff'))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "clients" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or id = (select nullif(current_setting('app.client_id', true), '')::uuid) or id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "documents" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "notifications" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "notifications" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "notifications" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "offices" AS PERMISSIVE FOR SELECT TO "portal_app" USING (id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (true));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "offices" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "client_logins" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "client_logins" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "profiles" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or id = (select nullif(current_setting('app.user_id', true), '')::uuid) or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and (role <> 'client' or id in (select user_id from client_logins)))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "profiles" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or id = (select nullif(current_setting('app.user_id', true), '')::uuid)));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "staff_access" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "staff_access" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "staff_access" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "staff_access" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "document_requests" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "document_requests" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "document_requests" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "stored_replies" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "recurring_tasks" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "task_occurrences" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (exists (select from recurring_tasks t where t.id = task_id)));

@@ -1,0 +1,28 @@
+import pg from 'pg'
+
+/** Both kinds of database are reached through one driver, so they answer alike. */
+export interface Database {
+  pool: pg.Pool
+  embedded: boolean
+  close: () => Promise<void>
+}
+
+export function createPool(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ ...config, pipeline: true })
+  // A lost connection fails the queries on it and leaves the pool. Unheard, it would end the process.
+  pool.on('error', () => {})
+  pool.on('connect', (client) => client.on('error', () => {}))
+  return pool
+}
+
+export function connectPostgres(url: string): Database {
+  const pool = createPool({
+    connectionString: url,
+    max: 16,
+    idleTimeoutMillis: 300_000,
+    connectionTimeoutMillis: 10_000,
+    // The policies' sub-selects inflate cost estimates until short queries get compiled.
+    options: '-c jit=off -c timezone=UTC',
+  })
+  return { pool, embedded: false, close: () => pool.end() }
+}

@@ -1,0 +1,33 @@
+import { DrizzleQueryError, sql } from 'drizzle-orm'
+import pg from 'pg'
+import { forbidden } from '@portal/contract/common-refusals'
+import type { SQL, SQLWrapper } from 'drizzle-orm'
+
+/** A list as one parameter, so that its length changes neither the SQL nor the plan. */
+export function arrayOf(values: ReadonlyArray<unknown>, type: string): SQL {
+  return sql`${sql.param(values)}::${sql.raw(type)}[]`
+}
+
+export function isAnyId(column: SQLWrapper, ids: ReadonlyArray<string>): SQL {
+  return sql`${column} = any(${arrayOf(ids, 'uuid')})`
+}
+
+/** The first row. Under row security, no row means foreign or unknown: both are 403. */
+export function found<T>(rows: ReadonlyArray<T>): T {
+  if (rows[0] === undefined) throw forbidden()
+  return rows[0]
+}
+
+export function databaseErrorOf(error: unknown): pg.DatabaseError | undefined {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error
+  return cause instanceof pg.DatabaseError ? cause : undefined
+}
+
+/** For `.catch`: turns a named constraint's violation into a refusal. */
+export function onViolation(
+  refusals: Record<string, () => Error>,
+): (error: unknown) => never {
+  return (error) => {
+    throw refusals[databaseErrorOf(error)?.constraint ?? '']?.() ?? error
+  }
+}
