@@ -1,0 +1,65 @@
+import { createScopes } from './db/scopes'
+import { features } from './features'
+import { createHttpServer } from './integrations/http/http-server'
+import { forgetOldReplies } from './integrations/http/idempotency'
+import { createRouter } from './integrations/http/router'
+import { createJobRunner } from './integrations/jobs/job-runner'
+import { createSecrets } from './integrations/secrets/secrets'
+import type { FastifyInstance } from 'fastify'
+import type { Logger } from 'pino'
+import type { Database } from './db/database'
+import type { Clock, Scopes } from './db/scopes'
+import type { Settings } from './env'
+import type { FileStore } from './integrations/files/file-store'
+import type { JobRunner } from './integrations/jobs/job-runner'
+import type { Services } from './integrations/services'
+
+/** What differs between the real server, the demo and the tests. */
+export interface AppParts {
+  settings: Settings
+  /** Already migrated. */
+  database: Database
+  files: FileStore
+  secret: string
+  clock: Clock
+  log: Logger
+}
+
+export interface App {
+  http: FastifyInstance
+  services: Services
+  scopes: Scopes
+  jobs: JobRunner
+  /** Leaves the database to whoever opened it. */
+  close: () => Promise<void>
+}
+
+export async function createApp(parts: AppParts): Promise<App> {
+  const { settings, database, files, secret, clock, log } = parts
+  const scopes = createScopes(database, clock)
+  const secrets = createSecrets(secret)
+  const jobs = createJobRunner(
+    database,
+    scopes,
+    [forgetOldReplies, ...features.flatMap((feature) => feature.jobs ?? [])],
+    () => services,
+  )
+  const services: Services = { settings, clock, log, files, jobs, secrets }
+  await jobs.prepare()
+
+  const http = await createHttpServer(log)
+  for (const { name, routes } of features) {
+    routes(createRouter(http, name, { scopes, secret, secrets }), services)
+  }
+
+  return {
+    http,
+    services,
+    scopes,
+    jobs,
+    async close() {
+      await http.close()
+      await jobs.stop()
+    },
+  }
+}

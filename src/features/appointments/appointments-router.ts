@@ -1,0 +1,6 @@
+import type { Feature } from '#/integrations/feature'
+
+export const appointmentsFeature: Feature = {
+  name: 'appointments',
+  routes() {},
+}

@@ -1,0 +1,3 @@
+import type { Feature } from '#/integrations/feature'
+
+export const assistantFeature: Feature = { name: 'assistant', routes() {} }

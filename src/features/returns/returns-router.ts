@@ -1,0 +1,3 @@
+import type { Feature } from '#/integrations/feature'
+
+export const returnsFeature: Feature = { name: 'returns', routes() {} }

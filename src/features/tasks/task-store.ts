@@ -1,0 +1,141 @@
+import { and, eq, getTableColumns, lte, max, sql } from 'drizzle-orm'
+import { z } from 'zod'
+import { day, id } from '@portal/contract/fields'
+import { readCursor, toPage } from '#/db/paging'
+import { found } from '#/db/queries'
+import { clients } from '#/db/schema/clients'
+import { profiles, staffAccess } from '#/db/schema/people'
+import { taskOccurrences, recurringTasks as tasks } from '#/db/schema/tasks'
+import type { SQL } from 'drizzle-orm'
+import type { Page, PageQuery } from '@portal/contract/paging'
+import type { Task } from '@portal/contract/tasks'
+import type { Day } from '@portal/domain/days'
+import type { Scope } from '#/db/scope'
+
+export type TaskRow = typeof tasks.$inferSelect
+type NewTask = typeof tasks.$inferInsert
+
+interface TaskCondition {
+  active: boolean
+  client_id?: string
+  dueBy?: Day
+}
+
+const cursorKey = z.tuple([day, id])
+
+function matching({
+  active,
+  client_id,
+  dueBy,
+}: TaskCondition): SQL | undefined {
+  return and(
+    eq(tasks.active, active),
+    client_id ? eq(tasks.client_id, client_id) : undefined,
+    dueBy ? lte(tasks.next_due, dueBy) : undefined,
+  )
+}
+
+function selectTasks(
+  { db, today }: Scope,
+  where: SQL | undefined,
+  limit: number,
+): Promise<Array<Task>> {
+  return db
+    .select({
+      ...getTableColumns(tasks),
+      client_name: clients.name,
+      assignee_name: profiles.display_name,
+      overdue: sql<boolean>`${tasks.active} and ${tasks.next_due} < ${today}`,
+    })
+    .from(tasks)
+    .leftJoin(clients, eq(clients.id, tasks.client_id))
+    .leftJoin(profiles, eq(profiles.id, tasks.assignee))
+    .where(where)
+    .orderBy(tasks.next_due, tasks.id)
+    .limit(limit)
+}
+
+export async function pageTasks(
+  scope: Scope,
+  condition: TaskCondition,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Task>> {
+  const after = readCursor(cursor, cursorKey)
+  const where = and(
+    matching(condition),
+    after && sql`(${tasks.next_due}, ${tasks.id}) > (${after[0]}, ${after[1]})`,
+  )
+  const rows = await selectTasks(scope, where, limit + 1)
+  return toPage(rows, limit, (row) => [row.next_due, row.id])
+}
+
+export function countTasks(
+  { db }: Scope,
+  condition: TaskCondition,
+): Promise<number> {
+  return db.$count(tasks, matching(condition))
+}
+
+export async function readTask(scope: Scope, taskId: string): Promise<Task> {
+  return found(await selectTasks(scope, eq(tasks.id, taskId), 1))
+}
+
+export async function lockTask(
+  { db }: Scope,
+  taskId: string,
+): Promise<TaskRow> {
+  return found(
+    await db.select().from(tasks).where(eq(tasks.id, taskId)).for('update'),
+  )
+}
+
+export async function insertTask(
+  { db }: Scope,
+  values: NewTask,
+): Promise<TaskRow> {
+  return found(await db.insert(tasks).values(values).returning())
+}
+
+export async function saveTask({ db }: Scope, row: TaskRow): Promise<void> {
+  await db.update(tasks).set(row).where(eq(tasks.id, row.id))
+}
+
+export async function recordDone(
+  { db, now }: Scope,
+  row: TaskRow,
+): Promise<void> {
+  await db
+    .insert(taskOccurrences)
+    .values({ task_id: row.id, due: row.next_due, done_at: now.toISOString() })
+}
+
+export async function lastDoneDue(
+  { db }: Scope,
+  taskId: string,
+): Promise<Day | null> {
+  const rows = await db
+    .select({ due: max(taskOccurrences.due) })
+    .from(taskOccurrences)
+    .where(eq(taskOccurrences.task_id, taskId))
+  return found(rows).due
+}
+
+export async function readAssignee(
+  { db }: Scope,
+  userId: string,
+  clientId: string | null,
+): Promise<{ reachesClient: boolean }> {
+  const rows = await db
+    .select({
+      reachesClient: sql<boolean>`${clientId}::uuid is null or ${profiles.role} = 'owner' or ${staffAccess.client_id} is not null`,
+    })
+    .from(profiles)
+    .leftJoin(
+      staffAccess,
+      sql`${staffAccess.staff_id} = ${profiles.id} and ${staffAccess.client_id} = ${clientId}`,
+    )
+    .where(
+      sql`${profiles.id} = ${userId} and ${profiles.active} and ${profiles.role} <> 'client'`,
+    )
+  return found(rows)
+}

@@ -1,0 +1,62 @@
+import multipart from '@fastify/multipart'
+import swagger from '@fastify/swagger'
+import Fastify, { LogController } from 'fastify'
+import { jsonSchemaTransform } from 'fastify-type-provider-zod'
+import { noSuchRoute } from '@portal/contract/common-refusals'
+import { sendError } from './errors'
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify'
+import type { z } from 'zod'
+
+const MAX_JSON_BYTES = 2 * 1024 * 1024
+
+/** Fastify with our conventions, and no routes of the product yet. */
+export async function createHttpServer(
+  log: FastifyBaseLogger,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: log,
+    // Addresses can hold invite codes and download tickets.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    frameworkErrors: sendError,
+  })
+
+  // Many HTTP clients name JSON as the type of an empty body.
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body ? parseJson(request, body, done) : done(null),
+  )
+
+  // The router validates, once it knows the caller.
+  app.setValidatorCompiler(() => () => true)
+  // Parsing drops every member that the contract does not name.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  )
+  app.setErrorHandler(sendError)
+  app.setNotFoundHandler((request, reply) =>
+    sendError(noSuchRoute(), request, reply),
+  )
+
+  await app.register(multipart)
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Accounting office', version: '1' },
+      components: {
+        securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+    transform: jsonSchemaTransform,
+  })
+  const hidden = { schema: { hide: true } }
+  app.get('/openapi.json', hidden, () => app.swagger())
+  app.get('/health', hidden, () => ({ status: 'ok' }))
+  return app
+}

@@ -1,0 +1,138 @@
+import PgBoss from 'pg-boss'
+import { OFFICE_ZONE } from '@portal/domain/days'
+import { connectionOf } from '#/db/connection'
+import type { Database } from '#/db/database'
+import type { Scopes } from '#/db/scopes'
+import type { Services } from '../services'
+import type { Job, Jobs } from './job'
+
+/** Scheduled runs carry neither. */
+interface Envelope {
+  officeId?: string
+  data?: unknown
+}
+
+export interface JobRunner extends Jobs {
+  /** Creates the queues. Jobs can be added from then on. */
+  prepare: () => Promise<void>
+  startWorking: () => Promise<void>
+  /** Runs what is queued, and what that queues, without waiting for a poll. */
+  runQueued: () => Promise<void>
+  /** Runs a scheduled job now. */
+  runScheduled: (job: Job) => Promise<void>
+  stop: () => Promise<void>
+}
+
+const BATCH_SIZE = 20
+const RETRIES = { retryLimit: 8, retryDelay: 5, retryBackoff: true }
+
+// The application role adds jobs but cannot read them back.
+const GRANTS = `
+  select pg_advisory_xact_lock(hashtext('job grants'));
+  grant usage on schema pgboss to portal_app;
+  grant select on pgboss.queue to portal_app;
+  grant insert, select (id) on pgboss.job to portal_app`
+
+export function createJobRunner(
+  database: Database,
+  scopes: Scopes,
+  jobs: Array<Job>,
+  services: () => Services,
+): JobRunner {
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => database.pool.query(text, values) },
+    archiveCompletedAfterSeconds: 3600,
+    deleteAfterDays: 1,
+  })
+  const report = (err: unknown, job?: string): void =>
+    services().log.error({ err, job }, 'A background job failed.')
+  boss.on('error', report)
+
+  /** One office's failure does not keep the others waiting. */
+  async function perform(job: Job, envelope: Envelope | null): Promise<void> {
+    const officeIds = envelope?.officeId
+      ? [envelope.officeId]
+      : await scopes.officeIds()
+    const failures: Array<unknown> = []
+    for (const officeId of officeIds) {
+      await job
+        .run(
+          {
+            officeId,
+            inScope: (work) => scopes.asOffice(officeId, work),
+            services: services(),
+          },
+          envelope?.data as never,
+        )
+        .catch((error: unknown) => failures.push(error))
+    }
+    if (failures.length > 0) throw failures[0]
+  }
+
+  async function work(job: Job): Promise<void> {
+    await boss.work<Envelope | null>(
+      job.name,
+      { batchSize: BATCH_SIZE, pollingIntervalSeconds: job.cron ? 20 : 1 },
+      async (batch) => {
+        for (const { id, data } of batch) {
+          await perform(job, data).catch((error: unknown) => {
+            report(error, job.name)
+            return boss.fail(job.name, id)
+          })
+        }
+      },
+    )
+  }
+
+  async function runQueued(): Promise<void> {
+    let ran = 0
+    for (const job of jobs) {
+      for (const { id, data } of await boss.fetch<Envelope>(job.name, {
+        batchSize: BATCH_SIZE,
+      })) {
+        await perform(job, data)
+        await boss.complete(job.name, id)
+        ran += 1
+      }
+    }
+    if (ran > 0) await runQueued()
+  }
+
+  return {
+    async prepare() {
+      await boss.start()
+      await database.pool.query(GRANTS)
+      const known = new Set((await boss.getQueues()).map(({ name }) => name))
+      for (const { name, cron } of jobs) {
+        if (known.has(name)) continue
+        // Runs missed during downtime collapse into one.
+        const policy = cron ? 'short' : 'standard'
+        await boss.createQueue(name, { name, policy, ...RETRIES })
+      }
+    },
+
+    async startWorking() {
+      for (const job of jobs) {
+        if (job.cron) {
+          await boss.schedule(job.name, job.cron, {}, { tz: OFFICE_ZONE })
+        }
+        await work(job)
+      }
+    },
+
+    async add(scope, job, data, { delaySeconds } = {}) {
+      const envelope: Envelope = { officeId: scope.caller.office_id, data }
+      await boss.send(job.name, envelope, {
+        startAfter: delaySeconds,
+        db: {
+          executeSql: (text, values) =>
+            connectionOf(scope.db).query({ name: 'add_job', text }, values),
+        },
+      })
+    },
+
+    runQueued,
+    runScheduled: (job) => perform(job, null),
+    stop: () => boss.stop({ timeout: 10_000 }),
+  }
+}

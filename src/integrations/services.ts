@@ -1,0 +1,16 @@
+import type { Logger } from 'pino'
+import type { Clock } from '#/db/scopes'
+import type { Settings } from '#/env'
+import type { FileStore } from './files/file-store'
+import type { Jobs } from './jobs/job'
+import type { Secrets } from './secrets/secrets'
+
+/** The outside world as features see it. The database is not here: they get a `Scope`. */
+export interface Services {
+  settings: Settings
+  clock: Clock
+  log: Logger
+  files: FileStore
+  jobs: Jobs
+  secrets: Secrets
+}

@@ -1,0 +1,16 @@
+import { fileURLToPath } from 'node:url'
+import { defineConfig } from 'vitest/config'
+
+export default defineConfig({
+  resolve: {
+    alias: {
+      '#/': fileURLToPath(new URL('src/', import.meta.url)),
+    },
+  },
+  test: {
+    include: ['{src,packages,bench,scripts}/**/*.test.ts'],
+    // Generous, because these only catch a hang.
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+})
