@@ -1,0 +1,27 @@
+import { readFile } from 'node:fs/promises'
+import { noNumberColumn } from '@portal/contract/client-import'
+import { emptySheet, sheetLimits, tooManyRows } from '@portal/contract/sheets'
+import { readSheets } from '#/integrations/sheets/read-sheets'
+import { findLayout, hasNumberColumn } from './find-columns'
+import { readRow } from './read-row'
+import type { ImportColumn, ImportOptions } from '@portal/contract/client-import'
+import type { ListedClient } from './read-row'
+
+export interface ClientList {
+  columns: Array<ImportColumn>
+  clients: Array<ListedClient>
+}
+
+export async function readClientList(input: {
+  path: string
+  columns?: ImportOptions['columns']
+}): Promise<ClientList> {
+  const sheets = await readSheets(await readFile(input.path))
+  const { columns, rows } = findLayout(sheets, input.columns)
+  if (rows.length > sheetLimits.rows) throw tooManyRows()
+  if (!hasNumberColumn(columns.map(({ field }) => field))) {
+    throw noNumberColumn().with({ columns })
+  }
+  if (rows.length === 0) throw emptySheet()
+  return { columns, clients: rows.map((row) => readRow(row, columns)) }
+}
