@@ -1,9 +1,12 @@
 -- Every scoped transaction switches to this role, which cannot bypass row security.
--- Roles belong to the whole cluster, so another database may have made it already.
+-- Roles belong to the whole cluster, so another database may have made it, or be making it.
 DO $$
 BEGIN
   IF NOT EXISTS (SELECT FROM pg_roles WHERE rolname = 'portal_app') THEN
-    CREATE ROLE portal_app NOLOGIN NOBYPASSRLS;
+    BEGIN
+      CREATE ROLE portal_app NOLOGIN NOBYPASSRLS;
+    EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
+    END;
   END IF;
   IF NOT (SELECT rolsuper FROM pg_roles WHERE rolname = current_user) THEN
     GRANT portal_app TO CURRENT_USER;

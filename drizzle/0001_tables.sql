@@ -1,3 +1,29 @@
+CREATE TABLE "appointments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"slot_id" uuid,
+	"client_id" uuid NOT NULL,
+	"starts_at" timestamp(3) with time zone NOT NULL,
+	"minutes" integer NOT NULL,
+	"note" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"decided_by" uuid,
+	CONSTRAINT "known_status" CHECK ("appointments"."status" in ('pending', 'approved', 'cancelled'))
+);
+--> statement-breakpoint
+ALTER TABLE "appointments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"starts_at" timestamp(3) with time zone NOT NULL,
+	"minutes" integer NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	CONSTRAINT "slots_office_id_id_unique" UNIQUE("office_id","id"),
+	CONSTRAINT "known_state" CHECK ("slots"."state" in ('open', 'held', 'booked')),
+	CONSTRAINT "slot_length" CHECK (minutes between 15 and 120)
+);
+--> statement-breakpoint
+ALTER TABLE "slots" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "audit_events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
@@ -216,6 +242,10 @@ CREATE TABLE "task_occurrences" (
 );
 --> statement-breakpoint
 ALTER TABLE "task_occurrences" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_slot_id_fk" FOREIGN KEY ("office_id","slot_id") REFERENCES "public"."slots"("office_id","id") ON DELETE set null ("slot_id") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_decided_by_fk" FOREIGN KEY ("office_id","decided_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("decided_by") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_fk" FOREIGN KEY ("office_id","actor_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("actor_id") ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -241,6 +271,10 @@ ALTER TABLE "recurring_tasks" ADD CONSTRAINT "recurring_tasks_office_id_offices_
 ALTER TABLE "recurring_tasks" ADD CONSTRAINT "recurring_tasks_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_tasks" ADD CONSTRAINT "recurring_tasks_assignee_fk" FOREIGN KEY ("office_id","assignee") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("assignee") ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_occurrences" ADD CONSTRAINT "task_occurrences_task_id_fk" FOREIGN KEY ("office_id","task_id") REFERENCES "public"."recurring_tasks"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_appointment_a_slot" ON "appointments" USING btree ("slot_id") WHERE status <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "appointments_office_id_starts_at_id_index" ON "appointments" USING btree ("office_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "appointments_client_id_starts_at_id_index" ON "appointments" USING btree ("client_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "slots_office_id_starts_at_index" ON "slots" USING btree ("office_id","starts_at");--> statement-breakpoint
 CREATE INDEX "audit_events_office_id_at_id_index" ON "audit_events" USING btree ("office_id","at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_client_id_at_id_index" ON "audit_events" USING btree ("client_id","at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_actor_id_at_id_index" ON "audit_events" USING btree ("actor_id","at","id");--> statement-breakpoint
@@ -256,6 +290,12 @@ CREATE INDEX "staff_access_client_id_index" ON "staff_access" USING btree ("clie
 CREATE INDEX "document_requests_client_id_period_index" ON "document_requests" USING btree ("client_id","period");--> statement-breakpoint
 CREATE INDEX "stored_replies_office_id_created_at_index" ON "stored_replies" USING btree ("office_id","created_at");--> statement-breakpoint
 CREATE INDEX "recurring_tasks_office_id_active_next_due_id_index" ON "recurring_tasks" USING btree ("office_id","active","next_due","id");--> statement-breakpoint
+CREATE POLICY "allow_select" ON "appointments" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "appointments" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) and status = 'pending'));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "appointments" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "slots" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (true));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "slots" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff'))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "slots" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff'))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "audit_events" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "audit_events" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (actor_id is not distinct from (select nullif(current_setting('app.user_id', true), '')::uuid) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "clients" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or id = (select nullif(current_setting('app.client_id', true), '')::uuid) or id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint

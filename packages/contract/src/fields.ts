@@ -38,9 +38,11 @@ const outOfRange = says({
 
 export const day = z.iso.date().refine(inOurYears, outOfRange)
 
+/** Turned to UTC, because PostgreSQL takes fewer offsets than ISO 8601 allows. */
 export const instant = z.iso
-  .datetime({ offset: true })
+  .datetime({ offset: true, abort: true })
   .refine(inOurYears, outOfRange)
+  .overwrite((value) => new Date(value).toISOString())
 
 export const period = z
   .string()

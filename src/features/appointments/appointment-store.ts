@@ -1,0 +1,100 @@
+import { and, asc, desc, eq, getTableColumns, sql } from 'drizzle-orm'
+import { slotTaken } from '@portal/contract/appointments'
+import { toPage } from '#/db/paging'
+import { found, onViolation } from '#/db/queries'
+import { appointments } from '#/db/schema/appointments'
+import { clients } from '#/db/schema/clients'
+import { inWindow, timeKey } from './time-paging'
+import type { SQL } from 'drizzle-orm'
+import type {
+  Appointment,
+  AppointmentFilter,
+  AppointmentStatus,
+} from '@portal/contract/appointments'
+import type { Page } from '@portal/contract/paging'
+import type { Scope } from '#/db/scope'
+
+function isLapsed(now: Date): SQL<boolean> {
+  return sql`(${appointments.status} = 'pending' and ${appointments.starts_at} <= ${now})`
+}
+
+function statusAt(now: Date): SQL<AppointmentStatus> {
+  return sql`case when ${isLapsed(now)} then 'cancelled' else ${appointments.status} end`
+}
+
+function selectAppointments({ db, now }: Scope) {
+  return db
+    .select({
+      ...getTableColumns(appointments),
+      client_name: clients.name,
+      status: statusAt(now),
+      lapsed: isLapsed(now),
+    })
+    .from(appointments)
+    .innerJoin(clients, eq(clients.id, appointments.client_id))
+}
+
+export async function listAppointments(
+  scope: Scope,
+  filter: AppointmentFilter,
+): Promise<Page<Appointment>> {
+  const { status, client_id, latest_first, limit } = filter
+  const direction = latest_first ? desc : asc
+  const rows = await selectAppointments(scope)
+    .where(
+      and(
+        inWindow(appointments, filter),
+        status && eq(statusAt(scope.now), status),
+        client_id ? eq(appointments.client_id, client_id) : undefined,
+      ),
+    )
+    .orderBy(direction(appointments.starts_at), direction(appointments.id))
+    .limit(limit + 1)
+  return toPage(rows, limit, timeKey)
+}
+
+export function countPendingAppointments({ db, now }: Scope): Promise<number> {
+  return db.$count(
+    appointments,
+    sql`${appointments.status} = 'pending' and ${appointments.starts_at} > ${now}`,
+  )
+}
+
+export async function lockAppointment(
+  scope: Scope,
+  id: string,
+): Promise<Appointment> {
+  return found(
+    await selectAppointments(scope)
+      .where(eq(appointments.id, id))
+      .for('update', { of: appointments }),
+  )
+}
+
+/** The unique index decides a race for one slot. */
+export async function insertAppointment(
+  { db }: Scope,
+  values: typeof appointments.$inferInsert,
+): Promise<string> {
+  const rows = await db
+    .insert(appointments)
+    .values(values)
+    .returning({ id: appointments.id })
+    .catch(
+      onViolation({
+        one_appointment_a_slot: slotTaken,
+        appointments_slot_id_fk: slotTaken,
+      }),
+    )
+  return found(rows).id
+}
+
+export async function saveDecision(
+  { db }: Scope,
+  { id, status, decided_by }: Appointment,
+): Promise<void> {
+  await db
+    .update(appointments)
+    .set({ status, decided_by })
+    .where(eq(appointments.id, id))
+}
