@@ -86,6 +86,22 @@ CREATE TABLE "verifications" (
 );
 --> statement-breakpoint
 ALTER TABLE "verifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "chat_messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"body" text NOT NULL,
+	"payload" jsonb,
+	"question_id" uuid,
+	"drafts" jsonb,
+	"client_ids" uuid[] NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "known_role" CHECK ("chat_messages"."role" in ('user', 'assistant'))
+);
+--> statement-breakpoint
+ALTER TABLE "chat_messages" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "clients" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
@@ -111,6 +127,34 @@ CREATE TABLE "clients" (
 );
 --> statement-breakpoint
 ALTER TABLE "clients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"user_id" uuid,
+	"role" text NOT NULL,
+	"closes_office" boolean NOT NULL,
+	"status" text DEFAULT 'received' NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"due_date" date NOT NULL,
+	"done_at" timestamp(3) with time zone,
+	CONSTRAINT "deletion_requests_office_id_user_id_unique" UNIQUE("office_id","user_id"),
+	CONSTRAINT "known_role" CHECK ("deletion_requests"."role" in ('owner', 'staff', 'client')),
+	CONSTRAINT "known_status" CHECK ("deletion_requests"."status" in ('received', 'done'))
+);
+--> statement-breakpoint
+ALTER TABLE "deletion_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "erasure_log" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"role" text NOT NULL,
+	"closed_office" boolean NOT NULL,
+	"logins" integer NOT NULL,
+	"documents" integer NOT NULL,
+	"requested_at" timestamp(3) with time zone NOT NULL,
+	"erased_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "erasure_log" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
@@ -131,6 +175,23 @@ CREATE TABLE "documents" (
 );
 --> statement-breakpoint
 ALTER TABLE "documents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"date" date NOT NULL,
+	"counterparty" text NOT NULL,
+	"net" numeric(14, 2) NOT NULL,
+	"vat_rate" integer NOT NULL,
+	"vat" numeric(14, 2) NOT NULL,
+	"total" numeric(14, 2) NOT NULL,
+	"source" text NOT NULL,
+	CONSTRAINT "known_source" CHECK ("invoices"."source" in ('assistant', 'manual')),
+	CONSTRAINT "known_vat_rate" CHECK (vat_rate in (0, 1, 10, 20))
+);
+--> statement-breakpoint
+ALTER TABLE "invoices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
@@ -251,10 +312,14 @@ ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_fk" FOREIGN KEY
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("user_id") ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_request_id_fk" FOREIGN KEY ("office_id","request_id") REFERENCES "public"."document_requests"("office_id","id") ON DELETE set null ("request_id") ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_fk" FOREIGN KEY ("office_id","uploaded_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("uploaded_by") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_logins" ADD CONSTRAINT "client_logins_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -281,8 +346,12 @@ CREATE INDEX "audit_events_actor_id_at_id_index" ON "audit_events" USING btree (
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "chat_messages_user_id_position_index" ON "chat_messages" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "clients_office_id_archived_sort_key_id_index" ON "clients" USING btree ("office_id","archived","sort_key","id");--> statement-breakpoint
+CREATE INDEX "deletion_requests_office_id_created_at_id_index" ON "deletion_requests" USING btree ("office_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_client_id_uploaded_at_id_index" ON "documents" USING btree ("client_id","uploaded_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_office_id_date_id_index" ON "invoices" USING btree ("office_id","date","id");--> statement-breakpoint
+CREATE INDEX "invoices_client_id_date_id_index" ON "invoices" USING btree ("client_id","date","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "client_logins_client_id_index" ON "client_logins" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "profiles_office_id_role_index" ON "profiles" USING btree ("office_id","role");--> statement-breakpoint
@@ -298,10 +367,18 @@ CREATE POLICY "allow_insert" ON "slots" AS PERMISSIVE FOR INSERT TO "portal_app"
 CREATE POLICY "allow_delete" ON "slots" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff'))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "audit_events" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "audit_events" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (actor_id is not distinct from (select nullif(current_setting('app.user_id', true), '')::uuid) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "chat_messages" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and not exists (select from unnest(client_ids) about (id) where ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or about.id = (select nullif(current_setting('app.client_id', true), '')::uuid) or about.id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))) is not true)));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "clients" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or id = (select nullif(current_setting('app.client_id', true), '')::uuid) or id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "clients" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff'))));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "clients" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or id = (select nullif(current_setting('app.client_id', true), '')::uuid) or id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "deletion_requests" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "deletion_requests" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and closes_office = (select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "deletion_requests" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "deletion_requests" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid)));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "erasure_log" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "erasure_log" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "documents" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "invoices" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "notifications" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "notifications" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
 CREATE POLICY "allow_delete" ON "notifications" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint

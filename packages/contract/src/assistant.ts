@@ -8,13 +8,10 @@ import { OFFICE, SIGNED_IN, route } from './route'
 import type { Phrase } from './phrase'
 
 export const MAX_MESSAGE_LENGTH = 600_000
-export const MAX_SCANNED_FILES = 10
 
-export const intents = [
-  ...questionIntents,
-  'invoice_drafts',
-  'unknown',
-] as const
+export const chatRoles = ['user', 'assistant'] as const
+
+const intents = [...questionIntents, 'invoice_drafts', 'unknown'] as const
 
 export const sampleQuestions: Record<'office' | 'client', Array<Phrase>> = {
   office: [
@@ -37,7 +34,7 @@ export const sampleQuestions: Record<'office' | 'client', Array<Phrase>> = {
   ],
 }
 
-export const linkTargets = [
+const linkTargets = [
   'request',
   'requests',
   'returns',
@@ -70,7 +67,7 @@ export type AnswerPayload = z.infer<typeof answerPayload>
 export const chatMessage = z.object({
   id: z.string(),
   user_id: z.string(),
-  role: z.enum(['user', 'assistant']),
+  role: z.enum(chatRoles),
   body: z.string(),
   payload: answerPayload.nullable(),
   created_at: z.string(),
@@ -96,7 +93,7 @@ export const askAssistant = route({
       .string()
       .max(MAX_MESSAGE_LENGTH)
       .overwrite((text) =>
-        text.trim() ? text.replace(/[\0\p{Surrogate}]/gu, '\ufffd') : '',
+        text.trim() ? text.replace(/[\0\p{Surrogate}]/gu, ' ') : '',
       )
       .min(1),
   }),

@@ -12,14 +12,28 @@ import { says } from './issues'
 import { pageOf, pageQuery } from './paging'
 import { refusal } from './refusal'
 import { OFFICE, route } from './route'
-import type { InvoiceProblem } from '@portal/domain/invoice-cells'
+import type { InvoiceField, InvoiceProblem } from '@portal/domain/invoice-cells'
 import type { Phrase } from './phrase'
 
 export const MAX_INVOICE_LINES = 2000
 export const MAX_EXPORTED_INVOICES = 100_000
 
+export const MAX_SCANNED_FILES = 10
+export const MAX_SCANNED_PAGES = 10
+
 export const invoiceSources = ['assistant', 'manual'] as const
 export type InvoiceSource = (typeof invoiceSources)[number]
+
+/** The export's headings and the forms' labels. */
+export const invoiceFieldNames: Record<InvoiceField, Phrase> = {
+  number: { en: 'Number', tr: 'Fatura no' },
+  date: { en: 'Date', tr: 'Tarih' },
+  counterparty: { en: 'Counterparty', tr: 'Karşı taraf' },
+  net: { en: 'Net', tr: 'Matrah' },
+  vat_rate: { en: 'VAT rate', tr: 'KDV oranı' },
+  vat: { en: 'VAT', tr: 'KDV' },
+  total: { en: 'Total', tr: 'Toplam' },
+}
 
 const faultPhrases: Record<(typeof cellFaults)[number], Phrase> = {
   missing: { en: 'this field is required', tr: 'bu alan zorunludur' },
@@ -122,6 +136,12 @@ export const invoiceDraft = z.object({
     .describe('Each field as it was pasted or scanned'),
   origin: z.string().describe('The pasted line, or the name of the file'),
   read_from: z.enum(['text', 'qr', 'ocr']),
+  buyer: z
+    .string()
+    .optional()
+    .describe(
+      'From a QR code: the counterparty where the client is the seller',
+    ),
 })
 export type InvoiceDraft = z.infer<typeof invoiceDraft>
 
@@ -192,3 +212,18 @@ export const tooManyToExport = refusal(422, 'too_many_to_export', {
   en: 'At most 100,000 invoices fit in one sheet. Choose a month.',
   tr: 'Bir tabloya en çok 100.000 fatura sığar. Bir ay seçin.',
 })
+
+export const pdfLocked = refusal(422, 'pdf_locked', (name: string) => ({
+  en: `“${name}” is locked with a password. Send it unlocked, or as a photo.`,
+  tr: `“${name}” parolayla kilitli. Kilitsiz halini ya da fotoğrafını gönderin.`,
+}))
+
+export const scanDamaged = refusal(422, 'file_damaged', (name: string) => ({
+  en: `“${name}” is damaged and cannot be opened.`,
+  tr: `“${name}” bozuk olduğu için açılamadı.`,
+}))
+
+export const tooManyPages = refusal(422, 'too_many_pages', (name: string) => ({
+  en: `“${name}” has more than ${MAX_SCANNED_PAGES} pages. Send it in parts.`,
+  tr: `“${name}” ${MAX_SCANNED_PAGES} sayfadan uzun. Parça parça gönderin.`,
+}))

@@ -74,7 +74,7 @@ export function readRate(text: string): number | null {
 }
 
 function readText(text: string, maxLength: number): string | null {
-  const tidy = text.replace(/\s+/g, ' ').trim()
+  const tidy = text.replace(/[\s\p{Cc}]+/gu, ' ').trim()
   return tidy.length > maxLength ? null : tidy
 }
 

@@ -4,7 +4,7 @@ import type { InvoiceCells } from '@portal/domain/invoice-cells'
 
 export function draftFrom(
   cells: InvoiceCells,
-  source: Pick<InvoiceDraft, 'origin' | 'read_from'>,
+  source: Pick<InvoiceDraft, 'origin' | 'read_from' | 'buyer'>,
 ): InvoiceDraft {
   const { values, problems } = readCells(cells)
   return { ...values, problems, cells, ...source }

@@ -1,3 +1,34 @@
+import * as api from '@portal/contract/invoices'
+import { sheetMediaTypes } from '@portal/contract/sheets'
+import { sendFile } from '#/integrations/http/send-file'
+import * as service from './invoice-service'
+import { invoiceSheet } from './invoice-text'
 import type { Feature } from '#/integrations/feature'
 
-export const invoicesFeature: Feature = { name: 'invoices', routes() {} }
+export const invoicesFeature: Feature = {
+  name: 'invoices',
+  routes({ serve, serveOpen }) {
+    serve(api.listInvoices, ({ scope, query }) =>
+      service.listInvoices(scope, query),
+    )
+    serve(api.createInvoices, ({ scope, body }) =>
+      service.createInvoices(scope, body, 'manual'),
+    )
+    serve(api.correctInvoice, ({ scope, params, body }) =>
+      service.correctInvoice(scope, params.id, body),
+    )
+    serve(api.deleteInvoice, ({ scope, params }) =>
+      service.removeInvoice(scope, params.id),
+    )
+    serveOpen(api.exportInvoices, async ({ inScope, query, ...call }) => {
+      const { fileName, invoices } = await inScope((scope) =>
+        service.invoicesToExport(scope, query),
+      )
+      return sendFile(call.reply, {
+        body: await invoiceSheet(invoices, call.language),
+        type: sheetMediaTypes.xlsx,
+        name: fileName,
+      })
+    })
+  },
+}
