@@ -102,6 +102,26 @@ CREATE TABLE "chat_messages" (
 );
 --> statement-breakpoint
 ALTER TABLE "chat_messages" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "client_notes" (
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid PRIMARY KEY NOT NULL,
+	"notes" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "client_notes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "client_officers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
+	"full_name" text NOT NULL,
+	"role" text NOT NULL,
+	"share_pct" numeric(7, 4),
+	CONSTRAINT "known_role" CHECK ("client_officers"."role" in ('partner', 'manager')),
+	CONSTRAINT "share_in_range" CHECK (share_pct between 0 and 100)
+);
+--> statement-breakpoint
+ALTER TABLE "client_officers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "clients" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
@@ -115,15 +135,19 @@ CREATE TABLE "clients" (
 	"phone" text,
 	"email" text,
 	"archived" boolean DEFAULT false NOT NULL,
+	"archived_at" timestamp(3) with time zone,
 	"track_from" text NOT NULL,
 	"sort_key" text collate "C" NOT NULL,
 	"search_text" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "clients_office_id_id_unique" UNIQUE("office_id","id"),
 	CONSTRAINT "clients_tax_no_unique" UNIQUE("office_id","tax_no"),
 	CONSTRAINT "clients_national_id_unique" UNIQUE("office_id","national_id"),
 	CONSTRAINT "known_kind" CHECK ("clients"."kind" in ('person', 'company')),
-	CONSTRAINT "known_book_type" CHECK ("clients"."book_type" in ('balance_sheet', 'business_account', 'simplified', 'none'))
+	CONSTRAINT "known_book_type" CHECK ("clients"."book_type" in ('balance_sheet', 'business_account', 'simplified', 'none')),
+	CONSTRAINT "has_a_number" CHECK (tax_no is not null or national_id is not null)
 );
 --> statement-breakpoint
 ALTER TABLE "clients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -313,6 +337,8 @@ ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_client_id_fk" FOREIGN KE
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_notes" ADD CONSTRAINT "client_notes_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_officers" ADD CONSTRAINT "client_officers_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("user_id") ON UPDATE no action;--> statement-breakpoint
@@ -347,6 +373,7 @@ CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id"
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "chat_messages_user_id_position_index" ON "chat_messages" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "client_officers_client_id_index" ON "client_officers" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "clients_office_id_archived_sort_key_id_index" ON "clients" USING btree ("office_id","archived","sort_key","id");--> statement-breakpoint
 CREATE INDEX "deletion_requests_office_id_created_at_id_index" ON "deletion_requests" USING btree ("office_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_client_id_uploaded_at_id_index" ON "documents" USING btree ("client_id","uploaded_at","id");--> statement-breakpoint
@@ -368,6 +395,11 @@ CREATE POLICY "allow_delete" ON "slots" AS PERMISSIVE FOR DELETE TO "portal_app"
 CREATE POLICY "allow_select" ON "audit_events" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "audit_events" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (actor_id is not distinct from (select nullif(current_setting('app.user_id', true), '')::uuid) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "chat_messages" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and not exists (select from unnest(client_ids) about (id) where ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or about.id = (select nullif(current_setting('app.client_id', true), '')::uuid) or about.id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))) is not true)));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "client_notes" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "client_officers" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "client_officers" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "client_officers" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "client_officers" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "clients" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or id = (select nullif(current_setting('app.client_id', true), '')::uuid) or id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "clients" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff'))));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "clients" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or id = (select nullif(current_setting('app.client_id', true), '')::uuid) or id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint

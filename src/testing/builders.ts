@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto'
 import { addYears } from 'date-fns/addYears'
 import { dayAt, periodOf } from '@portal/domain/days'
 import { makeTaxNo } from '@portal/domain/tax-numbers'
-import { foldForSearch, turkishSortKey } from '@portal/domain/turkish-text'
 import { found } from '#/db/queries'
 import { sessions, users } from '#/db/schema/auth'
 import { clients } from '#/db/schema/clients'
 import { offices } from '#/db/schema/offices'
 import { clientLogins, profiles, staffAccess } from '#/db/schema/people'
+import { lookupColumns } from '#/features/clients/client-lookup'
 import { signToken } from '#/integrations/auth/tokens'
 import { callerFor } from './http-caller'
 import type { Role } from '@portal/contract/enums'
@@ -103,9 +103,10 @@ export async function createOffice(
           kind: 'company',
           book_type: 'balance_sheet',
           track_from: periodOf(dayAt(now())),
-          sort_key: turkishSortKey(name),
-          search_text: foldForSearch(`${name} ${fields.tax_no ?? tax_no}`),
+          ...lookupColumns({ name, tax_no, ...fields }),
           created_at: now(),
+          updated_at: now(),
+          archived_at: fields.archived ? now() : null,
           ...fields,
         })
         .returning()

@@ -14,5 +14,7 @@ export function dialablePhone(text: string): string {
 /** `0532 000 00 01` for a Turkish number however it was typed. Anything else stays as it is. */
 export function readablePhone(text: string): string {
   const bare = text.replace(/[ ().-]/g, '')
-  return TURKISH_NUMBER.test(bare) ? bare.replace(TURKISH_NUMBER, '0$1 $2 $3 $4') : text
+  return TURKISH_NUMBER.test(bare)
+    ? bare.replace(TURKISH_NUMBER, '0$1 $2 $3 $4')
+    : text
 }

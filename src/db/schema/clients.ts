@@ -1,15 +1,20 @@
+import { sql } from 'drizzle-orm'
 import {
   boolean,
+  check,
   index,
+  integer,
+  numeric,
   pgTable,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core'
+import { officerRoles } from '@portal/contract/client-fields'
 import { bookTypes, clientKinds } from '@portal/contract/enums'
 import { byteOrderedText, instant, oneOf } from '../columns'
-import { officeId } from '../office-keys'
-import { IS_OFFICE, allow, reaches } from '../policies'
+import { officeId, refersTo } from '../office-keys'
+import { IS_OFFICE, allow, allowReadAndWrite, reaches } from '../policies'
 import { belongsToOffice } from './offices'
 
 export const clients = pgTable(
@@ -27,10 +32,15 @@ export const clients = pgTable(
     phone: text(),
     email: text(),
     archived: boolean().notNull().default(false),
+    archived_at: instant(),
     track_from: text().notNull(),
     sort_key: byteOrderedText().notNull(),
     search_text: text().notNull(),
+    version: integer().notNull().default(1),
     created_at: instant().notNull(),
+    updated_at: instant()
+      .notNull()
+      .default(sql`now()`),
   },
   (t) => [
     belongsToOffice(t),
@@ -40,8 +50,42 @@ export const clients = pgTable(
     index().on(t.office_id, t.archived, t.sort_key, t.id),
     oneOf(t.kind, clientKinds),
     oneOf(t.book_type, bookTypes),
+    check('has_a_number', sql`tax_no is not null or national_id is not null`),
     allow('select', reaches('id')),
     allow('insert', IS_OFFICE),
     allow('update', `${IS_OFFICE} and ${reaches('id')}`),
   ],
+)
+
+const OFFICE_REACHES = `${IS_OFFICE} and ${reaches()}`
+
+export const clientOfficers = pgTable(
+  'client_officers',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    office_id: officeId(),
+    client_id: uuid().notNull(),
+    position: integer().notNull().default(0),
+    full_name: text().notNull(),
+    role: text({ enum: officerRoles }).notNull(),
+    share_pct: numeric({ precision: 7, scale: 4, mode: 'number' }),
+  },
+  (t) => [
+    refersTo(t, t.client_id, clients),
+    index().on(t.client_id),
+    oneOf(t.role, officerRoles),
+    check('share_in_range', sql`share_pct between 0 and 100`),
+    ...allowReadAndWrite(reaches(), OFFICE_REACHES),
+  ],
+)
+
+/** Apart from `clients`, because row security can hide a row from a client but not a column. */
+export const clientNotes = pgTable(
+  'client_notes',
+  {
+    office_id: officeId(),
+    client_id: uuid().primaryKey(),
+    notes: text().notNull(),
+  },
+  (t) => [refersTo(t, t.client_id, clients), allow('all', OFFICE_REACHES)],
 )

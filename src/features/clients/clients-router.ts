@@ -1,3 +1,32 @@
+import * as api from '@portal/contract/clients'
+import { createClient, updateClient } from './client-service'
+import {
+  countClients,
+  pageClients,
+  readClient,
+  readClientIds,
+  readTaxOffices,
+} from './client-store'
 import type { Feature } from '#/integrations/feature'
 
-export const clientsFeature: Feature = { name: 'clients', routes() {} }
+export const clientsFeature: Feature = {
+  name: 'clients',
+  routes(router) {
+    const { serve } = router
+    serve(api.listClients, ({ scope, query }) => pageClients(scope, query))
+    serve(api.listClientIds, async ({ scope, query }) => ({
+      ids: await readClientIds(scope, query),
+    }))
+    serve(api.countClients, async ({ scope, query }) => ({
+      count: await countClients(scope, query),
+    }))
+    serve(api.listTaxOffices, async ({ scope }) => ({
+      names: await readTaxOffices(scope),
+    }))
+    serve(api.createClient, ({ scope, body }) => createClient(scope, body))
+    serve(api.getClient, ({ scope, params }) => readClient(scope, params.id))
+    serve(api.updateClient, ({ scope, params, body }) =>
+      updateClient(scope, params.id, body),
+    )
+  },
+}

@@ -21,7 +21,8 @@ export const cellWriters = {
   managers: (client) => writeOfficers(client.officers, 'manager'),
   notes: (client) => client.notes,
   track_from: (client) => client.track_from,
-  archived: (client, language) => answerWords[client.archived ? 'yes' : 'no'][language],
+  archived: (client, language) =>
+    answerWords[client.archived ? 'yes' : 'no'][language],
 } satisfies Record<string, CellWriter>
 
 export type WrittenField = keyof typeof cellWriters
@@ -29,11 +30,16 @@ export const writtenFields = Object.keys(cellWriters) as Array<WrittenField>
 
 const TAB_NAME = { tr: 'Mükellefler', en: 'Clients' }
 
-export function clientTable(clients: Array<ClientValues>, language: Language): Table {
+export function clientTable(
+  clients: Array<ClientValues>,
+  language: Language,
+): Table {
   return {
     name: TAB_NAME[language],
     header: writtenFields.map((field) => columnWords[field][language]),
-    rows: clients.map((client) => writtenFields.map((field) => cellWriters[field](client, language))),
+    rows: clients.map((client) =>
+      writtenFields.map((field) => cellWriters[field](client, language)),
+    ),
   }
 }
 
@@ -41,7 +47,9 @@ const TEMPLATE_ROWS = 500
 
 /** Its blank cells are formatted as text, so that Excel keeps zeros and makes no dates. */
 export function templateTable(language: Language): Table {
-  const fields = writtenFields.filter((field) => field !== 'track_from' && field !== 'archived')
+  const fields = writtenFields.filter(
+    (field) => field !== 'track_from' && field !== 'archived',
+  )
   return {
     name: TAB_NAME[language],
     header: fields.map((field) => columnWords[field][language]),

@@ -4,7 +4,10 @@ import { emptySheet, sheetLimits, tooManyRows } from '@portal/contract/sheets'
 import { readSheets } from '#/integrations/sheets/read-sheets'
 import { findLayout, hasNumberColumn } from './find-columns'
 import { readRow } from './read-row'
-import type { ImportColumn, ImportOptions } from '@portal/contract/client-import'
+import type {
+  ImportColumn,
+  ImportOptions,
+} from '@portal/contract/client-import'
 import type { ListedClient } from './read-row'
 
 export interface ClientList {

@@ -1,15 +1,27 @@
 import { cellWriters } from './client-cells'
-import type { ImportColumn, ImportResult, ImportRow, ImportStatus } from '@portal/contract/client-import'
+import type {
+  ImportColumn,
+  ImportResult,
+  ImportRow,
+  ImportStatus,
+} from '@portal/contract/client-import'
 import type { Language } from '@portal/contract/phrase'
 import type { PlannedRow } from './plan-import'
 
 function describeRow(planned: PlannedRow, language: Language): ImportRow {
   const { status, listed } = planned
-  const row = { row: listed.row, status, name: listed.name, number: listed.number }
-  if (planned.status === 'faulty') return { ...row, message: planned.fault[language] }
+  const row = {
+    row: listed.row,
+    status,
+    name: listed.name,
+    number: listed.number,
+  }
+  if (planned.status === 'faulty')
+    return { ...row, message: planned.fault[language] }
   const { name, kind, book_type } = planned.client
   const described = { ...row, name, kind, book_type }
-  if (planned.status === 'new') return { ...described, defaulted: !listed.values.book_type }
+  if (planned.status === 'new')
+    return { ...described, defaulted: !listed.values.book_type }
   const changes = planned.fields.map((field) => ({
     field,
     from: cellWriters[field](planned.before, language) ?? '',
@@ -24,12 +36,15 @@ export function describePlan(
   language: Language,
 ): ImportResult {
   const rows = plan.map((planned) => describeRow(planned, language))
-  const count = (status: ImportStatus): number => rows.filter((row) => row.status === status).length
+  const count = (status: ImportStatus): number =>
+    rows.filter((row) => row.status === status).length
   return {
     created: count('new'),
     updated: count('changed'),
     unchanged: count('unchanged'),
-    errors: rows.flatMap(({ row, message }) => (message ? [{ row, message }] : [])),
+    errors: rows.flatMap(({ row, message }) =>
+      message ? [{ row, message }] : [],
+    ),
     columns,
     rows,
   }

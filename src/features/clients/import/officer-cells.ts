@@ -1,13 +1,19 @@
 import type { OfficerRole, OfficerValues } from '@portal/contract/client-fields'
 
-const SHARE = /\(?(?:% ?(\d{1,3}(?:[.,]\d{1,6})?)|(\d{1,3}(?:[.,]\d{1,6})?) ?%)\)?$/
+const SHARE =
+  /\(?(?:% ?(\d{1,3}(?:[.,]\d{1,6})?)|(\d{1,3}(?:[.,]\d{1,6})?) ?%)\)?$/
 
 /** `Ayşe Kaya %60; Ali Kaya %40` */
-export function writeOfficers(officers: Array<OfficerValues>, role: OfficerRole): string {
+export function writeOfficers(
+  officers: Array<OfficerValues>,
+  role: OfficerRole,
+): string {
   return officers
     .filter((officer) => officer.role === role)
     .map(({ full_name, share_pct }) =>
-      share_pct === null ? full_name : `${full_name} %${String(share_pct).replace('.', ',')}`,
+      share_pct === null
+        ? full_name
+        : `${full_name} %${String(share_pct).replace('.', ',')}`,
     )
     .join('; ')
 }

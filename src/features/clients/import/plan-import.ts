@@ -1,7 +1,7 @@
 import { clientFields, numberFaults } from '@portal/contract/client-fields'
 import { numberTaken } from '@portal/contract/clients'
 import { check } from '@portal/contract/issues'
-import { completeClient } from '../complete-client'
+import { completeClient, numbersOf } from '../complete-client'
 import { cellWriters, writtenFields } from './client-cells'
 import type { ClientValues } from '@portal/contract/client-fields'
 import type { Phrase } from '@portal/contract/phrase'
@@ -14,7 +14,12 @@ export type KnownClient = ClientValues & { id: string }
 type Outcome =
   | { status: 'faulty'; fault: Phrase }
   | { status: 'new'; client: ClientValues }
-  | { status: 'changed' | 'unchanged'; client: KnownClient; before: KnownClient; fields: Array<WrittenField> }
+  | {
+      status: 'changed' | 'unchanged'
+      client: KnownClient
+      before: KnownClient
+      fields: Array<WrittenField>
+    }
 
 export type PlannedRow = Outcome & { listed: ListedClient }
 
@@ -28,7 +33,10 @@ export interface Register {
 const faults = {
   noNumber: { en: 'no number', tr: 'vergi ya da T.C. kimlik numarası yok' },
   noName: { en: 'no name', tr: 'ad ya da ünvan yok' },
-  repeats: (row: number): Phrase => ({ en: `same number as row ${row}`, tr: `${row}. satırla aynı numara` }),
+  repeats: (row: number): Phrase => ({
+    en: `same number as row ${row}`,
+    tr: `${row}. satırla aynı numara`,
+  }),
   otherNumber: (name: string): Phrase => ({
     en: `one of its numbers belongs to ${name}, whose other number differs`,
     tr: `numaralardan biri şu mükellefe ait, ancak diğer numarası farklı: ${name}`,
@@ -37,30 +45,41 @@ const faults = {
 
 const faulty = (fault: Phrase): Outcome => ({ status: 'faulty', fault })
 
-export function numbersOf({ tax_no, national_id }: Partial<ClientValues>): Array<string> {
-  return [tax_no, national_id].filter((number) => typeof number === 'string')
-}
-
-function planNew(values: Partial<ClientValues>, defaults: ClientDefaults): Outcome {
+function planNew(
+  values: Partial<ClientValues>,
+  defaults: ClientDefaults,
+): Outcome {
   if (!values.name) return faulty(faults.noName)
   const [fault] = Object.values(numberFaults(values))
   if (fault) return faulty(fault)
-  return { status: 'new', client: completeClient({ ...values, name: values.name }, defaults) }
+  return {
+    status: 'new',
+    client: completeClient({ ...values, name: values.name }, defaults),
+  }
 }
 
-function planChange(values: Partial<ClientValues>, before: KnownClient): Outcome {
+function planChange(
+  values: Partial<ClientValues>,
+  before: KnownClient,
+): Outcome {
   const listed = values.officers ?? []
-  const kept = before.officers.filter(({ role }) => !listed.some((officer) => officer.role === role))
+  const kept = before.officers.filter(
+    ({ role }) => !listed.some((officer) => officer.role === role),
+  )
   const client = { ...before, ...values, officers: [...listed, ...kept] }
   if (numbersOf(before).some((number) => !numbersOf(client).includes(number))) {
     return faulty(faults.otherNumber(before.name))
   }
   const fields = writtenFields.filter(
-    (field) => cellWriters[field](client, 'en') !== cellWriters[field](before, 'en'),
+    (field) =>
+      cellWriters[field](client, 'en') !== cellWriters[field](before, 'en'),
   )
-  if (fields.length === 0) return { status: 'unchanged', client: before, before, fields }
+  if (fields.length === 0)
+    return { status: 'unchanged', client: before, before, fields }
   const officers = check(clientFields.shape.officers, client.officers)
-  const [fault] = Object.values(officers.ok ? numberFaults(client) : officers.fields)
+  const [fault] = Object.values(
+    officers.ok ? numberFaults(client) : officers.fields,
+  )
   return fault ? faulty(fault) : { status: 'changed', client, before, fields }
 }
 
@@ -71,7 +90,9 @@ export function planImport(
   defaults: ClientDefaults,
 ): Array<PlannedRow> {
   const holders = new Map(
-    register.known.flatMap((client) => numbersOf(client).map((number) => [number, client] as const)),
+    register.known.flatMap((client) =>
+      numbersOf(client).map((number) => [number, client] as const),
+    ),
   )
   const taken = new Set(register.taken)
   const firstRows = new Map<string, number>()
@@ -83,7 +104,10 @@ export function planImport(
     const earlier = numbers.map((number) => firstRows.get(number)).find(Boolean)
     if (earlier) return faulty(faults.repeats(earlier))
     const before = numbers.map((number) => holders.get(number)).find(Boolean)
-    const foreign = numbers.find((number) => taken.has(number) && !(before && holders.get(number) === before))
+    const foreign = numbers.find(
+      (number) =>
+        taken.has(number) && !(before && holders.get(number) === before),
+    )
     if (foreign) return faulty(numberTaken(holders.get(foreign)).phrase)
     return before ? planChange(values, before) : planNew(values, defaults)
   }
@@ -91,7 +115,8 @@ export function planImport(
   return list.map((listed) => {
     const outcome = plan(listed)
     if (outcome.status !== 'faulty') {
-      for (const number of numbersOf(outcome.client)) firstRows.set(number, listed.row)
+      for (const number of numbersOf(outcome.client))
+        firstRows.set(number, listed.row)
     }
     return { ...outcome, listed }
   })

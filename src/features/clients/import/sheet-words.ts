@@ -19,7 +19,11 @@ export const columnWords: Record<ImportField, Words> = {
     en: 'Type',
     also: 'tür, tip, tipi, mükellef türü, mükellef tipi, müşteri türü, firma türü, firma tipi, şirket türü, kişi türü, kind, client type',
   },
-  tax_office: { tr: 'Vergi Dairesi', en: 'Tax office', also: 'vd, v dairesi, vergi d, vergi dairesi adı' },
+  tax_office: {
+    tr: 'Vergi Dairesi',
+    en: 'Tax office',
+    also: 'vd, v dairesi, vergi d, vergi dairesi adı',
+  },
   tax_no: {
     tr: 'Vergi No',
     en: 'Tax number',
@@ -30,7 +34,11 @@ export const columnWords: Record<ImportField, Words> = {
     en: 'National ID',
     also: 'tckn, tc, tc no, tck no, tc kimlik, tc kimlik numarası, kimlik no, kimlik numarası, national id number, national id no',
   },
-  nace_code: { tr: 'NACE Kodu', en: 'NACE code', also: 'nace, faaliyet kodu, ana faaliyet kodu, activity code' },
+  nace_code: {
+    tr: 'NACE Kodu',
+    en: 'NACE code',
+    also: 'nace, faaliyet kodu, ana faaliyet kodu, activity code',
+  },
   book_type: {
     tr: 'Defter Türü',
     en: 'Bookkeeping type',
@@ -41,11 +49,31 @@ export const columnWords: Record<ImportField, Words> = {
     en: 'Phone',
     also: 'tel, tel no, telefon no, telefon numarası, cep, cep tel, cep telefonu, iş telefonu, gsm, gsm no, phone number, telephone, mobile, contact phone',
   },
-  email: { tr: 'E-posta', en: 'E-mail', also: 'e-posta adresi, mail, mail adresi, e-mail adresi, e-mail address, contact e-mail' },
-  partners: { tr: 'Ortaklar', en: 'Partners', also: 'ortak, partner, shareholders' },
-  managers: { tr: 'Yöneticiler', en: 'Managers', also: 'yönetici, müdür, müdürler, manager, directors' },
-  notes: { tr: 'Ofis Notu', en: 'Office notes', also: 'not, notlar, açıklama, note, notes' },
-  track_from: { tr: 'Takip Başlangıcı', en: 'Track from', also: 'takip başlangıç dönemi' },
+  email: {
+    tr: 'E-posta',
+    en: 'E-mail',
+    also: 'e-posta adresi, mail, mail adresi, e-mail adresi, e-mail address, contact e-mail',
+  },
+  partners: {
+    tr: 'Ortaklar',
+    en: 'Partners',
+    also: 'ortak, partner, shareholders',
+  },
+  managers: {
+    tr: 'Yöneticiler',
+    en: 'Managers',
+    also: 'yönetici, müdür, müdürler, manager, directors',
+  },
+  notes: {
+    tr: 'Ofis Notu',
+    en: 'Office notes',
+    also: 'not, notlar, açıklama, note, notes',
+  },
+  track_from: {
+    tr: 'Takip Başlangıcı',
+    en: 'Track from',
+    also: 'takip başlangıç dönemi',
+  },
   archived: { tr: 'Arşivde', en: 'Archived', also: 'arşiv' },
 }
 
@@ -63,14 +91,22 @@ export const kindWords: Record<ClientKind, Words> = {
 }
 
 export const bookWords: Record<BookType, Words> = {
-  balance_sheet: { tr: 'Bilanço', en: 'Balance sheet', also: 'bilanço esası, bilanço usulü, 1 sınıf, birinci sınıf, e-defter' },
+  balance_sheet: {
+    tr: 'Bilanço',
+    en: 'Balance sheet',
+    also: 'bilanço esası, bilanço usulü, 1 sınıf, birinci sınıf, e-defter',
+  },
   business_account: {
     tr: 'İşletme hesabı',
     en: 'Business account',
     also: 'işletme, işletme defteri, işletme hesabı esası, 2 sınıf, ikinci sınıf',
   },
   simplified: { tr: 'Basit usul', en: 'Simplified', also: 'basit' },
-  none: { tr: 'Defter yok', en: 'None', also: 'yok, deftersiz, defter tutmuyor, no books' },
+  none: {
+    tr: 'Defter yok',
+    en: 'None',
+    also: 'yok, deftersiz, defter tutmuyor, no books',
+  },
 }
 
 export const answerWords: Record<'yes' | 'no', Words> = {
@@ -90,7 +126,9 @@ export function meaningIn<TKey extends string>(
   const meanings = new Map(
     (Object.keys(words) as Array<TKey>).flatMap((key) => {
       const { tr, en, also } = words[key]
-      return [key, tr, en, ...also.split(',')].map((word) => [bareWord(word), key] as const)
+      return [key, tr, en, ...also.split(',')].map(
+        (word) => [bareWord(word), key] as const,
+      )
     }),
   )
   return (cell) => meanings.get(bareWord(cell))

@@ -1,0 +1,67 @@
+import { and, sql } from 'drizzle-orm'
+import { clients } from '#/db/schema/clients'
+import { NUMBERS_MARK, searchTerms } from './client-lookup'
+import type { SQL, SQLWrapper } from 'drizzle-orm'
+import type { ClientFilter } from '@portal/contract/clients'
+
+// Drizzle drops table names inside a select list, so these sub-selects spell them out.
+
+/** A scalar sub-select probes the index for each row shown; `exists` may hash every login of the office. */
+export const hasJoined = sql<boolean>`coalesce((select true from client_logins login where login.client_id = clients.id limit 1), false)`
+
+const hasActiveStaff = sql`exists (
+  select from staff_access access join profiles staff on staff.id = access.staff_id
+  where access.client_id = clients.id and staff.active)`
+
+const names = sql`split_part(${clients.search_text}, '${sql.raw(NUMBERS_MARK)}', 1)`
+
+const conditions = {
+  archived: (value) => sql`${clients.archived} = ${value}`,
+  book_type: (value) => sql`${clients.book_type} = ${value}`,
+  kind: (value) => sql`${clients.kind} = ${value}`,
+  joined: (value) => sql`${hasJoined} = ${value}`,
+  assigned: (value) => sql`${hasActiveStaff} = ${value}`,
+  staff_id: (value) =>
+    sql`${clients.id} in (select access.client_id from staff_access access where access.staff_id = ${value})`,
+  digits: (value) => sql`strpos(${clients.search_text}, ${value}) > 0`,
+  patterns: (value) => sql`${names} like all (${value}::text[])`,
+} satisfies Record<string, (value: SQLWrapper) => SQL>
+
+export type ConditionName = keyof typeof conditions
+type ConditionValues = Partial<Record<ConditionName, unknown>>
+
+const containing = (word: string): string =>
+  `%${word.replace(/[\\%_]/g, '\\$&')}%`
+
+/** The conditions that a filter sets, each with its value. */
+export function conditionValues(filter: ClientFilter): ConditionValues {
+  const { digits, words } = searchTerms(filter.q ?? '')
+  const unassigned = filter.staff_id === 'none'
+  const values: ConditionValues = {
+    archived: filter.archived ?? false,
+    book_type: filter.book_type,
+    kind: filter.kind,
+    joined: filter.joined,
+    assigned: unassigned ? false : undefined,
+    staff_id: unassigned ? undefined : filter.staff_id,
+    digits,
+    patterns: words?.map(containing),
+  }
+  return Object.fromEntries(
+    Object.entries(values).filter(([, value]) => value !== undefined),
+  )
+}
+
+export function allConditions(
+  values: ConditionValues,
+  bind: (name: ConditionName) => SQLWrapper,
+): SQL {
+  const given = Object.keys(values) as Array<ConditionName>
+  return sql`${and(...given.map((name) => conditions[name](bind(name))))}`
+}
+
+/** The register's filters, for any query that reads `clients` under that name. */
+export function clientMatches(filter: ClientFilter): SQL {
+  const values = conditionValues(filter)
+  return allConditions(values, (name) => sql.param(values[name]))
+}

@@ -1,0 +1,198 @@
+import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm'
+import { z } from 'zod'
+import { id } from '@portal/contract/fields'
+import { readCursor, toPage } from '#/db/paging'
+import { prepared } from '#/db/prepared'
+import { arrayOf, found } from '#/db/queries'
+import { clients } from '#/db/schema/clients'
+import {
+  allConditions,
+  clientMatches,
+  conditionValues,
+  hasJoined,
+} from './client-filter-sql'
+import type { SQL } from 'drizzle-orm'
+import type {
+  Client,
+  ClientFilter,
+  ClientSummary,
+} from '@portal/contract/clients'
+import type { Page, PageQuery } from '@portal/contract/paging'
+import type { Scope } from '#/db/scope'
+
+const summaryColumns = {
+  id: clients.id,
+  office_id: clients.office_id,
+  name: clients.name,
+  kind: clients.kind,
+  tax_office: clients.tax_office,
+  tax_no: clients.tax_no,
+  national_id: clients.national_id,
+  nace_code: clients.nace_code,
+  book_type: clients.book_type,
+  phone: clients.phone,
+  email: clients.email,
+  archived: clients.archived,
+  joined: hasJoined,
+}
+
+const detailColumns = {
+  ...summaryColumns,
+  track_from: clients.track_from,
+  version: clients.version,
+  notes: sql<
+    string | null
+  >`(select note.notes from client_notes note where note.client_id = clients.id)`,
+  officers: sql<Client['officers']>`(
+    select coalesce(json_agg(json_build_object('id', o.id, 'full_name', o.full_name, 'role', o.role, 'share_pct', o.share_pct) order by o.position), '[]')
+    from client_officers o where o.client_id = clients.id)`,
+}
+
+const inTurkishOrder = [clients.sort_key, clients.id]
+const cursorKey = z.tuple([z.string().regex(/^[ -~]*$/), id])
+
+type PageRow = ClientSummary & { sort_key: string }
+type PageStatement = ReturnType<typeof prepared<Array<PageRow>>>
+
+/** One for each combination of filters, so that each has its own plan. */
+const pageStatements = new Map<string, PageStatement>()
+
+function pageStatement(
+  values: ReturnType<typeof conditionValues>,
+): PageStatement {
+  const combination = Object.keys(values).join()
+  const statement =
+    pageStatements.get(combination) ??
+    prepared((db) =>
+      db
+        .select({ ...summaryColumns, sort_key: clients.sort_key })
+        .from(clients)
+        .where(
+          and(
+            allConditions(values, sql.placeholder),
+            sql`(${clients.sort_key}, ${clients.id}) > (${sql.placeholder('afterKey')}, ${sql.placeholder('afterId')})`,
+          ),
+        )
+        .orderBy(...inTurkishOrder)
+        .limit(sql.placeholder('limit')),
+    )
+  pageStatements.set(combination, statement)
+  return statement
+}
+
+const BEFORE_ALL = ['', '00000000-0000-0000-0000-000000000000'] as const
+
+export async function pageClients(
+  scope: Scope,
+  query: ClientFilter & PageQuery,
+): Promise<Page<ClientSummary>> {
+  const [afterKey, afterId] = readCursor(query.cursor, cursorKey) ?? BEFORE_ALL
+  const values = conditionValues(query)
+  const rows = await pageStatement(values)(scope, {
+    ...values,
+    afterKey,
+    afterId,
+    limit: query.limit + 1,
+  })
+  return toPage(rows, query.limit, (row) => [row.sort_key, row.id])
+}
+
+export async function readClientIds(
+  { db }: Scope,
+  filter: ClientFilter,
+): Promise<Array<string>> {
+  const rows = await db
+    .select({ id: clients.id })
+    .from(clients)
+    .where(clientMatches(filter))
+    .orderBy(...inTurkishOrder)
+  return rows.map((row) => row.id)
+}
+
+export function countClients(
+  { db }: Scope,
+  filter: ClientFilter,
+): Promise<number> {
+  return db.$count(clients, clientMatches(filter))
+}
+
+export async function readTaxOffices({ db }: Scope): Promise<Array<string>> {
+  const rows = await db
+    .select({ name: sql<string>`${clients.tax_office}` })
+    .from(clients)
+    .where(isNotNull(clients.tax_office))
+    .groupBy(clients.tax_office)
+    .orderBy(desc(count()), clients.tax_office)
+  return rows.map(({ name }) => name)
+}
+
+function selectClients({ db }: Scope, where: SQL): Promise<Array<Client>> {
+  return db
+    .select(detailColumns)
+    .from(clients)
+    .where(where)
+    .orderBy(...inTurkishOrder)
+}
+
+export async function readClient(
+  scope: Scope,
+  clientId: string,
+): Promise<Client> {
+  return found(await selectClients(scope, eq(clients.id, clientId)))
+}
+
+export function readClients(
+  scope: Scope,
+  filter: ClientFilter,
+): Promise<Array<Client>> {
+  return selectClients(scope, clientMatches(filter))
+}
+
+function holdsAnyOf(numbers: Array<string>): SQL {
+  const list = sql`(select unnest(${arrayOf(numbers, 'text')}))`
+  return sql`(${clients.tax_no} in ${list} or ${clients.national_id} in ${list})`
+}
+
+export function readHolders(
+  scope: Scope,
+  numbers: Array<string>,
+): Promise<Array<Client>> {
+  return selectClients(scope, holdsAnyOf(numbers))
+}
+
+/** Those of the numbers that any client of the office has, within the caller's reach or not. */
+export async function readTakenNumbers(
+  { db }: Scope,
+  numbers: Array<string>,
+): Promise<Array<string>> {
+  const { rows } = await db.execute<{ number: string }>(
+    sql`select taken_client_numbers(${arrayOf(numbers, 'text')}) as number`,
+  )
+  return rows.map(({ number }) => number)
+}
+
+/** A statement of its own, so that the next one reads the officers and notes of whoever it waited for. */
+async function lock({ db }: Scope, where: SQL): Promise<void> {
+  await db
+    .select({ id: clients.id })
+    .from(clients)
+    .where(where)
+    .orderBy(clients.id)
+    .for('no key update')
+}
+
+export function lockClient(scope: Scope, clientId: string): Promise<void> {
+  return lock(scope, eq(clients.id, clientId))
+}
+
+/** One import of an office runs at a time, so that a list sent twice at once adds its clients once. */
+export async function lockForImport(
+  scope: Scope,
+  numbers: Array<string>,
+): Promise<void> {
+  const key = `client-import ${scope.caller.office_id}`
+  await scope.db.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`,
+  )
+  await lock(scope, holdsAnyOf(numbers))
+}
