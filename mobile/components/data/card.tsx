@@ -1,0 +1,89 @@
+import { View } from 'react-native'
+import { cn } from '@/lib/theme/cn'
+import { Icon } from '../ui/icon'
+import { Heading, Text } from '../ui/text'
+import type { ReactNode } from 'react'
+import type { ViewProps } from 'react-native'
+import type { IconName } from '../ui/icon'
+
+export function Card({ className, ...props }: ViewProps): ReactNode {
+  return (
+    <View
+      className={cn(
+        'gap-3 rounded-control border border-line bg-paper p-4',
+        className,
+      )}
+      {...props}
+    />
+  )
+}
+
+export function Divider(): ReactNode {
+  return <View className="h-px bg-line" />
+}
+
+/** A line of a detail card. An empty value shows a dash. */
+export function LabelValue({
+  label,
+  value,
+}: {
+  label: string
+  value: ReactNode
+}): ReactNode {
+  const isPlain = typeof value !== 'object' || value === null
+  return (
+    <View className="flex-row items-start justify-between gap-4">
+      <Text tone="quiet" className="max-w-[50%]">
+        {label}
+      </Text>
+      {isPlain ? (
+        <Text selectable variant="strong" className="flex-1 text-right">
+          {value === 0 ? value : value || '—'}
+        </Text>
+      ) : (
+        <View className="flex-1 flex-row justify-end">{value}</View>
+      )}
+    </View>
+  )
+}
+
+interface SectionProps {
+  title: string
+  icon?: IconName
+  hint?: string
+  /** A small ghost button at the heading's end. */
+  action?: ReactNode
+  className?: string
+  children?: ReactNode
+}
+
+export function Section({
+  title,
+  icon,
+  hint,
+  action,
+  className,
+  children,
+}: SectionProps): ReactNode {
+  return (
+    <View className={cn('gap-3', className)}>
+      <View className="gap-0.5">
+        <View className="flex-row items-center gap-2">
+          {icon && <Icon name={icon} size={18} />}
+          <Heading level={2} variant="section" className="flex-1">
+            {title}
+          </Heading>
+          {action ? (
+            <View className="-my-2.5 flex-row items-center">{action}</View>
+          ) : null}
+        </View>
+        {hint ? (
+          <Text variant="small" tone="quiet">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list'
+import { View } from 'react-native'
+import { cn } from '@/lib/theme/cn'
+import { Spinner } from '../ui/button'
+import { EmptyState, ErrorState, QueryState } from './states'
+import { usePullToRefresh } from './use-pull-to-refresh'
+import type { FlashListProps } from '@shopify/flash-list'
+import type { ReactNode } from 'react'
+import type { PagedRead, Read } from '@/lib/api'
+
+type Paging = Pick<PagedRead<unknown>, 'hasMore' | 'isLoadingMore' | 'loadMore'>
+
+interface PagedListProps<T> extends Pick<
+  FlashListProps<T>,
+  'numColumns' | 'getItemType' | 'stickyHeaderIndices' | 'extraData'
+> {
+  /** From `usePagedRead`, or any read whose data is a list. */
+  query: Pick<Read<ReadonlyArray<unknown>>, 'data' | 'error' | 'refetch'> &
+    Partial<Paging>
+  /** Rows are recycled: keep no state in them. */
+  renderItem: (item: T, index: number) => ReactNode
+  /** The item's `id` by default. */
+  keyOf?: (item: T) => string
+  /** Scrolls with the list: search, filters, shortcuts. */
+  header?: ReactNode
+  footer?: ReactNode
+  /** A sentence, or an `EmptyState` with the next step. */
+  empty: ReactNode
+  /** No space between the rows, for a table. */
+  flush?: boolean
+}
+
+/** In place of the query's items, where they are grouped under headings first. */
+type Items<T> =
+  | { query: { data: ReadonlyArray<T> | undefined }; items?: undefined }
+  | { items: ReadonlyArray<T> }
+
+/** Leaves room for the floating add button. */
+const contentStyle = { paddingHorizontal: 12, paddingBottom: 88 }
+
+/** A long list with its loading, empty, error and next-page states. It pads itself: give its screen `scroll={false}`. */
+export function PagedList<T>({
+  query,
+  items,
+  renderItem,
+  keyOf = (item) => (item as { id: string }).id,
+  header,
+  footer,
+  empty,
+  flush,
+  ...list
+}: PagedListProps<T> & Items<T>): ReactNode {
+  const stalled = query.error && query.hasMore && !query.isLoadingMore
+  return (
+    <FlashList
+      data={items ?? (query.data as ReadonlyArray<T> | undefined)}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <View className={cn('px-1', !flush && 'pb-2')}>
+          {renderItem(item, index)}
+        </View>
+      )}
+      onEndReached={query.loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={usePullToRefresh()}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={contentStyle}
+      ListHeaderComponent={
+        <View className={cn('gap-3 px-1 pt-1', header ? 'pb-3' : null)}>
+          {header}
+        </View>
+      }
+      ListEmptyComponent={
+        <View className="px-1">
+          <QueryState query={query}>
+            {() =>
+              typeof empty === 'string' ? <EmptyState message={empty} /> : empty
+            }
+          </QueryState>
+        </View>
+      }
+      ListFooterComponent={
+        <View className="gap-3 px-1 pt-2">
+          {query.isLoadingMore && <Spinner />}
+          {stalled && (
+            <ErrorState
+              error={query.error}
+              onRetry={() => query.loadMore?.()}
+            />
+          )}
+          {footer}
+        </View>
+      }
+      {...list}
+    />
+  )
+}

@@ -1,0 +1,114 @@
+import { View } from 'react-native'
+import { cn } from '@/lib/theme/cn'
+import { Icon, IconBox } from '../ui/icon'
+import { Text } from '../ui/text'
+import { CheckMark } from '../ui/toggles'
+import { Touchable } from '../ui/touchable'
+import type { ReactNode } from 'react'
+import type { Tone } from '@/lib/theme/tones'
+import type { IconName } from '../ui/icon'
+
+export interface RowProps {
+  title: string
+  subtitle?: string | null
+  icon?: IconName
+  tone?: Tone
+  /** In place of an icon: a thumbnail, say. */
+  leading?: ReactNode
+  /** At the right, before the chevron. */
+  value?: ReactNode
+  /** Badges under the subtitle. */
+  badges?: ReactNode
+  /** Buttons at the right, outside the tappable part. */
+  trailing?: ReactNode
+  /** Buttons or a progress bar under the row, outside the tappable part. */
+  children?: ReactNode
+  onPress?: () => unknown
+  /** Its detail is open beside the list. */
+  selected?: boolean
+  /** Makes the row a checkbox, which `onPress` toggles. */
+  checked?: boolean
+  className?: string
+  testID?: string
+}
+
+/** An outlined line of a list. */
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  badges,
+  trailing,
+  children,
+  onPress,
+  selected,
+  checked,
+  className,
+  testID,
+}: RowProps): ReactNode {
+  const isCheckbox = checked !== undefined
+  const content = (
+    <>
+      {isCheckbox && <CheckMark value={checked} />}
+      {leading ?? (icon && <IconBox name={icon} tone={tone} />)}
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" tone="quiet" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {badges ? (
+          <View className="flex-row flex-wrap gap-1.5 pt-1">{badges}</View>
+        ) : null}
+      </View>
+      {typeof value === 'string' || typeof value === 'number' ? (
+        <Text variant="strong">{value}</Text>
+      ) : value ? (
+        <View>{value}</View>
+      ) : null}
+      {onPress && !isCheckbox && !trailing && (
+        <Icon name="chevron-forward" size={16} tone="quiet" />
+      )}
+    </>
+  )
+  const contentClass =
+    'min-h-14 flex-1 flex-row items-center gap-3 rounded-control px-4 py-3'
+  return (
+    <View
+      testID={testID}
+      className={cn(
+        'rounded-control border',
+        selected ? 'border-brand bg-brand-tint' : 'border-line bg-paper',
+        onPress && !selected && 'web:hover:bg-canvas',
+        className,
+      )}
+    >
+      <View className="flex-row items-center">
+        {onPress ? (
+          <Touchable
+            role={isCheckbox ? 'checkbox' : 'button'}
+            aria-checked={checked}
+            onPress={onPress}
+            className={contentClass}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View className={contentClass}>{content}</View>
+        )}
+        {trailing ? (
+          <View className="-ml-2 flex-row items-center gap-1 pr-2">
+            {trailing}
+          </View>
+        ) : null}
+      </View>
+      {children ? <View className="gap-2 px-4 pb-3">{children}</View> : null}
+    </View>
+  )
+}

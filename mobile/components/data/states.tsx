@@ -1,0 +1,84 @@
+import { View } from 'react-native'
+import { errorMessage, useCommonText } from '@/lib/i18n'
+import { Button } from '../ui/button'
+import { Icon } from '../ui/icon'
+import { Text } from '../ui/text'
+import type { ReactNode } from 'react'
+import type { Read } from '@/lib/api'
+import type { IconName } from '../ui/icon'
+
+export function LoadingState(): ReactNode {
+  const t = useCommonText()
+  return (
+    <View
+      role="progressbar"
+      aria-label={t('loading')}
+      testID="loading"
+      className="gap-2"
+    >
+      <View className="h-16 rounded-control bg-quiet-tint" />
+      <View className="h-16 rounded-control bg-quiet-tint" />
+      <View className="h-16 rounded-control bg-quiet-tint" />
+    </View>
+  )
+}
+
+interface EmptyStateProps {
+  message: string
+  icon?: IconName
+  /** The next step. */
+  action?: { label: string; onPress: () => unknown; icon?: IconName }
+}
+
+export function EmptyState({
+  message,
+  icon,
+  action,
+}: EmptyStateProps): ReactNode {
+  return (
+    <View className="items-center gap-3 rounded-control border border-dashed border-line-strong bg-canvas px-4 py-6">
+      {icon && <Icon name={icon} size={28} tone="quiet" />}
+      <Text tone="quiet" className="max-w-[420px] text-center">
+        {message}
+      </Text>
+      {action && <Button variant="tinted" size="small" {...action} />}
+    </View>
+  )
+}
+
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown
+  onRetry: () => unknown
+}): ReactNode {
+  const t = useCommonText()
+  return (
+    <View role="alert">
+      <EmptyState
+        icon="alert-circle-outline"
+        message={errorMessage(error)}
+        action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
+      />
+    </View>
+  )
+}
+
+interface QueryStateProps<T> {
+  query: Pick<Read<T>, 'data' | 'error' | 'refetch'>
+  children: (data: T) => ReactNode
+}
+
+/** Shows a read's reply, or else that it is loading or has failed. */
+export function QueryState<T>({
+  query,
+  children,
+}: QueryStateProps<T>): ReactNode {
+  if (query.data !== undefined) return children(query.data)
+  return query.error ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <LoadingState />
+  )
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router'
+import { createContext } from 'react'
+import { hasUnsavedChanges } from '@/lib/form/unsaved-changes'
+import type { ReactNode } from 'react'
+import type { IconName } from '../ui/icon'
+
+export interface Destination {
+  href: string
+  label: string
+  /** The filled glyph; its outline is drawn while another destination is open. */
+  icon: IconName
+}
+
+/** What surrounds every signed-in screen. The app's shell fills it from the features. */
+export interface Chrome {
+  tabs: ReadonlyArray<Destination>
+  /** The side rail's groups. */
+  rail: ReadonlyArray<ReadonlyArray<Destination>>
+  /** At the end of a tab's header on a phone, and at the top of the rail. */
+  actions?: ReactNode
+  /** Above the tab bar on a phone, and at the foot of the rail. */
+  status?: ReactNode
+}
+
+export const ChromeContext = createContext<Chrome>({ tabs: [], rail: [] })
+
+/** True within a detail that stands beside its list. */
+export const BesideListContext = createContext(false)
+
+export function iconOf({ icon }: Destination, isOpen: boolean): IconName {
+  return isOpen ? icon : (`${icon}-outline` as IconName)
+}
+
+/** The destination that a path lies under. */
+export function destinationOf(
+  destinations: ReadonlyArray<Destination>,
+  path: string,
+): Destination | undefined {
+  return destinations
+    .filter(({ href }) => `${path}/`.startsWith(`${href}/`))
+    .sort((a, b) => b.href.length - a.href.length)[0]
+}
+
+export function openDestination({ href }: Destination): void {
+  // Replacing an unsaved form makes it ask. Otherwise a destination comes back as it was left.
+  if (hasUnsavedChanges()) router.replace(href)
+  else router.navigate(href, { dangerouslySingular: true })
+}

@@ -1,0 +1,6 @@
+export { FormFooter, FormScreen, FormSheet } from './form-frames'
+export { ListDetail, useSelection } from './list-detail'
+export { StackScreen, TabScreen } from './screens'
+export { StepScreen } from './step-screen'
+export { useGoBack } from './use-go-back'
+export { useIsWide } from '@/lib/theme/use-is-wide'

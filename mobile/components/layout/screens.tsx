@@ -1,0 +1,148 @@
+import { usePathname } from 'expo-router'
+import { use, useState } from 'react'
+import { View } from 'react-native'
+import { useCommonText } from '@/lib/i18n'
+import { cn } from '@/lib/theme/cn'
+import { useIsWide } from '@/lib/theme/use-is-wide'
+import { AddButton } from '../ui/add-button'
+import { IconButton } from '../ui/button'
+import { Heading, Text } from '../ui/text'
+import { BesideListContext, ChromeContext } from './chrome'
+import { ScreenFrame } from './screen-frame'
+import { TabBar } from './tab-bar'
+import { useGoBack } from './use-go-back'
+import type { ReactNode } from 'react'
+import type { ScreenProps } from './screen-frame'
+
+interface HeaderProps extends Pick<
+  ScreenProps,
+  'title' | 'subtitle' | 'actions' | 'add'
+> {
+  large?: boolean
+  inverse?: boolean
+  onBack?: () => void
+  /** Drawn in place of the title and subtitle. */
+  heading?: ReactNode
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  actions,
+  add,
+  large,
+  inverse,
+  onBack,
+  heading,
+}: HeaderProps): ReactNode {
+  const t = useCommonText()
+  const isWide = useIsWide()
+  const tone = inverse ? 'inverse' : 'ink'
+  return (
+    <View
+      className={cn(
+        'flex-row items-center gap-1 py-2',
+        isWide ? 'min-h-[72px] pr-4' : 'min-h-16 pr-2',
+        onBack ? 'pl-1' : 'pl-4',
+      )}
+    >
+      {onBack && (
+        <IconButton
+          icon={inverse ? 'close' : 'chevron-back'}
+          tone={tone}
+          label={t(inverse ? 'close' : 'back')}
+          onPress={onBack}
+        />
+      )}
+      <View className="flex-1">
+        {heading ?? (
+          <>
+            <Heading
+              level={1}
+              variant={large ? 'title' : 'heading'}
+              tone={tone}
+              numberOfLines={2}
+            >
+              {title}
+            </Heading>
+            {subtitle ? (
+              <Text
+                variant="small"
+                tone={inverse ? 'inverse' : 'quiet'}
+                numberOfLines={2}
+              >
+                {subtitle}
+              </Text>
+            ) : null}
+          </>
+        )}
+      </View>
+      <View className={cn('flex-row items-center', isWide && 'gap-2')}>
+        {actions}
+        {add && isWide && <AddButton {...add} />}
+      </View>
+    </View>
+  )
+}
+
+/** One of the five tabs. */
+export function TabScreen({
+  heading,
+  ...screen
+}: ScreenProps & Pick<HeaderProps, 'heading'>): ReactNode {
+  const chrome = use(ChromeContext)
+  const isWide = useIsWide()
+  return (
+    <ScreenFrame
+      {...screen}
+      header={
+        <ScreenHeader
+          {...screen}
+          large
+          heading={heading}
+          actions={
+            <>
+              {screen.actions}
+              {!isWide && chrome.actions}
+            </>
+          }
+        />
+      }
+      bar={
+        !isWide && (
+          <>
+            {chrome.status}
+            <TabBar />
+          </>
+        )
+      }
+    />
+  )
+}
+
+/** A screen with a way back. It has none where the rail or a list beside it leads here. */
+export function StackScreen({
+  onBack,
+  ...screen
+}: ScreenProps & Pick<HeaderProps, 'onBack'>): ReactNode {
+  const { rail } = use(ChromeContext)
+  const isBesideList = use(BesideListContext)
+  const [path] = useState(usePathname())
+  const goBack = useGoBack()
+  const inRail =
+    useIsWide() &&
+    !isBesideList &&
+    rail.flat().some(({ href }) => href === path)
+  return (
+    <ScreenFrame
+      {...screen}
+      header={
+        <ScreenHeader
+          {...screen}
+          large={inRail}
+          onBack={onBack ?? (inRail || isBesideList ? undefined : goBack)}
+        />
+      }
+    />
+  )
+}

@@ -1,0 +1,78 @@
+import { usePathname } from 'expo-router'
+import { use } from 'react'
+import { ScrollView, View } from 'react-native'
+import { cn } from '@/lib/theme/cn'
+import { useKitText } from '../kit-text'
+import { Icon } from '../ui/icon'
+import { Text } from '../ui/text'
+import { Touchable } from '../ui/touchable'
+import { ChromeContext, destinationOf, iconOf, openDestination } from './chrome'
+import type { ReactNode } from 'react'
+
+export function SideRail({
+  title,
+  subtitle,
+}: {
+  title: string
+  subtitle: string
+}): ReactNode {
+  const t = useKitText()
+  const { rail, actions, status } = use(ChromeContext)
+  const open = destinationOf(rail.flat(), usePathname())
+  return (
+    <View
+      role="navigation"
+      aria-label={t('navigation')}
+      className="w-60 border-r border-line bg-canvas"
+    >
+      <View className="min-h-[72px] flex-row items-center gap-1 py-3 pl-5 pr-2">
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" tone="quiet" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </View>
+        {actions}
+      </View>
+      <ScrollView contentContainerClassName="px-2 pb-2">
+        {rail.map((group, index) => (
+          <View
+            key={index}
+            className={cn(index > 0 && 'mt-1.5 border-t border-line pt-1.5')}
+          >
+            {group.map((destination) => {
+              const isOpen = destination === open
+              return (
+                <Touchable
+                  key={destination.href}
+                  role="link"
+                  aria-current={isOpen ? 'page' : undefined}
+                  onPress={() => openDestination(destination)}
+                  className={cn(
+                    'min-h-11 flex-row items-center gap-3 rounded-control px-3',
+                    isOpen ? 'bg-brand-tint' : 'web:hover:bg-quiet-tint',
+                  )}
+                >
+                  <Icon
+                    name={iconOf(destination, isOpen)}
+                    tone={isOpen ? 'brand' : 'quiet'}
+                  />
+                  <Text
+                    variant={isOpen ? 'strong' : 'body'}
+                    tone={isOpen ? 'brand' : 'ink'}
+                    className="flex-1"
+                  >
+                    {destination.label}
+                  </Text>
+                </Touchable>
+              )
+            })}
+          </View>
+        ))}
+      </ScrollView>
+      {status}
+    </View>
+  )
+}

@@ -1,0 +1,51 @@
+import { usePathname } from 'expo-router'
+import { use } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useKitText } from '../kit-text'
+import { Icon } from '../ui/icon'
+import { Text } from '../ui/text'
+import { Touchable } from '../ui/touchable'
+import { ChromeContext, destinationOf, iconOf, openDestination } from './chrome'
+import type { ReactNode } from 'react'
+
+export function TabBar(): ReactNode {
+  const t = useKitText()
+  const { tabs } = use(ChromeContext)
+  const open = destinationOf(tabs, usePathname())
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <View
+      role="navigation"
+      aria-label={t('navigation')}
+      className="flex-row border-t border-line bg-paper"
+      style={{ paddingBottom: bottom }}
+    >
+      {tabs.map((tab) => {
+        const isOpen = tab === open
+        const tone = isOpen ? 'brand' : 'quiet'
+        return (
+          <Touchable
+            key={tab.href}
+            role="link"
+            aria-current={isOpen ? 'page' : undefined}
+            accessibilityState={{ selected: isOpen }}
+            onPress={() => openDestination(tab)}
+            className="min-h-14 flex-1 items-center justify-center gap-0.5"
+          >
+            <Icon name={iconOf(tab, isOpen)} size={22} tone={tone} />
+            <Text
+              variant="caption"
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              className="font-strong"
+            >
+              {tab.label}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}

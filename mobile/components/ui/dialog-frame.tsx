@@ -1,0 +1,113 @@
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useCommonText } from '@/lib/i18n'
+import { cn } from '@/lib/theme/cn'
+import { useIsWide } from '@/lib/theme/use-is-wide'
+import { IconButton } from './button'
+import { Heading, Text } from './text'
+import type { ReactNode } from 'react'
+
+export interface DialogProps {
+  title: string
+  subtitle?: string
+  onClose: () => void
+  /** Pinned under the content. */
+  footer?: ReactNode
+  /** False for content that scrolls itself, such as a list: it gets a tall, unpadded area. */
+  scroll?: boolean
+  size?: 'regular' | 'large'
+  children?: ReactNode
+}
+
+export function DialogFrame({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  scroll = true,
+  size = 'regular',
+  children,
+  overlay,
+}: DialogProps & { overlay?: ReactNode }): ReactNode {
+  const t = useCommonText()
+  const isWide = useIsWide()
+  const insets = useSafeAreaInsets()
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View
+          className={cn(
+            'flex-1 items-center bg-scrim',
+            isWide ? 'justify-center' : 'justify-end',
+          )}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            className="absolute inset-0 web:cursor-default"
+          />
+          <View
+            style={{ paddingBottom: isWide ? 8 : insets.bottom }}
+            className={cn(
+              'max-h-[88%] w-full overflow-hidden bg-paper',
+              isWide ? 'rounded-sheet px-2 pt-2' : 'rounded-t-sheet',
+              size === 'large' ? 'max-w-[760px]' : 'max-w-[520px]',
+              !scroll && 'h-[88%]',
+            )}
+          >
+            {!isWide && (
+              <View className="mt-2 h-1 w-10 self-center rounded-full bg-line-strong" />
+            )}
+            <View className="flex-row items-start gap-2 py-2 pl-4 pr-2">
+              <View className="min-h-11 flex-1 justify-center">
+                <Heading level={2} variant="sheet">
+                  {title}
+                </Heading>
+                {subtitle ? <Text tone="quiet">{subtitle}</Text> : null}
+              </View>
+              <IconButton
+                icon="close"
+                tone="quiet"
+                label={t('close')}
+                onPress={onClose}
+              />
+            </View>
+            {scroll ? (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                className="shrink grow-0 web:outline-none"
+                contentContainerClassName="gap-4 px-4 pb-4"
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View className="flex-1">{children}</View>
+            )}
+            {footer ? (
+              <View className="gap-2 border-t border-line px-4 py-3">
+                {footer}
+              </View>
+            ) : null}
+          </View>
+          {overlay}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}

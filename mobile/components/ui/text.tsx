@@ -1,0 +1,44 @@
+import { Text as NativeText } from 'react-native'
+import { cn } from '@/lib/theme/cn'
+import { inkClass } from '@/lib/theme/tones'
+import type { ReactNode } from 'react'
+import type { TextProps as NativeTextProps } from 'react-native'
+import type { InkTone } from '@/lib/theme/tones'
+
+const variants = {
+  title: 'font-strong text-title',
+  heading: 'font-strong text-heading',
+  sheet: 'font-strong text-sheet',
+  section: 'font-strong text-section',
+  strong: 'font-strong text-body',
+  body: 'font-sans text-body',
+  label: 'font-strong text-label',
+  small: 'font-sans text-label',
+  caption: 'font-sans text-caption',
+}
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants
+  tone?: InkTone
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  className,
+  ...props
+}: TextProps): ReactNode {
+  return (
+    <NativeText
+      className={cn(variants[variant], inkClass[tone], className)}
+      {...props}
+    />
+  )
+}
+
+export function Heading({
+  level,
+  ...props
+}: TextProps & { level: 1 | 2 | 3 }): ReactNode {
+  return <Text role="heading" aria-level={level} {...props} />
+}

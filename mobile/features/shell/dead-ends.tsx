@@ -1,0 +1,39 @@
+import { router } from 'expo-router'
+import { View } from 'react-native'
+import { EmptyState } from '@/components/data'
+import { Heading } from '@/components/ui'
+import { useCommonText } from '@/lib/i18n'
+import { useShellText } from './shell-text'
+import type { ErrorBoundaryProps } from 'expo-router'
+import type { ReactNode } from 'react'
+
+const centred = 'flex-1 items-center justify-center gap-4 bg-paper p-4'
+
+export function NotFoundScreen(): ReactNode {
+  const t = useShellText()
+  return (
+    <View role="main" className={centred}>
+      <Heading level={1} variant="heading">
+        {t('notFound')}
+      </Heading>
+      <EmptyState
+        message={t('notFoundHint')}
+        action={{ label: t('goHome'), onPress: () => router.replace('/') }}
+      />
+    </View>
+  )
+}
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const t = useShellText()
+  const common = useCommonText()
+  return (
+    <View role="alert" className={centred}>
+      <EmptyState
+        icon="alert-circle-outline"
+        message={t('crashed')}
+        action={{ label: common('retry'), onPress: retry }}
+      />
+    </View>
+  )
+}

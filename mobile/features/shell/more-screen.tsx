@@ -1,0 +1,39 @@
+import { router } from 'expo-router'
+import { Row, Section, ShortcutGrid } from '@/components/data'
+import { TabScreen } from '@/components/layout'
+import { iconOf } from '@/components/layout/chrome'
+import { useCommonText } from '@/lib/i18n'
+import { useHome, useProfile } from '@/lib/session'
+import { useMenus } from './menus'
+import { useShellText } from './shell-text'
+import type { ReactNode } from 'react'
+
+export function MoreScreen(): ReactNode {
+  const t = useShellText()
+  const common = useCommonText()
+  const profile = useProfile()
+  const home = useHome()
+  const { more } = useMenus()
+  return (
+    <TabScreen title={t('more')}>
+      <Row
+        icon="person-outline"
+        tone="brand"
+        title={profile.display_name}
+        subtitle={`${profile.client_name ?? common(`role.${profile.role}`)} · ${profile.office_name}`}
+        onPress={() => router.push(`${home}/settings`)}
+      />
+      {more.map(({ title, destinations }) => (
+        <Section key={title} title={title}>
+          <ShortcutGrid
+            items={destinations.map((destination) => ({
+              label: destination.label,
+              icon: iconOf(destination, false),
+              onPress: () => router.push(destination.href),
+            }))}
+          />
+        </Section>
+      ))}
+    </TabScreen>
+  )
+}

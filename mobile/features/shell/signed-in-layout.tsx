@@ -1,0 +1,68 @@
+import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router'
+import { useMemo, useState } from 'react'
+import { View } from 'react-native'
+import { ChromeContext } from '@/components/layout/chrome'
+import { SideRail } from '@/components/layout/side-rail'
+import { homeOf, useHome, useProfile, useSession } from '@/lib/session'
+import { AccountProvider } from '@/lib/session/account'
+import { accountKey } from '@/lib/session/session-store'
+import { useIsWide } from '@/lib/theme/use-is-wide'
+import { wantedAddress } from './landing'
+import { useMenus } from './menus'
+import type { ReactNode } from 'react'
+
+function Shell(): ReactNode {
+  const profile = useProfile()
+  const home = useHome()
+  const isWide = useIsWide()
+  const { tabs, rail } = useMenus()
+  const chrome = useMemo(() => ({ tabs, rail }), [tabs, rail])
+  const isTab = (routeName: string): boolean =>
+    tabs.some(
+      ({ href }) => href === `${home}/${routeName}`.replace(/\/index$/, ''),
+    )
+
+  return (
+    <ChromeContext value={chrome}>
+      <View className="flex-1 flex-row">
+        {isWide && (
+          <SideRail
+            title={profile.client_name ?? profile.office_name}
+            subtitle={profile.display_name}
+          />
+        )}
+        <View className="flex-1">
+          <Stack
+            screenOptions={({ route }) => ({
+              headerShown: false,
+              ...(isTab(route.name) && {
+                animation: 'none',
+                gestureEnabled: false,
+              }),
+            })}
+          />
+        </View>
+      </View>
+    </ChromeContext>
+  )
+}
+
+/** Guards one side of the app, and gives its screens the account and the navigation. */
+export function SignedInLayout({
+  side,
+}: {
+  side: '/office' | '/client'
+}): ReactNode {
+  const signedIn = useSession()
+  const address = useUnstableGlobalHref()
+  useState(() => wantedAddress.set(signedIn ? null : address))
+
+  if (!signedIn) return <Redirect href="/sign-in" />
+  if (homeOf(signedIn.profile) !== side)
+    return <Redirect href={homeOf(signedIn.profile)} />
+  return (
+    <AccountProvider key={accountKey(signedIn)} signedIn={signedIn}>
+      <Shell />
+    </AccountProvider>
+  )
+}

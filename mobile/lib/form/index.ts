@@ -1,0 +1,3 @@
+export { useUnsavedChanges } from './unsaved-changes'
+export { useForm } from './use-form'
+export type { FieldBinding, Form, FormStatus } from './use-form'

@@ -1,0 +1,7 @@
+export { useCommonText } from './common-text'
+export { defineText } from './define-text'
+export { errorMessage } from './error-message'
+export { setLanguage, useLanguage } from './language'
+export { today, useFormat } from './use-format'
+export type { Translate } from './define-text'
+export type { Format } from './use-format'

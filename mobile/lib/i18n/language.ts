@@ -1,0 +1,40 @@
+import { getLocales } from 'expo-localization'
+import { createInstance } from 'i18next'
+import { initReactI18next, useTranslation } from 'react-i18next'
+import { languages } from '@portal/contract/phrase'
+import { page } from '@/lib/device/page'
+import { secureStore } from '@/lib/device/secure-store'
+import type { Language } from '@portal/contract/phrase'
+
+const KEY = 'language'
+
+function startingLanguage(): Language {
+  const wanted = secureStore.get(KEY) ?? getLocales()[0].languageCode
+  return languages.find((language) => language === wanted) ?? 'tr'
+}
+
+export const i18n = createInstance()
+i18n.on('languageChanged', page.setLanguage)
+void i18n.use(initReactI18next).init({
+  lng: startingLanguage(),
+  resources: {},
+  initAsync: false,
+  showSupportNotice: false,
+  // React escapes what it draws.
+  interpolation: { escapeValue: false },
+  react: { useSuspense: false },
+})
+
+export function currentLanguage(): Language {
+  return i18n.language as Language
+}
+
+export function setLanguage(language: Language): void {
+  secureStore.set(KEY, language)
+  void i18n.changeLanguage(language)
+}
+
+export function useLanguage(): Language {
+  useTranslation()
+  return currentLanguage()
+}
