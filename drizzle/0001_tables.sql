@@ -179,6 +179,24 @@ CREATE TABLE "erasure_log" (
 );
 --> statement-breakpoint
 ALTER TABLE "erasure_log" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "document_exports" (
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "document_exports_document_id_user_id_client_id_pk" PRIMARY KEY("document_id","user_id","client_id")
+);
+--> statement-breakpoint
+ALTER TABLE "document_exports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "document_words" (
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"word" text collate "C" NOT NULL,
+	CONSTRAINT "document_words_document_id_word_pk" PRIMARY KEY("document_id","word")
+);
+--> statement-breakpoint
+ALTER TABLE "document_words" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
@@ -191,14 +209,42 @@ CREATE TABLE "documents" (
 	"mime" text NOT NULL,
 	"size_bytes" integer NOT NULL,
 	"sha256" text NOT NULL,
+	"origin" text DEFAULT 'client' NOT NULL,
 	"uploaded_by" uuid,
 	"uploaded_at" timestamp(3) with time zone NOT NULL,
 	"seen_by_office" boolean DEFAULT false NOT NULL,
+	"review" text DEFAULT 'pending' NOT NULL,
+	"reject_reason" text,
+	"preview" text DEFAULT 'pending' NOT NULL,
+	"page_count" integer,
+	"late" boolean DEFAULT false NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
 	CONSTRAINT "documents_office_id_id_unique" UNIQUE("office_id","id"),
-	CONSTRAINT "known_category" CHECK ("documents"."category" in ('receipt', 'invoice', 'bank_slip', 'certificate', 'other'))
+	CONSTRAINT "known_category" CHECK ("documents"."category" in ('receipt', 'invoice', 'bank_slip', 'certificate', 'other')),
+	CONSTRAINT "known_mime" CHECK ("documents"."mime" in ('image/jpeg', 'image/png', 'application/pdf')),
+	CONSTRAINT "known_origin" CHECK ("documents"."origin" in ('client', 'office', 'return')),
+	CONSTRAINT "known_review" CHECK ("documents"."review" in ('pending', 'accepted', 'rejected')),
+	CONSTRAINT "known_preview" CHECK ("documents"."preview" in ('pending', 'ready', 'locked', 'damaged'))
 );
 --> statement-breakpoint
 ALTER TABLE "documents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "storage_use" (
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"slot" smallint NOT NULL,
+	"bytes" bigint NOT NULL,
+	CONSTRAINT "storage_use_office_id_slot_pk" PRIMARY KEY("office_id","slot")
+);
+--> statement-breakpoint
+ALTER TABLE "storage_use" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "download_tickets" (
+	"ticket_hash" text PRIMARY KEY NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sealed_call" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "download_tickets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "invoices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
@@ -342,9 +388,14 @@ ALTER TABLE "client_officers" ADD CONSTRAINT "client_officers_client_id_fk" FORE
 ALTER TABLE "clients" ADD CONSTRAINT "clients_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("user_id") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_exports" ADD CONSTRAINT "document_exports_document_id_fk" FOREIGN KEY ("office_id","document_id") REFERENCES "public"."documents"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_exports" ADD CONSTRAINT "document_exports_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_words" ADD CONSTRAINT "document_words_document_id_fk" FOREIGN KEY ("office_id","document_id") REFERENCES "public"."documents"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_request_id_fk" FOREIGN KEY ("office_id","request_id") REFERENCES "public"."document_requests"("office_id","id") ON DELETE set null ("request_id") ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_fk" FOREIGN KEY ("office_id","uploaded_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("uploaded_by") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "storage_use" ADD CONSTRAINT "storage_use_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "download_tickets" ADD CONSTRAINT "download_tickets_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -376,7 +427,17 @@ CREATE INDEX "chat_messages_user_id_position_index" ON "chat_messages" USING btr
 CREATE INDEX "client_officers_client_id_index" ON "client_officers" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "clients_office_id_archived_sort_key_id_index" ON "clients" USING btree ("office_id","archived","sort_key","id");--> statement-breakpoint
 CREATE INDEX "deletion_requests_office_id_created_at_id_index" ON "deletion_requests" USING btree ("office_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "document_words_by_word" ON "document_words" USING btree ("office_id","word","client_id","document_id");--> statement-breakpoint
+CREATE INDEX "documents_office_id_uploaded_at_id_index" ON "documents" USING btree ("office_id","uploaded_at","id");--> statement-breakpoint
+CREATE INDEX "documents_office_id_period_uploaded_at_id_index" ON "documents" USING btree ("office_id","period","uploaded_at","id");--> statement-breakpoint
 CREATE INDEX "documents_client_id_uploaded_at_id_index" ON "documents" USING btree ("client_id","uploaded_at","id");--> statement-breakpoint
+CREATE INDEX "documents_client_id_period_category_index" ON "documents" USING btree ("client_id","period","category");--> statement-breakpoint
+CREATE INDEX "documents_client_id_sha256_index" ON "documents" USING btree ("client_id","sha256");--> statement-breakpoint
+CREATE INDEX "documents_request_id_index" ON "documents" USING btree ("request_id") WHERE request_id is not null;--> statement-breakpoint
+CREATE INDEX "documents_waiting" ON "documents" USING btree ("client_id","uploaded_at","id") WHERE review = 'pending' and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "documents_not_accepted" ON "documents" USING btree ("office_id","review","uploaded_at","id") WHERE review <> 'accepted';--> statement-breakpoint
+CREATE INDEX "documents_unseen" ON "documents" USING btree ("office_id","client_id") WHERE not seen_by_office and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "documents_in_trash" ON "documents" USING btree ("office_id","deleted_at","id") WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX "invoices_office_id_date_id_index" ON "invoices" USING btree ("office_id","date","id");--> statement-breakpoint
 CREATE INDEX "invoices_client_id_date_id_index" ON "invoices" USING btree ("client_id","date","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
@@ -409,7 +470,16 @@ CREATE POLICY "allow_update" ON "deletion_requests" AS PERMISSIVE FOR UPDATE TO 
 CREATE POLICY "allow_delete" ON "deletion_requests" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid)));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "erasure_log" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "erasure_log" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
-CREATE POLICY "allow_all" ON "documents" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "document_exports" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "document_words" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "document_words" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "document_words" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))) and (select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff'))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "documents" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) or deleted_at is null)));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "documents" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) or origin = 'client' and review = 'pending' and not seen_by_office)));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "documents" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))) and (select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff'))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "documents" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or origin = 'client' and review = 'pending' and not seen_by_office)));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "storage_use" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "download_tickets" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "invoices" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "notifications" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "notifications" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint

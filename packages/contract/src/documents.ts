@@ -41,7 +41,7 @@ export const clientDocument = z.object({
   sha256: z.string(),
   origin: z.enum(origins),
   uploaded_by: z.string().nullable(),
-  uploaded_at: z.date(),
+  uploaded_at: z.string(),
   seen_by_office: z.boolean(),
   review: z.enum(reviews),
   reject_reason: z.string().nullable(),
@@ -49,7 +49,7 @@ export const clientDocument = z.object({
   page_count: z.number().nullable(),
   duplicate: z.boolean().describe('This client sent the same bytes earlier'),
   late: z.boolean().describe('Its request was closed when it arrived'),
-  deleted_at: z.date().nullable(),
+  deleted_at: z.string().nullable(),
 })
 export type ClientDocument = z.infer<typeof clientDocument>
 
@@ -208,7 +208,7 @@ export const inboxEntry = z.object({
   client_name: z.string(),
   waiting: z.number(),
   unseen: z.number(),
-  last_uploaded_at: z.date(),
+  last_uploaded_at: z.string(),
   latest: z.array(clientDocument.pick({ id: true, mime: true, preview: true })),
 })
 export type InboxEntry = z.infer<typeof inboxEntry>
@@ -318,4 +318,9 @@ export const noPreview = refusal(404, 'no_preview', (why: PreviewState) =>
 export const archiveTooLarge = refusal(413, 'archive_too_large', {
   en: `A ZIP holds at most ${MAX_ARCHIVE_FILES} files. Choose a period or a client.`,
   tr: `Bir ZIP en çok ${MAX_ARCHIVE_FILES} dosya alır. Dönem ya da mükellef seçin.`,
+})
+
+export const fileLost = refusal(410, 'file_lost', {
+  en: "This file is missing from the server's storage. The office can restore it from a backup.",
+  tr: 'Bu dosya sunucunun deposunda bulunamadı. Büro dosyayı yedekten geri yükleyebilir.',
 })

@@ -15,7 +15,7 @@ export const createDownloadTicket = route({
       .regex(/^\/[!-~]*$/)
       .describe('A route that gives a file, with its query string'),
   }),
-  reply: z.object({ path: z.string(), expires_at: z.date() }),
+  reply: z.object({ path: z.string(), expires_at: z.string() }),
   status: 201,
 })
 

@@ -1,19 +1,33 @@
+import { sql } from 'drizzle-orm'
 import {
+  bigint,
   boolean,
   index,
   integer,
   pgTable,
+  primaryKey,
+  smallint,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core'
+import {
+  origins,
+  previews,
+  reviews,
+  storedTypes,
+} from '@portal/contract/documents'
 import { categories } from '@portal/contract/enums'
-import { instant, oneOf } from '../columns'
+import { byteOrderedText, instant, oneOf } from '../columns'
 import { officeId, refersTo } from '../office-keys'
-import { allow, reaches } from '../policies'
+import { IS_OFFICE, IS_OWNER, ME, allow, reaches } from '../policies'
 import { clients } from './clients'
+import { belongsToOffice } from './offices'
 import { profiles } from './people'
 import { documentRequests } from './requests'
+
+/** All that a client may add or take back. */
+const UNSEEN_UPLOAD = `origin = 'client' and review = 'pending' and not seen_by_office`
 
 export const documents = pgTable(
   'documents',
@@ -26,20 +40,109 @@ export const documents = pgTable(
     period: text(),
     file_key: text().notNull(),
     file_name: text().notNull(),
-    mime: text().notNull(),
+    mime: text({ enum: storedTypes }).notNull(),
     size_bytes: integer().notNull(),
     sha256: text().notNull(),
+    origin: text({ enum: origins }).notNull().default('client'),
     uploaded_by: uuid(),
     uploaded_at: instant().notNull(),
     seen_by_office: boolean().notNull().default(false),
+    review: text({ enum: reviews }).notNull().default('pending'),
+    reject_reason: text(),
+    preview: text({ enum: previews }).notNull().default('pending'),
+    page_count: integer(),
+    late: boolean().notNull().default(false),
+    deleted_at: instant(),
   },
   (t) => [
     unique().on(t.office_id, t.id),
+    index().on(t.office_id, t.uploaded_at, t.id),
+    index().on(t.office_id, t.period, t.uploaded_at, t.id),
     index().on(t.client_id, t.uploaded_at, t.id),
+    index().on(t.client_id, t.period, t.category),
+    index().on(t.client_id, t.sha256),
+    index()
+      .on(t.request_id)
+      .where(sql`request_id is not null`),
+    index('documents_waiting')
+      .on(t.client_id, t.uploaded_at, t.id)
+      .where(sql`review = 'pending' and deleted_at is null`),
+    index('documents_not_accepted')
+      .on(t.office_id, t.review, t.uploaded_at, t.id)
+      .where(sql`review <> 'accepted'`),
+    index('documents_unseen')
+      .on(t.office_id, t.client_id)
+      .where(sql`not seen_by_office and deleted_at is null`),
+    index('documents_in_trash')
+      .on(t.office_id, t.deleted_at, t.id)
+      .where(sql`deleted_at is not null`),
     refersTo(t, t.client_id, clients),
     refersTo(t, t.request_id, documentRequests, 'unlink'),
     refersTo(t, t.uploaded_by, profiles, 'unlink'),
     oneOf(t.category, categories),
-    allow('all', reaches()),
+    oneOf(t.mime, storedTypes),
+    oneOf(t.origin, origins),
+    oneOf(t.review, reviews),
+    oneOf(t.preview, previews),
+    allow('select', `${reaches()} and (${IS_OFFICE} or deleted_at is null)`),
+    allow('insert', `${reaches()} and (${IS_OFFICE} or ${UNSEEN_UPLOAD})`),
+    allow('update', `${reaches()} and ${IS_OFFICE}`),
+    allow('delete', `${reaches()} and (${IS_OWNER} or ${UNSEEN_UPLOAD})`),
+  ],
+)
+
+/** The words of names and PDFs. Unlike `@@`, a range of words can use its index under row security. */
+export const documentWords = pgTable(
+  'document_words',
+  {
+    office_id: officeId(),
+    client_id: uuid().notNull(),
+    document_id: uuid().notNull(),
+    word: byteOrderedText().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.document_id, t.word] }),
+    index('document_words_by_word').on(
+      t.office_id,
+      t.word,
+      t.client_id,
+      t.document_id,
+    ),
+    refersTo(t, t.document_id, documents),
+    allow('select', reaches()),
+    allow('insert', reaches()),
+    allow('update', `${reaches()} and ${IS_OFFICE}`),
+  ],
+)
+
+/** Who has had which document in a finished ZIP, under which client. */
+export const documentExports = pgTable(
+  'document_exports',
+  {
+    office_id: officeId(),
+    client_id: uuid().notNull(),
+    document_id: uuid().notNull(),
+    user_id: uuid().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.document_id, t.user_id, t.client_id] }),
+    refersTo(t, t.document_id, documents),
+    refersTo(t, t.user_id, profiles),
+    allow('all', `user_id = ${ME} and ${reaches()}`),
+  ],
+)
+
+/** An office's bytes, kept by a trigger. They are spread over slots, so that uploads do not queue for one row. */
+export const storageUse = pgTable(
+  'storage_use',
+  {
+    office_id: officeId(),
+    slot: smallint().notNull(),
+    bytes: bigint({ mode: 'number' }).notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.office_id, t.slot] }),
+    belongsToOffice(t),
+    allow('select', IS_OWNER),
   ],
 )

@@ -1,0 +1,38 @@
+import { sql } from 'drizzle-orm'
+import { arrayOf, found } from '#/db/queries'
+import { documents } from '#/db/schema/documents'
+import { matching } from './document-filter-sql'
+import { MAX_ARCHIVE_FILES } from '@portal/contract/documents'
+import type { ArchiveFilter, ArchiveSize } from '@portal/contract/documents'
+import type { UserScope } from '#/db/scope'
+
+/** Counts no further than one past the limit of a ZIP. */
+export async function measure(
+  scope: UserScope,
+  filter: ArchiveFilter,
+): Promise<ArchiveSize['all']> {
+  const chosen = scope.db
+    .select({ size: documents.size_bytes })
+    .from(documents)
+    .where(await matching(scope, filter))
+    .limit(MAX_ARCHIVE_FILES + 1)
+    .as('chosen')
+  return found(
+    await scope.db
+      .select({
+        files: sql`count(*)`.mapWith(Number),
+        bytes: sql`coalesce(sum(${chosen.size}), 0)`.mapWith(Number),
+      })
+      .from(chosen),
+  )
+}
+
+export async function recordExported(
+  { db, caller }: UserScope,
+  ids: ReadonlyArray<string>,
+): Promise<void> {
+  await db.execute(sql`
+    insert into document_exports (user_id, document_id, client_id)
+    select ${caller.user_id}, id, client_id from documents where id = any(${arrayOf(ids, 'uuid')})
+    on conflict do nothing`)
+}

@@ -1,0 +1,153 @@
+import { and, count, desc, eq, getTableColumns, sql } from 'drizzle-orm'
+import { z } from 'zod'
+import { id, instant } from '@portal/contract/fields'
+import { readCursor, toPage } from '#/db/paging'
+import { prepared } from '#/db/prepared'
+import { found, isAnyId } from '#/db/queries'
+import { documents } from '#/db/schema/documents'
+import { matching } from './document-filter-sql'
+import type { SQL } from 'drizzle-orm'
+import type { ArchiveFilter, Shelf } from '@portal/contract/documents'
+import type { Page, PageQuery } from '@portal/contract/paging'
+import type { Scope } from '#/db/scope'
+
+export type DocumentRow = typeof documents.$inferSelect
+export type NewDocument = typeof documents.$inferInsert
+export type FullDocument = DocumentRow & {
+  client_name: string
+  duplicate: boolean
+}
+
+// Sub-selects, so that they run for the rows of a page and not for all that match.
+const fullColumns = {
+  ...getTableColumns(documents),
+  client_name: sql<string>`(select c.name from clients c where c.id = documents.client_id)`,
+  duplicate: sql<boolean>`exists (
+    select from documents earlier
+    where earlier.client_id = documents.client_id and earlier.sha256 = documents.sha256
+      and earlier.deleted_at is null
+      and (earlier.uploaded_at, earlier.id) < (documents.uploaded_at, documents.id))`,
+}
+
+const cursorKey = z.tuple([instant, id])
+
+export async function pageDocuments(
+  scope: Scope,
+  filter: ArchiveFilter,
+  { cursor, limit }: PageQuery,
+): Promise<Page<FullDocument>> {
+  const after = readCursor(cursor, cursorKey)
+  const time = filter.deleted ? 'deleted_at' : 'uploaded_at'
+  const rows = await scope.db
+    .select(fullColumns)
+    .from(documents)
+    .where(
+      and(
+        await matching(scope, filter),
+        after &&
+          sql`(${documents[time]}, ${documents.id}) < (${new Date(after[0])}, ${after[1]})`,
+      ),
+    )
+    .orderBy(desc(documents[time]), desc(documents.id))
+    .limit(limit + 1)
+  return toPage(rows, limit, (row) => [row[time], row.id])
+}
+
+const selectById = prepared((db) =>
+  db
+    .select(fullColumns)
+    .from(documents)
+    .where(eq(documents.id, sql.placeholder('documentId'))),
+)
+
+export async function readDocument(
+  scope: Scope,
+  documentId: string,
+): Promise<FullDocument> {
+  return found(await selectById(scope, { documentId }))
+}
+
+export function findDocuments(
+  { db }: Scope,
+  ids: ReadonlyArray<string>,
+): Promise<Array<DocumentRow>> {
+  return db.select().from(documents).where(isAnyId(documents.id, ids))
+}
+
+/** In one order, so that two bulk calls cannot deadlock. */
+export function lockDocuments(
+  { db }: Scope,
+  where: SQL | undefined,
+): Promise<Array<DocumentRow>> {
+  return db
+    .select()
+    .from(documents)
+    .where(where)
+    .orderBy(documents.id)
+    .for('no key update')
+}
+
+export function lockByIds(
+  scope: Scope,
+  ids: ReadonlyArray<string>,
+): Promise<Array<DocumentRow>> {
+  return lockDocuments(scope, isAnyId(documents.id, ids))
+}
+
+export async function insertDocuments(
+  { db }: Scope,
+  rows: Array<NewDocument>,
+): Promise<void> {
+  await db.insert(documents).values(rows)
+}
+
+export async function changeDocuments(
+  { db }: Scope,
+  rows: ReadonlyArray<{ id: string }>,
+  changes: Partial<DocumentRow>,
+): Promise<void> {
+  const ids = rows.map((row) => row.id)
+  await db.update(documents).set(changes).where(isAnyId(documents.id, ids))
+}
+
+export async function countByShelf(
+  { db }: Scope,
+  clientId: string,
+): Promise<Array<{ shelf: Shelf; files: number }>> {
+  return db
+    .select({
+      shelf: sql<Shelf>`case when origin = 'return' then 'return' else category end`,
+      files: count(),
+    })
+    .from(documents)
+    .where(and(eq(documents.client_id, clientId), sql`deleted_at is null`))
+    .groupBy(sql`1`)
+}
+
+export async function newestCertificate(
+  { db }: Scope,
+  clientId: string,
+): Promise<FullDocument | null> {
+  const [newest] = await db
+    .select(fullColumns)
+    .from(documents)
+    .where(
+      and(
+        eq(documents.client_id, clientId),
+        sql`category = 'certificate' and origin <> 'return' and review <> 'rejected' and deleted_at is null`,
+      ),
+    )
+    .orderBy(desc(documents.uploaded_at), desc(documents.id))
+    .limit(1)
+  return newest ?? null
+}
+
+export async function storesMoreThan(
+  { db }: Scope,
+  bytes: number,
+): Promise<boolean> {
+  const { rows } = await db.execute<{ exceeded: boolean }>(
+    sql`select office_stores_more_than(${bytes}) as exceeded`,
+  )
+  return found(rows).exceeded
+}

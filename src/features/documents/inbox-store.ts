@@ -1,0 +1,77 @@
+import { and, eq, lte, sql } from 'drizzle-orm'
+import { z } from 'zod'
+import { id, text } from '@portal/contract/fields'
+import { readCursor, toPage } from '#/db/paging'
+import { clients } from '#/db/schema/clients'
+import { documents } from '#/db/schema/documents'
+import { WAITING } from './document-filter-sql'
+import { lockDocuments } from './document-store'
+import type { InboxEntry } from '@portal/contract/documents'
+import type { Page, PageQuery } from '@portal/contract/paging'
+import type { Scope } from '#/db/scope'
+import type { DocumentRow } from './document-store'
+
+const cursorKey = z.tuple([text(1000), id])
+
+/** Names come first and counts after, so that only a page's clients are counted. */
+export async function pageInbox(
+  { db }: Scope,
+  { cursor, limit }: PageQuery,
+): Promise<Page<InboxEntry>> {
+  const after = readCursor(cursor, cursorKey)
+  const theirs = sql`documents d where d.client_id = senders.id and ${WAITING}`
+  const senders = db
+    .select({ id: clients.id, name: clients.name, sort_key: clients.sort_key })
+    .from(clients)
+    .where(
+      and(
+        sql`exists (select from documents d where d.client_id = clients.id and ${WAITING} offset 0)`,
+        after && sql`(sort_key, id) > (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(clients.sort_key, clients.id)
+    .limit(limit + 1)
+    .as('senders')
+  const rows = await db
+    .select({
+      client_id: senders.id,
+      client_name: senders.name,
+      sort_key: senders.sort_key,
+      waiting: sql<number>`totals.waiting`,
+      unseen: sql<number>`totals.unseen`,
+      last_uploaded_at: sql`totals.newest`.mapWith(documents.uploaded_at),
+      latest: sql<InboxEntry['latest']>`(
+        select json_agg(newest) from (
+          select d.id, d.mime, d.preview from ${theirs}
+          order by d.uploaded_at desc, d.id desc limit 4) newest)`,
+    })
+    .from(senders)
+    .crossJoinLateral(
+      sql`(select count(*)::int as waiting, (count(*) filter (where not seen_by_office))::int as unseen,
+        max(uploaded_at) as newest from ${theirs}) totals`,
+    )
+    .orderBy(senders.sort_key, senders.id)
+  return toPage(rows, limit, (row) => [row.sort_key, row.client_id])
+}
+
+/** Files that nobody at the office has opened, exported or reviewed. */
+export function countNewUploads({ db }: Scope): Promise<number> {
+  return db.$count(documents, sql`not seen_by_office and deleted_at is null`)
+}
+
+export function lockWaiting(
+  scope: Scope,
+  clientId: string,
+  until: string | undefined,
+): Promise<Array<DocumentRow>> {
+  return lockDocuments(
+    scope,
+    and(
+      eq(documents.client_id, clientId),
+      WAITING,
+      until
+        ? lte(documents.uploaded_at, new Date(until).toISOString())
+        : undefined,
+    ),
+  )
+}
