@@ -58,6 +58,8 @@ const importRow = z.object({
   status: z.enum(importStatuses),
   name: z.string(),
   number: z.string(),
+  /** Of a client that was there before. */
+  client_id: z.string().optional(),
   kind: z.enum(clientKinds).optional(),
   book_type: z.enum(bookTypes).optional(),
   /** Whether a default gave the book type. */

@@ -7,12 +7,14 @@ import {
   readClientIds,
   readTaxOffices,
 } from './client-store'
+import { serveClientLists } from './import/import-router'
 import type { Feature } from '#/integrations/feature'
 
 export const clientsFeature: Feature = {
   name: 'clients',
-  routes(router) {
+  routes(router, services) {
     const { serve } = router
+    serveClientLists(router, services)
     serve(api.listClients, ({ scope, query }) => pageClients(scope, query))
     serve(api.listClientIds, async ({ scope, query }) => ({
       ids: await readClientIds(scope, query),

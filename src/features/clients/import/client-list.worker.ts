@@ -2,12 +2,15 @@ import { readFile } from 'node:fs/promises'
 import { noNumberColumn } from '@portal/contract/client-import'
 import { emptySheet, sheetLimits, tooManyRows } from '@portal/contract/sheets'
 import { readSheets } from '#/integrations/sheets/read-sheets'
+import { writeSheet } from '#/integrations/sheets/write-sheet'
 import { findLayout, hasNumberColumn } from './find-columns'
 import { readRow } from './read-row'
 import type {
   ImportColumn,
   ImportOptions,
 } from '@portal/contract/client-import'
+import type { SheetFormat } from '@portal/contract/sheets'
+import type { Table } from '#/integrations/sheets/write-sheet'
 import type { ListedClient } from './read-row'
 
 export interface ClientList {
@@ -27,4 +30,11 @@ export async function readClientList(input: {
   }
   if (rows.length === 0) throw emptySheet()
   return { columns, clients: rows.map((row) => readRow(row, columns)) }
+}
+
+export function writeClientList(input: {
+  format: SheetFormat
+  table: Table
+}): Promise<Uint8Array> {
+  return writeSheet(input.format, input.table)
 }

@@ -27,7 +27,7 @@ function describeRow(planned: PlannedRow, language: Language): ImportRow {
     from: cellWriters[field](planned.before, language) ?? '',
     to: cellWriters[field](planned.client, language) ?? '',
   }))
-  return { ...described, changes }
+  return { ...described, client_id: planned.client.id, changes }
 }
 
 export function describePlan(

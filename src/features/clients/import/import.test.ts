@@ -1,0 +1,310 @@
+import { existsSync, readFileSync } from 'node:fs'
+import { describe, expect, test } from 'vitest'
+import { makeTaxNo } from '@portal/domain/tax-numbers'
+import { readSheets } from '#/integrations/sheets/read-sheets'
+import { createOffice } from '#/testing/builders'
+import { formOf } from '#/testing/http-caller'
+import { useServer } from '#/testing/use-server'
+
+const server = await useServer()
+const SAMPLES = '../shared/samples/register'
+const [A, B, C] = [1, 2, 3].map(makeTaxNo)
+const TCKN = '10000000146'
+
+const send = (caller, file, { dryRun = false, ...fields } = {}) =>
+  caller.post(
+    `/clients/import?dry_run=${dryRun}`,
+    formOf(fields, ['liste', Array.isArray(file) ? file.join('\r\n') : file]),
+  )
+
+async function register(caller) {
+  const { body } = await caller.get('/clients')
+  const replies = await Promise.all(
+    body.items.map(({ id }) => caller.get(`/clients/${id}`)),
+  )
+  return replies.map((reply) => reply.body)
+}
+
+describe.skipIf(!existsSync(SAMPLES))('the sample lists', () => {
+  test.each(['luca-style.xlsx', 'turkish-excel.csv'])('%s', async (name) => {
+    const expected = JSON.parse(
+      readFileSync(`${SAMPLES}/expected.json`, 'utf8'),
+    )[name]
+    const { owner } = await createOffice(server)
+    const { body } = await send(owner, readFileSync(`${SAMPLES}/${name}`))
+    expect(
+      Object.fromEntries(body.errors.map(({ row, message }) => [row, message])),
+    ).toEqual(expected.errors)
+    const clients = await register(owner)
+    expect(clients).toHaveLength(expected.clients.length)
+    for (const client of expected.clients) {
+      expect(clients).toContainEqual(
+        expect.objectContaining({ tax_no: null, national_id: null, ...client }),
+      )
+    }
+  })
+})
+
+describe('importing', () => {
+  const list = [
+    'Müşteri listesi',
+    '',
+    'Ünvan;Vergi No',
+    `Ada;${A}`,
+    `Gül;${TCKN}`,
+    'Bozuk;1234567891',
+    'Numarasız;',
+    `Ada şube;${A}`,
+    `;${B}`,
+  ]
+
+  test('a preview says what would happen and saves nothing', async () => {
+    const { owner } = await createOffice(server)
+    const { body } = await send(owner, list, { dryRun: true })
+    expect(body).toMatchObject({ created: 2, updated: 0 })
+    expect(body.rows).toMatchObject([
+      {
+        row: 4,
+        status: 'new',
+        kind: 'company',
+        book_type: 'balance_sheet',
+        defaulted: true,
+      },
+      { row: 5, status: 'new', kind: 'person', book_type: 'business_account' },
+      {
+        row: 6,
+        status: 'faulty',
+        name: 'Bozuk',
+        number: '1234567891',
+        message: 'tax number invalid',
+      },
+      { row: 7, message: 'no number' },
+      { row: 8, message: 'same number as row 4' },
+      { row: 9, message: 'no name' },
+    ])
+    expect(await register(owner)).toEqual([])
+  })
+
+  test('defaults fill new clients, and a second run changes nothing', async () => {
+    const { owner } = await createOffice(server)
+    await send(owner, list, {
+      person_book_type: 'simplified',
+      track_from: '2026-06',
+    })
+    const clients = await register(owner)
+    expect(clients).toMatchObject([
+      { name: 'Ada', book_type: 'balance_sheet', track_from: '2026-06' },
+      { name: 'Gül', book_type: 'simplified' },
+    ])
+    const again = await send(owner, list, {
+      company_book_type: 'none',
+      track_from: '2025-01',
+    })
+    expect(again.body).toMatchObject({ created: 0, updated: 0, unchanged: 2 })
+    expect(await register(owner)).toEqual(clients)
+  })
+
+  test('the same list twice at once adds its clients once', async () => {
+    const { owner } = await createOffice(server)
+    const replies = await Promise.all([send(owner, list), send(owner, list)])
+    expect(replies.map(({ body }) => body.created).sort()).toEqual([0, 2])
+  })
+
+  test('a filled cell updates and a blank one erases nothing', async () => {
+    const { owner } = await createOffice(server)
+    await send(owner, [
+      'Ünvan;VKN;Telefon;E-posta;Ortaklar;Yöneticiler;Not',
+      `Ada;${A};0212 000 00 00;a@example.com;Can %100;Ece;Eski`,
+    ])
+    const { body } = await send(owner, [
+      'VKN;Telefon;E-posta;Ortaklar',
+      `${A};;b@example.com;Efe %50`,
+    ])
+    expect(body.rows[0].changes).toEqual([
+      { field: 'email', from: 'a@example.com', to: 'b@example.com' },
+      { field: 'partners', from: 'Can %100', to: 'Efe %50' },
+    ])
+    expect(await register(owner)).toMatchObject([
+      {
+        name: 'Ada',
+        phone: '0212 000 00 00',
+        email: 'b@example.com',
+        notes: 'Eski',
+        version: 2,
+        officers: [{ full_name: 'Efe' }, { full_name: 'Ece' }],
+      },
+    ])
+  })
+
+  test('a row never replaces a number or joins two clients', async () => {
+    const office = await createOffice(server)
+    await office.addClient({
+      name: 'Gül',
+      kind: 'person',
+      tax_no: A,
+      national_id: TCKN,
+    })
+    await office.addClient({ name: 'Can', kind: 'person', tax_no: B })
+    const { body } = await send(office.owner, [
+      'Ad;VKN;TCKN',
+      `X;${C};${TCKN}`,
+      `Y;${B};${TCKN}`,
+      `Gül;${A};`,
+      `Z;;${TCKN}`,
+    ])
+    expect(body.errors).toEqual([
+      {
+        row: 2,
+        message:
+          'one of its numbers belongs to Gül, whose other number differs',
+      },
+      { row: 3, message: 'this number is already registered to Gül' },
+      { row: 5, message: 'same number as row 4' },
+    ])
+  })
+
+  test("staff get their new clients, and learn nothing of a colleague's", async () => {
+    const office = await createOffice(server)
+    const hidden = await office.addClient({
+      name: 'Gizli',
+      tax_no: A,
+      phone: '0212 999 99 99',
+    })
+    const staff = await office.addStaff()
+    const { body } = await send(staff, [
+      'Ünvan;VKN;Ortaklar',
+      `Deneme;${A};`,
+      `Yeni;${B};Can`,
+    ])
+    expect(body.errors).toEqual([
+      { row: 2, message: 'this number is already registered in the office' },
+    ])
+    expect(JSON.stringify(body)).not.toMatch(
+      new RegExp(`Gizli|999 99|${hidden.id}`),
+    )
+    expect(await register(staff)).toMatchObject([
+      { name: 'Yeni', officers: [{ full_name: 'Can' }] },
+    ])
+    expect((await office.owner.get(`/clients/${hidden.id}`)).body.name).toBe(
+      'Gizli',
+    )
+  })
+
+  test('unknown columns are offered for matching by hand', async () => {
+    const { owner } = await createOffice(server)
+    const file = ['Sıra;Kim;Kod', `1;Ada;${A}`]
+    const refused = await send(owner, file)
+    expect(refused.status).toBe(422)
+    expect(refused.body.columns[2]).toEqual({
+      title: 'Kod',
+      sample: A,
+      field: null,
+    })
+    expect(
+      (await send(owner, file, { columns: ',name,tax_no' })).body.created,
+    ).toBe(1)
+    expect((await send(owner, file, { columns: 'role' })).status).toBe(422)
+  })
+
+  test(
+    '20,000 rows are read and one more is refused',
+    { timeout: 120_000 },
+    async () => {
+      const { owner } = await createOffice(server)
+      const rows = (count) => [
+        'Ünvan;VKN',
+        ...Array.from({ length: count }, (_, n) => `M ${n};${makeTaxNo(n)}`),
+      ]
+      expect(
+        (await send(owner, rows(20_000), { dryRun: true })).body.created,
+      ).toBe(20_000)
+      expect((await send(owner, rows(20_001))).status).toBe(413)
+    },
+  )
+
+  test('an old workbook is told to be saved as xlsx', async () => {
+    const { owner } = await createOffice(server)
+    const { status, body } = await send(
+      owner,
+      Buffer.from('d0cf11e0a1b11ae1', 'hex'),
+    )
+    expect([status, body.message]).toEqual([
+      415,
+      expect.stringContaining('.xlsx'),
+    ])
+  })
+})
+
+describe.each(['csv', 'xlsx'])('exporting as %s', (format) => {
+  const awkward = [
+    {
+      name: '=HYPERLINK("x"); Işık',
+      tax_no: '0012345672',
+      tax_office: 'Şişli',
+      nace_code: '10.11.01',
+      book_type: 'none',
+      phone: '+90 532 000 00 01',
+      email: 'a@example.com',
+      notes: '- ilk satır\n- ikinci, "son"',
+      track_from: '2026-03',
+      officers: [
+        { full_name: 'Ali Ak', role: 'partner', share_pct: 33.3333 },
+        { full_name: 'Gül Ak', role: 'partner' },
+        { full_name: 'Ali Ak', role: 'manager' },
+      ],
+    },
+    { name: 'Çağrı', national_id: TCKN, tax_no: A, book_type: 'simplified' },
+  ]
+  const withoutIds = (clients) =>
+    JSON.stringify(clients, (key, value) =>
+      ['id', 'office_id'].includes(key) ? undefined : value,
+    )
+
+  test.each(['tr', 'en'])(
+    'in %s imports back unchanged, also into another office',
+    async (language) => {
+      const { owner } = await createOffice(server)
+      for (const client of awkward) await owner.post('/clients', client)
+      const { bytes } = await owner.get(`/clients/export?format=${format}`, {
+        'accept-language': language,
+      })
+      expect((await send(owner, bytes)).body).toMatchObject({
+        created: 0,
+        updated: 0,
+        unchanged: 2,
+        errors: [],
+      })
+
+      const other = await createOffice(server)
+      await send(other.owner, bytes)
+      expect(withoutIds(await register(other.owner))).toBe(
+        withoutIds(await register(owner)),
+      )
+    },
+  )
+
+  test("holds only the caller's clients that match the filter", async () => {
+    const office = await createOffice(server)
+    const [ada, can] = [
+      await office.addClient({ name: 'Ada' }),
+      await office.addClient({ name: 'Can' }),
+    ]
+    await office.addClient({ name: 'Ada Gizli' })
+    const staff = await office.addStaff([ada, can])
+    const [rows] = await readSheets(
+      (await staff.get(`/clients/export?format=${format}&q=ada`)).bytes,
+    )
+    expect(rows.map(({ cells }) => cells[0])).toEqual(['Name', 'Ada'])
+  })
+
+  test('the template is a header that the import knows', async () => {
+    const { owner } = await createOffice(server)
+    const [[header, ...rest]] = await readSheets(
+      (await owner.get(`/clients/import/template?format=${format}`)).bytes,
+    )
+    expect(rest).toEqual([])
+    const { body } = await send(owner, [header.cells.join(';'), `Ada;;;${A}`])
+    expect(body.created).toBe(1)
+    expect(body.columns.filter(({ field }) => !field)).toEqual([])
+  })
+})
