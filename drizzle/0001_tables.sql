@@ -262,6 +262,16 @@ CREATE TABLE "invoices" (
 );
 --> statement-breakpoint
 ALTER TABLE "invoices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "mail_outbox" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"sealed_mail" text NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp(3) with time zone NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "mail_outbox" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
@@ -397,6 +407,7 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_fk" FOREIGN KEY ("
 ALTER TABLE "storage_use" ADD CONSTRAINT "storage_use_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "download_tickets" ADD CONSTRAINT "download_tickets_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_logins" ADD CONSTRAINT "client_logins_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -440,6 +451,7 @@ CREATE INDEX "documents_unseen" ON "documents" USING btree ("office_id","client_
 CREATE INDEX "documents_in_trash" ON "documents" USING btree ("office_id","deleted_at","id") WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX "invoices_office_id_date_id_index" ON "invoices" USING btree ("office_id","date","id");--> statement-breakpoint
 CREATE INDEX "invoices_client_id_date_id_index" ON "invoices" USING btree ("client_id","date","id");--> statement-breakpoint
+CREATE INDEX "mail_outbox_office_id_expires_at_index" ON "mail_outbox" USING btree ("office_id","expires_at");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "client_logins_client_id_index" ON "client_logins" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "profiles_office_id_role_index" ON "profiles" USING btree ("office_id","role");--> statement-breakpoint
@@ -481,6 +493,8 @@ CREATE POLICY "allow_delete" ON "documents" AS PERMISSIVE FOR DELETE TO "portal_
 CREATE POLICY "allow_select" ON "storage_use" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "download_tickets" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "invoices" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (true));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "mail_outbox" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "notifications" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "notifications" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
 CREATE POLICY "allow_delete" ON "notifications" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint

@@ -1,9 +1,10 @@
 import { createScopes } from './db/scopes'
 import { features } from './features'
-import { createHttpServer } from './integrations/http/http-server'
+import { createHttpServer, originOf } from './integrations/http/http-server'
 import { forgetOldReplies } from './integrations/http/idempotency'
 import { createRouter } from './integrations/http/router'
 import { createJobRunner } from './integrations/jobs/job-runner'
+import { createOutbox } from './integrations/mail/outbox'
 import { createSecrets } from './integrations/secrets/secrets'
 import type { FastifyInstance } from 'fastify'
 import type { Logger } from 'pino'
@@ -12,6 +13,7 @@ import type { Clock, Scopes } from './db/scopes'
 import type { Settings } from './env'
 import type { FileStore } from './integrations/files/file-store'
 import type { JobRunner } from './integrations/jobs/job-runner'
+import type { MailTransport } from './integrations/mail/mail'
 import type { Services } from './integrations/services'
 
 /** What differs between the real server, the demo and the tests. */
@@ -20,6 +22,7 @@ export interface AppParts {
   /** Already migrated. */
   database: Database
   files: FileStore
+  mailTransport?: MailTransport
   secret: string
   clock: Clock
   log: Logger
@@ -38,13 +41,27 @@ export async function createApp(parts: AppParts): Promise<App> {
   const { settings, database, files, secret, clock, log } = parts
   const scopes = createScopes(database, clock)
   const secrets = createSecrets(secret)
+  const outbox = createOutbox(parts.mailTransport, () => services)
   const jobs = createJobRunner(
     database,
     scopes,
-    [forgetOldReplies, ...features.flatMap((feature) => feature.jobs ?? [])],
+    [
+      forgetOldReplies,
+      ...outbox.jobs,
+      ...features.flatMap((feature) => feature.jobs ?? []),
+    ],
     () => services,
   )
-  const services: Services = { settings, clock, log, files, jobs, secrets }
+  const services: Services = {
+    settings,
+    clock,
+    log,
+    files,
+    jobs,
+    secrets,
+    mail: outbox.mailer,
+    origin: () => originOf(http, settings),
+  }
   await jobs.prepare()
 
   const http = await createHttpServer(log)

@@ -3,6 +3,7 @@ import type { Clock } from '#/db/scopes'
 import type { Settings } from '#/env'
 import type { FileStore } from './files/file-store'
 import type { Jobs } from './jobs/job'
+import type { Mailer } from './mail/mail'
 import type { Secrets } from './secrets/secrets'
 
 /** The outside world as features see it. The database is not here: they get a `Scope`. */
@@ -12,5 +13,8 @@ export interface Services {
   log: Logger
   files: FileStore
   jobs: Jobs
+  mail: Mailer
+  /** Where links lead: PUBLIC_URL, or else the address being served. */
+  origin: () => string
   secrets: Secrets
 }

@@ -12,6 +12,7 @@ import { createTestDatabase } from './test-database'
 import type { App, AppParts } from '#/app'
 import type { Db } from '#/db/connection'
 import type { Database } from '#/db/database'
+import type { OutgoingMail } from '#/integrations/mail/mail'
 import type { HttpCaller } from './http-caller'
 
 export interface TestServer extends App {
@@ -20,6 +21,8 @@ export interface TestServer extends App {
   db: Db
   secret: string
   nobody: HttpCaller
+  /** Runs the queued jobs, and hands over the mail sent since the last call. */
+  takeMail: () => Promise<Array<OutgoingMail>>
   /** Stops the clock at an instant, or with no argument lets it run again. */
   setNow: (instant?: string) => void
 }
@@ -37,9 +40,11 @@ export async function startTestServer({
   const database = parts.database ?? (await createTestDatabase())
   const secret = parts.secret ?? randomBytes(32).toString('hex')
   let stoppedAt: string | undefined
+  const mailbox: Array<OutgoingMail> = []
   const app = await createApp({
     settings: readSettings({ DATA_DIR: folder, ...env }),
-    files: await createDiskStore(join(folder, 'files')),
+    files: createDiskStore(join(folder, 'files')),
+    mailTransport: (mail) => Promise.resolve(void mailbox.push(mail)),
     clock: () => new Date(stoppedAt ?? Date.now()),
     log: pino({ level: 'error' }),
     ...parts,
@@ -52,6 +57,10 @@ export async function startTestServer({
     db: drizzle({ client: database.pool }),
     secret,
     nobody: callerFor(app.http),
+    async takeMail() {
+      await app.jobs.runQueued()
+      return mailbox.splice(0)
+    },
     setNow: (instant) => (stoppedAt = instant),
     async close() {
       await app.close()

@@ -6,8 +6,17 @@ import { noSuchRoute } from '@portal/contract/common-refusals'
 import { sendError } from './errors'
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify'
 import type { z } from 'zod'
+import type { Settings } from '#/env'
 
 const MAX_JSON_BYTES = 2 * 1024 * 1024
+
+export function originOf(app: FastifyInstance, settings: Settings): string {
+  if (settings.publicUrl) return settings.publicUrl
+  const host = settings.host.includes(':')
+    ? `[${settings.host}]`
+    : settings.host
+  return `http://${host}:${app.addresses()[0]?.port ?? settings.port}`
+}
 
 /** Fastify with our conventions, and no routes of the product yet. */
 export async function createHttpServer(

@@ -19,7 +19,7 @@ export interface JobRunner extends Jobs {
   /** Runs what is queued, and what that queues, without waiting for a poll. */
   runQueued: () => Promise<void>
   /** Runs a scheduled job now. */
-  runScheduled: (job: Job) => Promise<void>
+  runScheduled: (job: Pick<Job, 'name'>) => Promise<void>
   stop: () => Promise<void>
 }
 
@@ -132,7 +132,11 @@ export function createJobRunner(
     },
 
     runQueued,
-    runScheduled: (job) => perform(job, null),
+    async runScheduled({ name }) {
+      const job = jobs.find((known) => known.name === name)
+      if (!job) throw new Error(`No feature lists the job ${name}.`)
+      await perform(job, null)
+    },
     stop: () => boss.stop({ timeout: 10_000 }),
   }
 }
