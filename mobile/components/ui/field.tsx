@@ -50,7 +50,12 @@ export function Field({
       )}
       {children}
       {error ? (
-        <Text role="alert" variant="small" tone="bad">
+        <Text
+          role="alert"
+          variant="small"
+          tone="bad"
+          className="web:first-letter:uppercase"
+        >
           {error}
         </Text>
       ) : hint ? (
