@@ -27,6 +27,7 @@ export type RequestStatus = (typeof requestStatuses)[number]
 export const notificationKinds = [
   'upload',
   'document_request',
+  'request_reopened',
   'request_answer',
   'rejection',
   'reminder',

@@ -31,6 +31,10 @@ const wordings: Record<NotificationKind, Wording> = {
     en: `Your advisor sent ${some(count, 'a document request', 'document requests')}`,
     tr: `Mali müşaviriniz ${count} evrak talebi gönderdi`,
   }),
+  request_reopened: (_, count) => ({
+    en: `Your advisor reopened ${some(count, 'a document request', 'document requests')}`,
+    tr: `Mali müşaviriniz ${count} evrak talebini yeniden açtı`,
+  }),
   rejection: (_, count) => ({
     en: `Please send ${some(count, 'a document', 'documents')} again`,
     tr: `${count} evrakı yeniden göndermeniz gerekiyor`,

@@ -49,7 +49,7 @@ export const markNotificationsRead = route({
 /** What a person can switch off. Kinds outside these always arrive. */
 export const notificationTopics = {
   uploads: ['upload', 'request_answer'],
-  requests: ['document_request', 'rejection'],
+  requests: ['document_request', 'request_reopened', 'rejection'],
   reminders: ['reminder'],
   returns: ['return_filed'],
   appointments: [

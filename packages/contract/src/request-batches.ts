@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { askedStates } from '@portal/domain/collection'
+import { requestStates } from '@portal/domain/collection'
 import { categories } from './enums'
 import { day, idParams } from './fields'
 import { pageOf, pageQuery } from './paging'
@@ -16,7 +16,7 @@ export const requestBatch = z.object({
   client_count: z.number(),
   client_name: z.string().nullable().describe('Where there is only one'),
   progress: z
-    .record(z.enum([...askedStates, 'cancelled']), z.number())
+    .record(z.enum(requestStates), z.number())
     .describe("The caller's requests in each state"),
 })
 export type RequestBatch = z.infer<typeof requestBatch>

@@ -1,5 +1,9 @@
 import { z } from 'zod'
-import { askedStates, requestStages } from '@portal/domain/collection'
+import {
+  requestStates,
+  requestOutcomes,
+  requestStages,
+} from '@portal/domain/collection'
 import { categories, requestStatuses } from './enums'
 import { day, flag, id, idParams, ids, period, text } from './fields'
 import { says } from './issues'
@@ -9,16 +13,12 @@ import { CLIENT, OFFICE, SIGNED_IN, route } from './route'
 
 export const MAX_CLIENTS_ASKED = 5000
 
-/** Why a request is complete without files. */
-export const requestOutcomes = ['nothing', 'on_paper'] as const
-export type RequestOutcome = (typeof requestOutcomes)[number]
-
 export const documentRequest = z.object({
   id: z.string(),
   office_id: z.string(),
   client_id: z.string(),
   client_name: z.string(),
-  batch_id: z.string(),
+  batch_id: z.string().nullable(),
   category: z.enum(categories),
   period: z.string().nullable(),
   note: z.string(),
@@ -29,7 +29,7 @@ export const documentRequest = z.object({
   outcome: z.enum(requestOutcomes).nullable(),
   reason: z.string().nullable().describe('Why it was last reopened'),
   file_count: z.number(),
-  last_reminded_at: z.string().nullable(),
+  last_reminded_at: z.string().nullable().describe('Since this was asked'),
   created_by: z.string().nullable(),
   created_at: z.string(),
 })
@@ -71,7 +71,7 @@ export const createRequests = route({
 
 const requestFilter = pageQuery.extend({
   status: z.enum(requestStatuses).optional(),
-  state: z.enum([...askedStates, 'cancelled']).optional(),
+  state: z.enum(requestStates).optional(),
   collecting: flag.optional().describe('Open, or still taking files'),
   client_id: id.optional(),
   batch_id: id.optional(),
@@ -84,7 +84,7 @@ export type RequestFilter = z.output<typeof requestFilter>
 export const listRequests = route({
   method: 'GET',
   path: '/requests',
-  summary: 'List requests, newest first',
+  summary: 'List requests, newest first; those of one batch by client',
   access: SIGNED_IN,
   query: requestFilter,
   reply: pageOf(documentRequest),

@@ -38,7 +38,7 @@ export const standingFields = z
     send_now: z
       .boolean()
       .default(false)
-      .describe("Also ask for last month's papers at once"),
+      .describe("On creating: ask for last month's papers at once"),
   })
   .refine(
     (body) => body.all_clients || body.client_ids.length > 0,

@@ -10,6 +10,15 @@ export const requestStages = [
 ] as const
 export type RequestStage = (typeof requestStages)[number]
 
+/** The last word on a request: the first two are the client's, the others the office's. */
+export const requestOutcomes = [
+  'all_sent',
+  'nothing',
+  'on_paper',
+  'closed',
+] as const
+export type RequestOutcome = (typeof requestOutcomes)[number]
+
 /** The stages in which a request is on the client's home and takes files. */
 export const collectingStages = ['waiting', 'some_sent'] as const
 
@@ -25,7 +34,8 @@ export const askedStates = [
 export const collectionStates = [...askedStates, 'not_asked'] as const
 export type CollectionState = (typeof collectionStates)[number]
 
-export type RequestState = (typeof askedStates)[number] | 'cancelled'
+export const requestStates = [...askedStates, 'cancelled'] as const
+export type RequestState = (typeof requestStates)[number]
 
 export function isCollecting(stage: RequestStage): boolean {
   return stage === 'waiting' || stage === 'some_sent'

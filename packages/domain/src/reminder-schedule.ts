@@ -1,4 +1,4 @@
-import { daysBetween, shiftDay, timeAt } from './days'
+import { daysBetween, shiftDay } from './days'
 import type { Day } from './days'
 
 export interface ReminderSchedule {
@@ -16,12 +16,6 @@ export const defaultReminderSchedule: ReminderSchedule = {
 }
 
 export const MAX_DAYS_BEFORE = 30
-
-/** Nobody is asked for receipts in the night. */
-export function isSendingHour(now: Date): boolean {
-  const time = timeAt(now)
-  return time >= '09:00' && time < '20:00'
-}
 
 function latestPlannedDay(
   schedule: ReminderSchedule,

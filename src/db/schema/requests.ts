@@ -1,10 +1,100 @@
-import { date, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { categories, requestStatuses } from '@portal/contract/enums'
+import { requestOutcomes, requestStages } from '@portal/domain/collection'
 import { instant, oneOf } from '../columns'
 import { officeId, refersTo } from '../office-keys'
-import { IS_OFFICE, allow, reaches } from '../policies'
+import { IS_OFFICE, IS_OWNER, ME, allow, reaches } from '../policies'
 import { clients } from './clients'
+import { belongsToOffice } from './offices'
 import { profiles } from './people'
+
+const ownersOrMine = `${IS_OWNER} or (${IS_OFFICE} and created_by = ${ME})`
+
+export const standingRequests = pgTable(
+  'standing_requests',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    office_id: officeId(),
+    categories: text({ enum: categories }).array().notNull(),
+    note: text().notNull().default(''),
+    send_day: integer().notNull(),
+    due_day: integer().notNull(),
+    all_clients: boolean().notNull().default(false),
+    active: boolean().notNull().default(true),
+    next_send_on: date().notNull(),
+    created_by: uuid(),
+    created_at: instant().notNull(),
+  },
+  (t) => [
+    belongsToOffice(t),
+    unique().on(t.office_id, t.id),
+    refersTo(t, t.created_by, profiles, 'unlink'),
+    check(
+      'real_days',
+      sql`send_day between 1 and 31 and due_day between 1 and 31`,
+    ),
+    allow('all', ownersOrMine),
+  ],
+)
+
+export const standingClients = pgTable(
+  'standing_clients',
+  {
+    office_id: officeId(),
+    standing_id: uuid().notNull(),
+    client_id: uuid().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.standing_id, t.client_id] }),
+    index().on(t.client_id),
+    refersTo(t, t.standing_id, standingRequests),
+    refersTo(t, t.client_id, clients),
+    allow(
+      'all',
+      `${reaches()} and standing_id in (select id from standing_requests)`,
+    ),
+  ],
+)
+
+/** What was asked in one go. */
+export const requestBatches = pgTable(
+  'request_batches',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    office_id: officeId(),
+    categories: text({ enum: categories }).array().notNull(),
+    period: text(),
+    note: text().notNull().default(''),
+    standing_id: uuid(),
+    created_by: uuid(),
+    created_at: instant().notNull(),
+  },
+  (t) => [
+    belongsToOffice(t),
+    unique().on(t.office_id, t.id),
+    unique('sent_once_a_period').on(t.standing_id, t.period),
+    index().on(t.office_id, t.created_at, t.id),
+    refersTo(t, t.standing_id, standingRequests, 'unlink'),
+    refersTo(t, t.created_by, profiles, 'unlink'),
+    allow(
+      'select',
+      `${ownersOrMine} or (${IS_OFFICE} and exists (select from document_requests r where r.batch_id = request_batches.id))`,
+    ),
+    allow('insert', ownersOrMine),
+  ],
+)
 
 export const documentRequests = pgTable(
   'document_requests',
@@ -12,22 +102,41 @@ export const documentRequests = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     office_id: officeId(),
     client_id: uuid().notNull(),
-    category: text({ enum: categories }).notNull(),
-    note: text().notNull().default(''),
-    period: text(),
-    due_date: date(),
-    status: text({ enum: requestStatuses }).notNull().default('open'),
     batch_id: uuid(),
+    category: text({ enum: categories }).notNull(),
+    period: text(),
+    note: text().notNull().default(''),
+    due_date: date(),
+    stage: text({ enum: requestStages }).notNull().default('waiting'),
+    status: text({ enum: requestStatuses })
+      .notNull()
+      .generatedAlwaysAs(
+        sql`case stage when 'waiting' then 'open' when 'cancelled' then 'cancelled' else 'fulfilled' end`,
+      ),
+    outcome: text({ enum: requestOutcomes }),
+    reopened: boolean().notNull().default(false),
+    reason: text(),
     created_by: uuid(),
     created_at: instant().notNull(),
   },
   (t) => [
     unique().on(t.office_id, t.id),
     index().on(t.client_id, t.period),
+    index().on(t.batch_id),
+    index().on(t.office_id, t.period),
+    index().on(t.office_id, t.created_at, t.id),
+    index('document_requests_by_stage').on(
+      t.office_id,
+      t.stage,
+      t.created_at,
+      t.id,
+    ),
     refersTo(t, t.client_id, clients),
+    refersTo(t, t.batch_id, requestBatches),
     refersTo(t, t.created_by, profiles, 'unlink'),
     oneOf(t.category, categories),
-    oneOf(t.status, requestStatuses),
+    oneOf(t.stage, requestStages),
+    oneOf(t.outcome, requestOutcomes),
     allow('select', reaches()),
     allow('insert', `${IS_OFFICE} and ${reaches()}`),
     allow('update', reaches()),

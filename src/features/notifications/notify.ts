@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { arrayOf } from '#/db/queries'
+import type { SQL } from 'drizzle-orm'
 import type { NotificationKind } from '@portal/contract/enums'
 import type { Scope } from '#/db/scope'
 
@@ -11,20 +12,35 @@ interface Subject {
   client_id: string | null
 }
 
+function clientsAndIds(subjects: Subject | Array<Subject>): SQL {
+  const list = [subjects].flat()
+  const column = (key: keyof Subject): SQL =>
+    arrayOf(
+      list.map((subject) => subject[key]),
+      'uuid',
+    )
+  return sql`${column('client_id')}, ${column('id')}`
+}
+
 /** One notification for each subject and recipient. The caller is never told of their own act. */
 export async function notify(
   { db, now }: Scope,
   audience: Audience,
   kind: NotificationKind,
   subjects: Subject | Array<Subject>,
-  detail?: Record<string, string>,
 ): Promise<void> {
-  const list = [subjects].flat()
-  const column = (key: keyof Subject) =>
-    arrayOf(
-      list.map((subject) => subject[key]),
-      'uuid',
-    )
-  await db.execute(sql`select add_notifications(
-    ${kind}, ${audience}, ${column('client_id')}, ${column('id')}, ${detail ?? null}, ${now})`)
+  await db.execute(
+    sql`select add_notifications(${kind}, ${audience}, ${clientsAndIds(subjects)}, ${now})`,
+  )
+}
+
+/** Takes back what was said about a client's subjects, when the act is undone. */
+export async function withdraw(
+  { db }: Scope,
+  kinds: NotificationKind | Array<NotificationKind>,
+  subjects: Subject | Array<Subject>,
+): Promise<void> {
+  await db.execute(
+    sql`select withdraw_notifications(${arrayOf([kinds].flat(), 'text')}, ${clientsAndIds(subjects)})`,
+  )
 }

@@ -1,0 +1,116 @@
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/pg-core'
+import { z } from 'zod'
+import { id, instant, text } from '@portal/contract/fields'
+import { collectingStages } from '@portal/domain/collection'
+import { foldForSearch } from '@portal/domain/turkish-text'
+import { readCursor, toPage } from '#/db/paging'
+import { found } from '#/db/queries'
+import { clients } from '#/db/schema/clients'
+import { lastReminders } from '#/db/schema/reminders'
+import { documentRequests } from '#/db/schema/requests'
+import { COUNTS_AS_SENT, requestState } from './papers-sql'
+import type { SQL } from 'drizzle-orm'
+import type { Page } from '@portal/contract/paging'
+import type { DocumentRequest, RequestFilter } from '@portal/contract/requests'
+import type { Scope } from '#/db/scope'
+
+const r = alias(documentRequests, 'r')
+const { reopened: _, ...shownColumns } = getTableColumns(r)
+
+type Row = DocumentRequest & { sort_key: string }
+
+interface Order {
+  by: Array<SQL>
+  after: (cursor: string | undefined) => SQL | undefined
+  keyOf: (row: Row) => Array<string>
+}
+
+const newestFirst: Order = {
+  by: [desc(r.created_at), desc(r.id)],
+  after(cursor) {
+    const key = readCursor(cursor, z.tuple([instant, id]))
+    return key && sql`(r.created_at, r.id) < (${key[0]}, ${key[1]})`
+  },
+  keyOf: (row) => [row.created_at, row.id],
+}
+
+const byClientName: Order = {
+  by: [sql`${clients.sort_key}`, sql`r.client_id`, sql`r.category`],
+  after(cursor) {
+    const key = readCursor(cursor, z.tuple([text(1000), id, text(20)]))
+    return (
+      key &&
+      sql`(${clients.sort_key}, r.client_id, r.category) > (${key[0]}, ${key[1]}, ${key[2]})`
+    )
+  },
+  keyOf: (row) => [row.sort_key, row.client_id, row.category],
+}
+
+function matching(scope: Scope, filter: RequestFilter): SQL | undefined {
+  const { status, state, collecting, q, batch_id, category, period } = filter
+  const stage = state === 'overdue' ? 'waiting' : state
+  const ownClient = scope.caller.client_id
+  return and(
+    ownClient ? eq(r.client_id, ownClient) : undefined,
+    filter.client_id ? eq(r.client_id, filter.client_id) : undefined,
+    batch_id ? eq(r.batch_id, batch_id) : undefined,
+    category && eq(r.category, category),
+    period ? eq(r.period, period) : undefined,
+    // The stage is what the index holds.
+    status === 'open' ? eq(r.stage, 'waiting') : status && eq(r.status, status),
+    stage && and(eq(r.stage, stage), eq(requestState(scope.today), state)),
+    collecting === undefined
+      ? undefined
+      : eq(inArray(r.stage, collectingStages).inlineParams(), collecting),
+    q
+      ? sql`strpos(${clients.search_text}, ${foldForSearch(q)}) > 0`
+      : undefined,
+  )
+}
+
+function selectRequests(
+  { db, today }: Scope,
+  where: SQL | undefined,
+  order: Array<SQL>,
+  limit: number,
+): Promise<Array<Row>> {
+  return db
+    .select({
+      ...shownColumns,
+      client_name: clients.name,
+      sort_key: clients.sort_key,
+      overdue: sql<boolean>`${requestState(today)} = 'overdue'`,
+      file_count: sql<number>`(select count(*)::int from documents d where d.request_id = r.id and ${COUNTS_AS_SENT})`,
+      last_reminded_at: sql`(select l.reminded_at from ${lastReminders} l
+        where l.client_id = r.client_id and l.reminded_at >= r.created_at)`.mapWith(
+        lastReminders.reminded_at,
+      ),
+    })
+    .from(r)
+    .innerJoin(clients, eq(clients.id, r.client_id))
+    .where(where)
+    .orderBy(...order)
+    .limit(limit)
+}
+
+export async function pageRequests(
+  scope: Scope,
+  filter: RequestFilter,
+): Promise<Page<DocumentRequest>> {
+  const order = filter.batch_id ? byClientName : newestFirst
+  const where = and(matching(scope, filter), order.after(filter.cursor))
+  const rows = await selectRequests(scope, where, order.by, filter.limit + 1)
+  return toPage(rows, filter.limit, order.keyOf)
+}
+
+export async function readRequest(
+  scope: Scope,
+  requestId: string,
+): Promise<DocumentRequest> {
+  return found(await selectRequests(scope, eq(r.id, requestId), [], 1))
+}
+
+export function countWaiting({ db }: Scope): Promise<number> {
+  return db.$count(documentRequests, eq(documentRequests.stage, 'waiting'))
+}
