@@ -272,6 +272,15 @@ CREATE TABLE "mail_outbox" (
 );
 --> statement-breakpoint
 ALTER TABLE "mail_outbox" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "notification_settings" (
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"muted" text[] NOT NULL,
+	"mail" boolean NOT NULL,
+	CONSTRAINT "notification_settings_office_id_user_id_pk" PRIMARY KEY("office_id","user_id")
+);
+--> statement-breakpoint
+ALTER TABLE "notification_settings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
@@ -281,8 +290,10 @@ CREATE TABLE "notifications" (
 	"ref_id" uuid NOT NULL,
 	"detail" jsonb,
 	"read" boolean DEFAULT false NOT NULL,
+	"mailed_at" timestamp(3) with time zone,
 	"created_at" timestamp(3) with time zone NOT NULL,
-	CONSTRAINT "known_kind" CHECK ("notifications"."kind" in ('upload', 'document_request', 'request_answer', 'rejection', 'reminder', 'return_filed', 'appointment_request', 'appointment_decision', 'appointment_withdrawal', 'client_joined', 'login_review', 'deletion_request'))
+	"day" date GENERATED ALWAYS AS ((created_at at time zone 'Europe/Istanbul')::date) STORED NOT NULL,
+	CONSTRAINT "known_kind" CHECK ("notifications"."kind" in ('upload', 'document_request', 'request_reopened', 'request_answer', 'rejection', 'reminder', 'return_filed', 'appointment_request', 'appointment_decision', 'appointment_withdrawal', 'client_joined', 'login_review', 'deletion_request'))
 );
 --> statement-breakpoint
 ALTER TABLE "notifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -327,24 +338,84 @@ CREATE TABLE "staff_access" (
 );
 --> statement-breakpoint
 ALTER TABLE "staff_access" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "last_reminders" (
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"reminded_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "last_reminders_office_id_client_id_pk" PRIMARY KEY("office_id","client_id")
+);
+--> statement-breakpoint
+ALTER TABLE "last_reminders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reminder_schedules" (
+	"office_id" uuid PRIMARY KEY DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"automatic" boolean NOT NULL,
+	"days_before" integer[] NOT NULL,
+	"repeat_days" integer
+);
+--> statement-breakpoint
+ALTER TABLE "reminder_schedules" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "document_requests" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
 	"client_id" uuid NOT NULL,
-	"category" text NOT NULL,
-	"note" text DEFAULT '' NOT NULL,
-	"period" text,
-	"due_date" date,
-	"status" text DEFAULT 'open' NOT NULL,
 	"batch_id" uuid,
+	"category" text NOT NULL,
+	"period" text,
+	"note" text DEFAULT '' NOT NULL,
+	"due_date" date,
+	"stage" text DEFAULT 'waiting' NOT NULL,
+	"status" text GENERATED ALWAYS AS (case stage when 'waiting' then 'open' when 'cancelled' then 'cancelled' else 'fulfilled' end) STORED NOT NULL,
+	"outcome" text,
+	"reopened" boolean DEFAULT false NOT NULL,
+	"reason" text,
 	"created_by" uuid,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "document_requests_office_id_id_unique" UNIQUE("office_id","id"),
 	CONSTRAINT "known_category" CHECK ("document_requests"."category" in ('receipt', 'invoice', 'bank_slip', 'certificate', 'other')),
-	CONSTRAINT "known_status" CHECK ("document_requests"."status" in ('open', 'fulfilled', 'cancelled'))
+	CONSTRAINT "known_stage" CHECK ("document_requests"."stage" in ('waiting', 'some_sent', 'all_sent', 'accepted', 'cancelled')),
+	CONSTRAINT "known_outcome" CHECK ("document_requests"."outcome" in ('all_sent', 'nothing', 'on_paper', 'closed'))
 );
 --> statement-breakpoint
 ALTER TABLE "document_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "request_batches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"categories" text[] NOT NULL,
+	"period" text,
+	"note" text DEFAULT '' NOT NULL,
+	"standing_id" uuid,
+	"created_by" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "request_batches_office_id_id_unique" UNIQUE("office_id","id"),
+	CONSTRAINT "sent_once_a_period" UNIQUE("standing_id","period")
+);
+--> statement-breakpoint
+ALTER TABLE "request_batches" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "standing_clients" (
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"standing_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	CONSTRAINT "standing_clients_standing_id_client_id_pk" PRIMARY KEY("standing_id","client_id")
+);
+--> statement-breakpoint
+ALTER TABLE "standing_clients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "standing_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"categories" text[] NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"send_day" integer NOT NULL,
+	"due_day" integer NOT NULL,
+	"all_clients" boolean DEFAULT false NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"next_send_on" date NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "standing_requests_office_id_id_unique" UNIQUE("office_id","id"),
+	CONSTRAINT "real_days" CHECK (send_day between 1 and 31 and due_day between 1 and 31)
+);
+--> statement-breakpoint
+ALTER TABLE "standing_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "stored_replies" (
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -408,6 +479,7 @@ ALTER TABLE "storage_use" ADD CONSTRAINT "storage_use_office_id_offices_id_fk" F
 ALTER TABLE "download_tickets" ADD CONSTRAINT "download_tickets_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_logins" ADD CONSTRAINT "client_logins_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -417,8 +489,18 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_users_id_fk" FOREIGN KEY ("id
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_access" ADD CONSTRAINT "staff_access_staff_id_fk" FOREIGN KEY ("office_id","staff_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_access" ADD CONSTRAINT "staff_access_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "last_reminders" ADD CONSTRAINT "last_reminders_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminder_schedules" ADD CONSTRAINT "reminder_schedules_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_requests" ADD CONSTRAINT "document_requests_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_requests" ADD CONSTRAINT "document_requests_batch_id_fk" FOREIGN KEY ("office_id","batch_id") REFERENCES "public"."request_batches"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_requests" ADD CONSTRAINT "document_requests_created_by_fk" FOREIGN KEY ("office_id","created_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("created_by") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_batches" ADD CONSTRAINT "request_batches_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_batches" ADD CONSTRAINT "request_batches_standing_id_fk" FOREIGN KEY ("office_id","standing_id") REFERENCES "public"."standing_requests"("office_id","id") ON DELETE set null ("standing_id") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_batches" ADD CONSTRAINT "request_batches_created_by_fk" FOREIGN KEY ("office_id","created_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("created_by") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "standing_clients" ADD CONSTRAINT "standing_clients_standing_id_fk" FOREIGN KEY ("office_id","standing_id") REFERENCES "public"."standing_requests"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "standing_clients" ADD CONSTRAINT "standing_clients_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "standing_requests" ADD CONSTRAINT "standing_requests_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "standing_requests" ADD CONSTRAINT "standing_requests_created_by_fk" FOREIGN KEY ("office_id","created_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("created_by") ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_replies" ADD CONSTRAINT "stored_replies_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_tasks" ADD CONSTRAINT "recurring_tasks_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_tasks" ADD CONSTRAINT "recurring_tasks_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -452,11 +534,19 @@ CREATE INDEX "documents_in_trash" ON "documents" USING btree ("office_id","delet
 CREATE INDEX "invoices_office_id_date_id_index" ON "invoices" USING btree ("office_id","date","id");--> statement-breakpoint
 CREATE INDEX "invoices_client_id_date_id_index" ON "invoices" USING btree ("client_id","date","id");--> statement-breakpoint
 CREATE INDEX "mail_outbox_office_id_expires_at_index" ON "mail_outbox" USING btree ("office_id","expires_at");--> statement-breakpoint
-CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_day_created_at_id_index" ON "notifications" USING btree ("user_id","day","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("office_id","user_id","day") WHERE not read;--> statement-breakpoint
+CREATE INDEX "notifications_client_id_ref_id_index" ON "notifications" USING btree ("client_id","ref_id");--> statement-breakpoint
 CREATE INDEX "client_logins_client_id_index" ON "client_logins" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "profiles_office_id_role_index" ON "profiles" USING btree ("office_id","role");--> statement-breakpoint
 CREATE INDEX "staff_access_client_id_index" ON "staff_access" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "document_requests_client_id_period_index" ON "document_requests" USING btree ("client_id","period");--> statement-breakpoint
+CREATE INDEX "document_requests_batch_id_index" ON "document_requests" USING btree ("batch_id");--> statement-breakpoint
+CREATE INDEX "document_requests_office_id_period_index" ON "document_requests" USING btree ("office_id","period");--> statement-breakpoint
+CREATE INDEX "document_requests_office_id_created_at_id_index" ON "document_requests" USING btree ("office_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "document_requests_by_stage" ON "document_requests" USING btree ("office_id","stage","created_at","id");--> statement-breakpoint
+CREATE INDEX "request_batches_office_id_created_at_id_index" ON "request_batches" USING btree ("office_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "standing_clients_client_id_index" ON "standing_clients" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "stored_replies_office_id_created_at_index" ON "stored_replies" USING btree ("office_id","created_at");--> statement-breakpoint
 CREATE INDEX "recurring_tasks_office_id_active_next_due_id_index" ON "recurring_tasks" USING btree ("office_id","active","next_due","id");--> statement-breakpoint
 CREATE POLICY "allow_select" ON "appointments" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
@@ -495,6 +585,7 @@ CREATE POLICY "allow_all" ON "download_tickets" AS PERMISSIVE FOR ALL TO "portal
 CREATE POLICY "allow_all" ON "invoices" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (true));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "mail_outbox" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "notification_settings" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system')))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "notifications" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "notifications" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
 CREATE POLICY "allow_delete" ON "notifications" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
@@ -508,9 +599,21 @@ CREATE POLICY "allow_select" ON "staff_access" AS PERMISSIVE FOR SELECT TO "port
 CREATE POLICY "allow_insert" ON "staff_access" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "staff_access" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
 CREATE POLICY "allow_delete" ON "staff_access" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "last_reminders" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "last_reminders" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "last_reminders" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "last_reminders" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "reminder_schedules" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff'))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "reminder_schedules" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "reminder_schedules" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "reminder_schedules" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "document_requests" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "document_requests" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "document_requests" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "request_batches" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and created_by = (select nullif(current_setting('app.user_id', true), '')::uuid)) or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and exists (select from document_requests r where r.batch_id = request_batches.id))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "request_batches" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and created_by = (select nullif(current_setting('app.user_id', true), '')::uuid))));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "standing_clients" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))) and standing_id in (select id from standing_requests)));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "standing_requests" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and created_by = (select nullif(current_setting('app.user_id', true), '')::uuid))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "stored_replies" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "recurring_tasks" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "task_occurrences" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (exists (select from recurring_tasks t where t.id = task_id)));

@@ -1,6 +1,6 @@
 -- A client may not read who works for them, so the recipients are found here.
-CREATE FUNCTION add_notifications(
-  new_kind text, audience text, client_ids uuid[], ref_ids uuid[], happened_at timestamptz
+CREATE OR REPLACE FUNCTION add_notifications(
+  new_kind text, audience text, client_ids uuid[], ref_ids uuid[], new_detail jsonb, happened_at timestamptz
 ) RETURNS void
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
@@ -9,8 +9,8 @@ DECLARE
   actor_role text := current_setting('app.role', true);
   own_client uuid := nullif(current_setting('app.client_id', true), '');
 BEGIN
-  INSERT INTO notifications (office_id, user_id, client_id, kind, ref_id, created_at)
-  SELECT office, p.id, e.client_id, new_kind, e.ref_id, happened_at
+  INSERT INTO notifications (office_id, user_id, client_id, kind, ref_id, detail, created_at)
+  SELECT office, p.id, e.client_id, new_kind, e.ref_id, new_detail, happened_at
     FROM unnest(client_ids, ref_ids) AS e (client_id, ref_id)
    CROSS JOIN LATERAL (
      SELECT l.user_id FROM client_logins l WHERE audience = 'client' AND l.client_id = e.client_id

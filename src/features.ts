@@ -14,6 +14,7 @@ import { requestsFeature } from './features/requests/requests-router'
 import { returnImportFeature } from './features/return-import/return-import-router'
 import { returnsFeature } from './features/returns/returns-router'
 import { staffFeature } from './features/staff/staff-router'
+import { standingRequestsFeature } from './features/standing-requests/standing-router'
 import { tasksFeature } from './features/tasks/tasks-router'
 import type { Feature } from './integrations/feature'
 
@@ -24,6 +25,7 @@ export const features: Array<Feature> = [
   clientsFeature,
   notificationsFeature,
   requestsFeature,
+  standingRequestsFeature,
   boardFeature,
   documentsFeature,
   returnsFeature,

@@ -31,7 +31,7 @@ const boardScope = z.object({
   period,
   category: z.enum(categories).optional().describe('Judge by this one alone'),
   staff_id: id.optional(),
-  q: text(100).optional().describe("Part of the client's name or number"),
+  q: text(200).optional().describe("Part of the client's name or number"),
 })
 export type BoardScope = z.output<typeof boardScope>
 
@@ -60,7 +60,7 @@ export const boardTotals = z.object({
         complete: z.number(),
       }),
     )
-    .describe('Those asked of anyone, or sent unasked'),
+    .describe('Those that were asked of anyone'),
 })
 export type BoardTotals = z.infer<typeof boardTotals>
 

@@ -12,6 +12,7 @@ export const notification = z.object({
   ref_id: z.string(),
   client_id: z.string().nullable(),
   client_name: z.string().nullable(),
+  detail: z.record(z.string(), z.string()).nullable(),
   read: z.boolean(),
   created_at: z.string(),
   count: z.number().describe('How many rows this one stands for'),

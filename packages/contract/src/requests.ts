@@ -77,7 +77,7 @@ const requestFilter = pageQuery.extend({
   batch_id: id.optional(),
   category: z.enum(categories).optional(),
   period: period.optional(),
-  q: text(100).optional().describe("Part of the client's name or number"),
+  q: text(200).optional().describe("Part of the client's name or number"),
 })
 export type RequestFilter = z.output<typeof requestFilter>
 

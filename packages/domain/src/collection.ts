@@ -22,14 +22,10 @@ export type RequestOutcome = (typeof requestOutcomes)[number]
 /** The stages in which a request is on the client's home and takes files. */
 export const collectingStages = ['waiting', 'some_sent'] as const
 
+export const missingStates = ['overdue', ...collectingStages] as const
+
 /** Least advanced first: a cell with several requests shows the earliest. */
-export const askedStates = [
-  'overdue',
-  'waiting',
-  'some_sent',
-  'all_sent',
-  'accepted',
-] as const
+export const askedStates = [...missingStates, 'all_sent', 'accepted'] as const
 
 export const collectionStates = [...askedStates, 'not_asked'] as const
 export type CollectionState = (typeof collectionStates)[number]

@@ -1,3 +1,11 @@
+import * as api from '@portal/contract/board'
+import { readBoard, readTotals } from './board-service'
 import type { Feature } from '#/integrations/feature'
 
-export const boardFeature: Feature = { name: 'board', routes() {} }
+export const boardFeature: Feature = {
+  name: 'board',
+  routes({ serve }) {
+    serve(api.getBoard, ({ scope, query }) => readBoard(scope, query))
+    serve(api.getBoardTotals, ({ scope, query }) => readTotals(scope, query))
+  },
+}

@@ -9,7 +9,7 @@ import {
   notifications as n,
   notificationSettings as settings,
 } from '#/db/schema/notifications'
-import type { SQL } from 'drizzle-orm'
+import type { SQL, SQLWrapper } from 'drizzle-orm'
 import type {
   Notification,
   NotificationFilter,
@@ -21,7 +21,7 @@ import type { Scope, UserScope } from '#/db/scope'
 
 const cursorKey = z.tuple([instant, id])
 
-const newest = (column: typeof n.id | typeof n.ref_id): SQL<string> =>
+const newest = <T>(column: SQLWrapper): SQL<T> =>
   sql`(array_agg(${column} order by ${n.created_at} desc, ${n.id} desc))[1]`
 
 export async function pageNotifications(
@@ -30,8 +30,9 @@ export async function pageNotifications(
 ): Promise<Page<Notification>> {
   const after = readCursor(cursor, cursorKey)
   const row = {
-    id: grouped ? newest(n.id) : n.id,
-    ref_id: grouped ? newest(n.ref_id) : n.ref_id,
+    id: grouped ? newest<string>(n.id) : n.id,
+    ref_id: grouped ? newest<string>(n.ref_id) : n.ref_id,
+    detail: grouped ? newest<Notification['detail']>(n.detail) : n.detail,
     created_at: grouped
       ? sql`max(${n.created_at})`.mapWith(n.created_at)
       : n.created_at,

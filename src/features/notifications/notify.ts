@@ -28,9 +28,10 @@ export async function notify(
   audience: Audience,
   kind: NotificationKind,
   subjects: Subject | Array<Subject>,
+  detail?: Record<string, string>,
 ): Promise<void> {
   await db.execute(
-    sql`select add_notifications(${kind}, ${audience}, ${clientsAndIds(subjects)}, ${now})`,
+    sql`select add_notifications(${kind}, ${audience}, ${clientsAndIds(subjects)}, ${detail ?? null}, ${now})`,
   )
 }
 

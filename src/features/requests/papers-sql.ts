@@ -13,9 +13,14 @@ export function requestState(today: Day): SQL<RequestState> {
   return sql`(case when r.stage = 'waiting' and r.due_date < ${today} then 'overdue' else r.stage end)`
 }
 
+/** Its place among `askedStates`; null when it is cancelled. */
+export function stateRank(today: Day): SQL<number | null> {
+  return sql`array_position(${ORDER}, ${requestState(today)})`
+}
+
 /** An aggregate over requests named `r`: the least advanced of those not cancelled. */
 export function leastState(today: Day): SQL<CollectionState> {
-  return sql`coalesce((${ORDER})[min(array_position(${ORDER}, ${requestState(today)}))], 'not_asked')`
+  return sql`coalesce((${ORDER})[min(${stateRank(today)})], 'not_asked')`
 }
 
 /** How far a client's papers for some periods have come. `all_sent` and `accepted` are in. */

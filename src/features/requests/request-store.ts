@@ -1,14 +1,14 @@
-import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import { z } from 'zod'
 import { id, instant, text } from '@portal/contract/fields'
 import { collectingStages } from '@portal/domain/collection'
-import { foldForSearch } from '@portal/domain/turkish-text'
 import { readCursor, toPage } from '#/db/paging'
 import { found } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { documentRequests } from '#/db/schema/requests'
+import { clientMatches } from '../clients/client-filter-sql'
 import { COUNTS_AS_SENT, requestState } from './papers-sql'
 import type { SQL } from 'drizzle-orm'
 import type { Page } from '@portal/contract/paging'
@@ -64,7 +64,7 @@ function matching(scope: Scope, filter: RequestFilter): SQL | undefined {
       ? undefined
       : eq(inArray(r.stage, collectingStages).inlineParams(), collecting),
     q
-      ? sql`strpos(${clients.search_text}, ${foldForSearch(q)}) > 0`
+      ? or(clientMatches({ q }), clientMatches({ q, archived: true }))
       : undefined,
   )
 }

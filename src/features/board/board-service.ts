@@ -1,0 +1,63 @@
+import { categories } from '@portal/contract/enums'
+import { collectionStates } from '@portal/domain/collection'
+import * as store from './board-store'
+import type {
+  BoardCell,
+  BoardQuery,
+  BoardRow,
+  BoardScope,
+  BoardTotals,
+} from '@portal/contract/board'
+import type { Page } from '@portal/contract/paging'
+import type { Scope } from '#/db/scope'
+
+function byCell<T extends { client_id: string; category: string }>(
+  rows: Array<T>,
+): (clientId: string, category: string) => T | undefined {
+  const cells = new Map(rows.map((row) => [row.client_id + row.category, row]))
+  return (clientId, category) => cells.get(clientId + category)
+}
+
+export async function readBoard(
+  scope: Scope,
+  query: BoardQuery,
+): Promise<Page<BoardRow>> {
+  const page = await store.pageClients(scope, query)
+  const ids = page.items.map((row) => row.client_id)
+  const [asked, sent] = await Promise.all([
+    store.askedCells(scope, query.period, ids).then(byCell),
+    store.fileCounts(scope, query.period, ids).then(byCell),
+  ])
+  const cellsOf = (clientId: string): Array<BoardCell> =>
+    categories.map((category) => ({
+      category,
+      state: asked(clientId, category)?.state ?? 'not_asked',
+      request_id: asked(clientId, category)?.request_id ?? null,
+      file_count: sent(clientId, category)?.file_count ?? 0,
+    }))
+  const items = page.items.map((row) => ({
+    ...row,
+    cells: cellsOf(row.client_id),
+  }))
+  return { ...page, items }
+}
+
+export async function readTotals(
+  scope: Scope,
+  query: BoardScope,
+): Promise<BoardTotals> {
+  const [states, asked] = await Promise.all([
+    store.countClientsByState(scope, query),
+    store.countByCategory(scope, query),
+  ])
+  const counts = collectionStates.map((state) => [
+    state,
+    states.find((row) => row.state === state)?.count ?? 0,
+  ])
+  return {
+    clients: Object.fromEntries(counts),
+    categories: categories.flatMap((category) =>
+      asked.filter((row) => row.category === category),
+    ),
+  }
+}
