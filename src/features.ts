@@ -10,6 +10,7 @@ import { homeFeature } from './features/home/home-router'
 import { invoicesFeature } from './features/invoices/invoices-router'
 import { notificationsFeature } from './features/notifications/notifications-router'
 import { officeExportFeature } from './features/office-export/office-export-router'
+import { remindersFeature } from './features/reminders/reminders-router'
 import { requestsFeature } from './features/requests/requests-router'
 import { returnImportFeature } from './features/return-import/return-import-router'
 import { returnsFeature } from './features/returns/returns-router'
@@ -26,6 +27,7 @@ export const features: Array<Feature> = [
   notificationsFeature,
   requestsFeature,
   standingRequestsFeature,
+  remindersFeature,
   boardFeature,
   documentsFeature,
   returnsFeature,

@@ -60,6 +60,7 @@ export const auditSubjects = [
   'staff',
   'request',
   'standing_request',
+  'reminder',
   'document',
   'return',
   'obligation',

@@ -144,7 +144,7 @@ export const archivedClientAsked = refusal(
 
 export const requestClosed = refusal(409, 'request_closed', {
   en: 'The office has closed this request.',
-  tr: 'Bu talep büro tarafından kapatıldı.',
+  tr: 'Bu talep ofis tarafından kapatıldı.',
 })
 
 export const nothingSentYet = refusal(409, 'nothing_sent_yet', {

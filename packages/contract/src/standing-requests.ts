@@ -96,5 +96,5 @@ export const deleteStandingRequest = route({
 
 export const allClientsNeedsOwner = refusal(403, 'owner_only', {
   en: 'Only the owner can include every client of the office.',
-  tr: 'Büronun tüm mükelleflerini yalnızca büro sahibi seçebilir.',
+  tr: 'Ofisin tüm mükelleflerini yalnızca ofis sahibi seçebilir.',
 })

@@ -1,0 +1,58 @@
+import { categoryNames } from '@portal/contract/category-names'
+import { writeDay } from '@portal/domain/day-text'
+import type { Language } from '@portal/contract/phrase'
+import type { Period } from '@portal/domain/days'
+import type { Outstanding, Recipient } from './reminder-store'
+
+const words = {
+  en: {
+    subject: 'Reminder: we are waiting for your papers',
+    greeting: 'Dear',
+    opening: 'We are still waiting for these papers:',
+    due: 'due',
+    inApp: 'You can send them from the app:',
+    otherwise: 'Please send them to us as soon as you can.',
+  },
+  tr: {
+    subject: 'Hatırlatma: evrakınızı bekliyoruz',
+    greeting: 'Sayın',
+    opening: 'Aşağıdaki evrakınızı bekliyoruz:',
+    due: 'son gün',
+    inApp: 'Uygulamadan gönderebilirsiniz:',
+    otherwise: 'En kısa sürede bize iletmenizi rica ederiz.',
+  },
+}
+
+const monthFormat = (language: Language): Intl.DateTimeFormat =>
+  new Intl.DateTimeFormat(language, {
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'UTC',
+  })
+const monthFormats = { en: monthFormat('en'), tr: monthFormat('tr') }
+
+const periodName = (period: Period, language: Language): string =>
+  monthFormats[language].format(new Date(period))
+
+export function reminderMessage(
+  client: Recipient,
+  requests: Array<Outstanding>,
+  origin: string,
+  language: Language,
+): { subject: string; text: string } {
+  const say = words[language]
+  const lines = requests.map(({ category, period, due_date }) =>
+    [
+      `• ${categoryNames[category][language]}`,
+      period && `, ${periodName(period, language)}`,
+      due_date && ` (${say.due} ${writeDay(due_date)})`,
+    ].join(''),
+  )
+  const paragraphs = [
+    `${say.greeting} ${client.name},`,
+    [say.opening, ...new Set(lines)].join('\n'),
+    client.has_login ? `${say.inApp} ${origin}/app/client` : say.otherwise,
+    client.office_name,
+  ]
+  return { subject: say.subject, text: paragraphs.join('\n\n') }
+}
