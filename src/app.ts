@@ -1,5 +1,6 @@
 import { createScopes } from './db/scopes'
 import { features } from './features'
+import { acceptTickets } from './integrations/http/download-tickets'
 import { createHttpServer, originOf } from './integrations/http/http-server'
 import { forgetOldReplies } from './integrations/http/idempotency'
 import { createRouter } from './integrations/http/router'
@@ -65,6 +66,7 @@ export async function createApp(parts: AppParts): Promise<App> {
   await jobs.prepare()
 
   const http = await createHttpServer(log)
+  acceptTickets(http, scopes, secrets)
   for (const { name, routes } of features) {
     routes(createRouter(http, name, { scopes, secret, secrets }), services)
   }

@@ -275,7 +275,7 @@ export const wrongFileKind = refusal(415, 'file_kind', (name: string) => ({
 
 export const storageFull = refusal(413, 'storage_full', {
   en: "The office's storage is full. The office must make room before more files can be sent.",
-  tr: 'Büronun depolama alanı doldu. Yeni dosya gönderilebilmesi için büronun yer açması gerekiyor.',
+  tr: 'Ofisin depolama alanı doldu. Yeni dosya gönderilebilmesi için ofisin yer açması gerekiyor.',
 })
 
 export const clientNeeded = refusal(422, 'client_needed', {
@@ -290,7 +290,7 @@ export const requestOfAnotherClient = refusal(422, 'request_mismatch', {
 
 export const alreadySeen = refusal(409, 'already_seen', {
   en: 'The office already has this file, so it cannot be withdrawn. Ask the office to delete it.',
-  tr: 'Büro bu dosyayı gördüğü için geri çekilemez. Silinmesini bürodan isteyebilirsiniz.',
+  tr: 'Ofis bu dosyayı gördüğü için geri çekilemez. Silinmesini ofisten isteyebilirsiniz.',
 })
 
 export const inTrash = refusal(409, 'in_trash', {
@@ -322,5 +322,5 @@ export const archiveTooLarge = refusal(413, 'archive_too_large', {
 
 export const fileLost = refusal(410, 'file_lost', {
   en: "This file is missing from the server's storage. The office can restore it from a backup.",
-  tr: 'Bu dosya sunucunun deposunda bulunamadı. Büro dosyayı yedekten geri yükleyebilir.',
+  tr: 'Bu dosya sunucunun deposunda bulunamadı. Ofis dosyayı yedekten geri yükleyebilir.',
 })

@@ -12,7 +12,7 @@ const shelfNames: Record<Shelf, Phrase> = {
   receipt: { en: 'Receipts', tr: 'Fişler' },
   invoice: { en: 'Invoices', tr: 'Faturalar' },
   bank_slip: { en: 'Bank slips', tr: 'Dekontlar' },
-  certificate: { en: 'Certificates', tr: 'Belgeler' },
+  certificate: { en: 'Certificates', tr: 'Resmî belgeler' },
   return: { en: 'Returns', tr: 'Beyannameler' },
   other: { en: 'Other', tr: 'Diğer' },
 }

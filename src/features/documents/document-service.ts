@@ -2,6 +2,7 @@ import { forbidden } from '@portal/contract/common-refusals'
 import { clientNeeded, fileLost, shelves } from '@portal/contract/documents'
 import { audit } from '#/features/audit/audit-log'
 import { requireClients } from '#/features/clients/client-access'
+import { requestForFile } from '#/features/requests/request-progress'
 import { FileMissingError } from '#/integrations/files/file-store'
 import {
   changeDocuments,
@@ -37,6 +38,7 @@ export async function checkFilter(
   filter: DocumentFilter,
 ): Promise<void> {
   if (filter.client_id) await clientMeant(scope, filter.client_id)
+  if (filter.request_id) await requestForFile(scope, filter.request_id)
   if (filter.deleted && scope.caller.role === 'client') throw forbidden()
 }
 

@@ -5,6 +5,7 @@ import { readCursor, toPage } from '#/db/paging'
 import { prepared } from '#/db/prepared'
 import { found, isAnyId } from '#/db/queries'
 import { documents } from '#/db/schema/documents'
+import { documentRequests } from '#/db/schema/requests'
 import { matching } from './document-filter-sql'
 import type { SQL } from 'drizzle-orm'
 import type { ArchiveFilter, Shelf } from '@portal/contract/documents'
@@ -150,4 +151,22 @@ export async function storesMoreThan(
     sql`select office_stores_more_than(${bytes}) as exceeded`,
   )
   return found(rows).exceeded
+}
+
+/** The request for exactly this place, else the current one if it asks for no particular month. */
+export async function requestAnswered(
+  { db }: Scope,
+  place: Pick<DocumentRow, 'client_id' | 'category' | 'period'>,
+  currentId: string | null,
+): Promise<string | null> {
+  const [request] = await db
+    .select({ id: documentRequests.id })
+    .from(documentRequests)
+    .where(
+      sql`client_id = ${place.client_id} and category = ${place.category} and (
+        (period = ${place.period} and status <> 'cancelled') or (period is null and id = ${currentId}))`,
+    )
+    .orderBy(sql`period is null`, desc(documentRequests.created_at))
+    .limit(1)
+  return request?.id ?? null
 }

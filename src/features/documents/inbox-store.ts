@@ -41,9 +41,9 @@ export async function pageInbox(
       unseen: sql<number>`totals.unseen`,
       last_uploaded_at: sql`totals.newest`.mapWith(documents.uploaded_at),
       latest: sql<InboxEntry['latest']>`(
-        select json_agg(newest) from (
+        select json_agg(shown) from (
           select d.id, d.mime, d.preview from ${theirs}
-          order by d.uploaded_at desc, d.id desc limit 4) newest)`,
+          order by d.uploaded_at desc, d.id desc limit 4) shown)`,
     })
     .from(senders)
     .crossJoinLateral(
