@@ -1,0 +1,92 @@
+import { useMemo } from 'react'
+import { View } from 'react-native'
+import { listClientIds, listClients } from '@portal/contract/clients'
+import { PagedList } from '@/components/data/paged-list'
+import { Checkbox, Text } from '@/components/ui'
+import { usePagedRead, useRead } from '@/lib/api'
+import { ClientRow } from './client-row'
+import { ClientSearchBar } from './client-search-bar'
+import { useClientsText } from './clients-text'
+import { useClientSearch } from './use-client-search'
+import type { ReactNode } from 'react'
+import type { ClientFilters } from './use-client-search'
+
+interface ClientPickerProps {
+  /** Client ids. They stay chosen when the search or the filters change. */
+  value: ReadonlyArray<string>
+  onChange: (ids: Array<string>) => void
+  initialFilter?: ClientFilters
+  /** Above the search, scrolling with the list. */
+  header?: ReactNode
+}
+
+/** Chooses clients for a bulk action. It scrolls itself: give its screen or sheet `scroll={false}`. */
+export function ClientPicker({
+  value,
+  onChange,
+  initialFilter,
+  header,
+}: ClientPickerProps): ReactNode {
+  const t = useClientsText()
+  const search = useClientSearch(initialFilter)
+  const clients = usePagedRead(listClients, { query: search.query })
+  const matching = useRead(
+    listClientIds,
+    { query: search.query },
+    { keepPrevious: true },
+  )
+  const chosen = useMemo(() => new Set(value), [value])
+
+  function choose(ids: Array<string>, on: boolean): void {
+    const named = new Set(ids)
+    const others = value.filter((id) => !named.has(id))
+    onChange(on ? [...others, ...ids] : others)
+  }
+
+  const ids = matching.data?.ids ?? []
+  const chosenHere = ids.filter((id) => chosen.has(id)).length
+  return (
+    <PagedList
+      query={clients}
+      empty={t(search.isNarrowed ? 'noMatch' : 'noClients')}
+      header={
+        <>
+          {header}
+          <ClientSearchBar search={search} />
+          <View className="-my-1 flex-row items-center justify-between gap-3 px-[17px]">
+            <Checkbox
+              label={
+                matching.data
+                  ? t('selectAllOf', { count: ids.length })
+                  : t('selectAll')
+              }
+              value={chosenHere > 0 && (chosenHere === ids.length || 'mixed')}
+              // Until the ids are those of the search on screen, "all" would mean other clients.
+              disabled={
+                ids.length === 0 ||
+                search.isTyping ||
+                matching.isPlaceholderData
+              }
+              onChange={(on) => choose(ids, on)}
+              className="shrink"
+            />
+            <Text
+              aria-live="polite"
+              variant="label"
+              tone={chosen.size > 0 ? 'brand' : 'quiet'}
+            >
+              {t('selected', { count: chosen.size })}
+            </Text>
+          </View>
+        </>
+      }
+      renderItem={(client) => (
+        <ClientRow
+          client={client}
+          checked={chosen.has(client.id)}
+          onPress={() => choose([client.id], !chosen.has(client.id))}
+        />
+      )}
+    />
+  )
+}

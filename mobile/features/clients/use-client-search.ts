@@ -1,0 +1,37 @@
+import { useState } from 'react'
+import { useDebounced } from '@/lib/use-debounced'
+import type { ClientFilter } from '@portal/contract/clients'
+
+export type ClientFilters = Omit<ClientFilter, 'q'>
+
+export interface ClientSearch {
+  text: string
+  setText: (text: string) => void
+  filters: ClientFilters
+  change: (filters: ClientFilters) => void
+  clear: () => void
+  /** For the API. It follows the text once typing has paused. */
+  query: ClientFilter
+  isTyping: boolean
+  isNarrowed: boolean
+}
+
+export function useClientSearch(initial: ClientFilters = {}): ClientSearch {
+  const [text, setText] = useState('')
+  const [filters, setFilters] = useState(initial)
+  const q = useDebounced(text.trim())
+  const query = { ...filters, q: q || undefined }
+  return {
+    text,
+    setText,
+    filters,
+    change: (changed) => setFilters({ ...filters, ...changed }),
+    clear() {
+      setText('')
+      setFilters({})
+    },
+    query,
+    isTyping: q !== text.trim(),
+    isNarrowed: Object.values(query).some((value) => value !== undefined),
+  }
+}

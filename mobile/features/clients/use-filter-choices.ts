@@ -1,0 +1,94 @@
+import { bookTypes, clientKinds } from '@portal/contract/enums'
+import { listStaff } from '@portal/contract/staff'
+import { useRead } from '@/lib/api'
+import { useCommonText } from '@/lib/i18n'
+import { useProfile } from '@/lib/session'
+import { useClientsText } from './clients-text'
+import type { Option } from '@/components/ui'
+import type { ClientFilters } from './use-client-search'
+
+export interface FilterChoice {
+  name: keyof ClientFilters
+  label: string
+  /** The first leaves the filter off. */
+  options: Array<Option<string | boolean | undefined>>
+}
+
+/** The register's filters in words. Only an owner with staff can filter by staff member. */
+export function useFilterChoices(withArchive: boolean): {
+  bookType: FilterChoice
+  others: Array<FilterChoice>
+} {
+  const t = useClientsText()
+  const common = useCommonText()
+  const isOwner = useProfile().role === 'owner'
+  const { data } = useRead(
+    listStaff,
+    { query: { limit: 500 } },
+    { enabled: isOwner },
+  )
+  const staff =
+    data?.items.filter(({ role, active }) => role === 'staff' && active) ?? []
+  const all = { value: undefined, label: common('all') }
+
+  const others: Array<FilterChoice> = [
+    {
+      name: 'kind',
+      label: t('kind'),
+      options: [
+        all,
+        ...clientKinds.map((value) => ({
+          value,
+          label: common(`clientKind.${value}`),
+        })),
+      ],
+    },
+    {
+      name: 'joined',
+      label: t('app'),
+      options: [
+        all,
+        { value: true, label: t('joined') },
+        { value: false, label: t('notJoined') },
+      ],
+    },
+  ]
+  if (isOwner && staff.length > 0) {
+    others.push({
+      name: 'staff_id',
+      label: t('staff'),
+      options: [
+        all,
+        { value: 'none', label: t('unassigned') },
+        ...staff.map(({ id, display_name }) => ({
+          value: id,
+          label: display_name,
+        })),
+      ],
+    })
+  }
+  if (withArchive) {
+    others.push({
+      name: 'archived',
+      label: t('status'),
+      options: [
+        { value: undefined, label: t('active') },
+        { value: true, label: t('archived') },
+      ],
+    })
+  }
+  return {
+    bookType: {
+      name: 'book_type',
+      label: t('bookType'),
+      options: [
+        all,
+        ...bookTypes.map((value) => ({
+          value,
+          label: common(`bookType.${value}`),
+        })),
+      ],
+    },
+    others,
+  }
+}
