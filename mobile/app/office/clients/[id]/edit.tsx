@@ -1,0 +1,1 @@
+export { EditClientScreen as default } from '@/features/register/form/edit-client-screen'
