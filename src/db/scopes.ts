@@ -44,6 +44,19 @@ function scopeOf<T extends Scope['caller']>(
   }
 }
 
+/** Narrows the rest of a system transaction to what one sign-in may reach. */
+export async function enterUser(
+  db: Db,
+  sessionToken: string,
+  now: Date,
+): Promise<UserScope> {
+  const { rows } = await connectionOf(db).query<Caller>(ENTER_SCOPE, [
+    sessionToken,
+  ])
+  if (!rows[0]) throw unauthorized()
+  return scopeOf(db, rows[0], now)
+}
+
 /** Narrows the rest of a system transaction to one office. */
 export async function enterOffice(
   db: Db,
@@ -66,13 +79,7 @@ export function createScopes(database: Database, clock: Clock): Scopes {
     asUser: (sessionToken, work, options) =>
       inSystemTransaction(
         database,
-        async (db) => {
-          const { rows } = await connectionOf(db).query<Caller>(ENTER_SCOPE, [
-            sessionToken,
-          ])
-          if (!rows[0]) throw unauthorized()
-          return work(scopeOf(db, rows[0], clock()))
-        },
+        async (db) => work(await enterUser(db, sessionToken, clock())),
         options,
       ),
 

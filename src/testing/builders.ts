@@ -59,8 +59,8 @@ export async function createOffice(
     const email = `${role}-${id.slice(0, 8)}@example.com`
     const person = { id, office_id, role, display_name, email }
     const sessionToken = randomUUID()
-    await db.insert(users).values({ id, email, name: display_name })
     await db.insert(profiles).values({ ...person, created_at: now() })
+    await db.insert(users).values({ id, email, name: display_name })
     await db.insert(sessions).values({
       userId: id,
       token: sessionToken,

@@ -7,7 +7,7 @@ export const profile = z.object({
   office_id: z.string(),
   client_id: z.string().nullable(),
   display_name: z.string(),
-  email: z.string(),
+  email: z.string().nullable(),
   office_name: z.string(),
   client_name: z.string().nullable(),
 })

@@ -1,5 +1,6 @@
 import { z } from 'zod'
-import { email, id, idParams, ids, text } from './fields'
+import { displayName } from './auth'
+import { email, id, idParams, ids } from './fields'
 import { issuedCode } from './invites'
 import { pageOf, pageQuery } from './paging'
 import { knownPassword } from './passwords'
@@ -21,7 +22,7 @@ export const colleague = z.object({
 })
 export type Colleague = z.output<typeof colleague>
 
-export const newStaff = z.object({ email, display_name: text(120).min(1) })
+export const newStaff = z.object({ email, display_name: displayName })
 
 const staffInvite = issuedCode.extend({ id: z.string(), mailed: z.boolean() })
 export type StaffInvite = z.output<typeof staffInvite>
@@ -56,7 +57,7 @@ export const getStaff = route({
 
 export const staffChange = z.object({
   active: z.boolean().optional(),
-  display_name: newStaff.shape.display_name.optional(),
+  display_name: displayName.optional(),
   successor_id: id.optional().meta({
     description:
       'On deactivation: who takes the clients and tasks. Without one the owner takes the tasks, and the clients come back on reactivation.',

@@ -1,11 +1,13 @@
 import {
   boolean,
   index,
+  integer,
   pgTable,
   text,
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core'
+import { profiles } from './people'
 
 // Better Auth's tables, under its own field names. The application role cannot touch them.
 
@@ -19,6 +21,9 @@ const common = {
 
 export const users = pgTable('users', {
   ...common,
+  id: uuid()
+    .primaryKey()
+    .references(() => profiles.id, { onDelete: 'cascade' }),
   name: text().notNull(),
   email: text().notNull().unique(),
   emailVerified: boolean('email_verified').notNull().default(true),
@@ -67,3 +72,10 @@ export const verifications = pgTable(
   },
   (t) => [index().on(t.identifier)],
 ).enableRLS()
+
+/** In the shape that rate-limiter-flexible expects. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull(),
+  expire: moment('expire'),
+}).enableRLS()

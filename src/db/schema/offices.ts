@@ -1,6 +1,6 @@
 import { foreignKey, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { instant } from '../columns'
-import { IS_OWNER, allow } from '../policies'
+import { IS_JOB, IS_OWNER, allow } from '../policies'
 import type { AnyPgColumn, ForeignKeyBuilder } from 'drizzle-orm/pg-core'
 
 export const offices = pgTable(
@@ -10,7 +10,11 @@ export const offices = pgTable(
     name: text().notNull(),
     created_at: instant().notNull(),
   },
-  () => [allow('select', 'true', 'id'), allow('update', IS_OWNER, 'id')],
+  () => [
+    allow('select', 'true', 'id'),
+    allow('update', IS_OWNER, 'id'),
+    allow('delete', IS_JOB, 'id'),
+  ],
 )
 
 /** For a table with no other parent that every row must have. */

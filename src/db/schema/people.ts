@@ -6,6 +6,7 @@ import {
   primaryKey,
   text,
   unique,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core'
 import { roles } from '@portal/contract/enums'
@@ -13,29 +14,31 @@ import { languages } from '@portal/contract/phrase'
 import { instant, oneOf } from '../columns'
 import { officeId, refersTo } from '../office-keys'
 import {
+  IS_JOB,
   IS_OFFICE,
   IS_OWNER,
   ME,
   allow,
   allowReadAndWrite,
   reaches,
+  scopeSetting,
 } from '../policies'
-import { users } from './auth'
 import { clients } from './clients'
 import { belongsToOffice } from './offices'
 
 export const profiles = pgTable(
   'profiles',
   {
-    id: uuid()
-      .primaryKey()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    id: uuid().primaryKey().defaultRandom(),
     office_id: officeId(),
     role: text({ enum: roles }).notNull(),
     display_name: text().notNull(),
-    email: text().notNull(),
+    /** Null for a client who joined by a code alone. */
+    email: text(),
     language: text({ enum: languages }).notNull().default('tr'),
     active: boolean().notNull().default(true),
+    /** False for invited staff, who have no login until they accept. */
+    joined: boolean().notNull().default(true),
     push_tokens: text()
       .array()
       .notNull()
@@ -46,13 +49,24 @@ export const profiles = pgTable(
     belongsToOffice(t),
     unique().on(t.office_id, t.id),
     index().on(t.office_id, t.role),
+    uniqueIndex('one_owner')
+      .on(t.office_id)
+      .where(sql`role = 'owner'`),
+    uniqueIndex('one_colleague_per_address')
+      .on(t.office_id, t.email)
+      .where(sql`role <> 'client'`),
     oneOf(t.role, roles),
     oneOf(t.language, languages),
     allow(
       'select',
       `${IS_OWNER} or id = ${ME} or (${IS_OFFICE} and (role <> 'client' or id in (select user_id from client_logins)))`,
     ),
-    allow('update', `${IS_OWNER} or id = ${ME}`),
+    allow('insert', `${IS_OWNER} and role = 'staff'`),
+    allow(
+      'update',
+      `${IS_OWNER} or (id = ${ME} and role = (select ${scopeSetting('role')}))`,
+    ),
+    allow('delete', IS_JOB),
   ],
 )
 
@@ -81,14 +95,19 @@ export const clientLogins = pgTable(
     client_id: uuid().notNull(),
     invited_by: uuid(),
     joined_at: instant().notNull(),
+    last_used_at: instant(),
+    /** Whoever invited this login saw its code, and has since lost the client. */
+    needs_review: boolean().notNull().default(false),
   },
   (t) => [
     primaryKey({ columns: [t.user_id, t.client_id] }),
     index().on(t.client_id),
+    index().on(t.office_id, t.invited_by),
     refersTo(t, t.user_id, profiles),
     refersTo(t, t.client_id, clients),
     refersTo(t, t.invited_by, profiles, 'unlink'),
     allow('select', `user_id = ${ME} or (${IS_OFFICE} and ${reaches()})`),
+    allow('update', IS_OWNER),
     allow('delete', `${IS_OFFICE} and ${reaches()}`),
   ],
 )

@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto'
+import { hashPassword } from 'better-auth/crypto'
+import { and, eq, gt, sql } from 'drizzle-orm'
+import { cannotJoinLogin, inviteInvalid } from '@portal/contract/auth-refusals'
+import { clients } from '#/db/schema/clients'
+import { invites } from '#/db/schema/invites'
+import { offices } from '#/db/schema/offices'
+import { clientLogins, profiles } from '#/db/schema/people'
+import { bindAuth } from './better-auth'
+import { hashOfCode } from './codes'
+import { createLogin, lockLogin } from './login-store'
+import { openSignIn } from './open-sign-in'
+import { lockProven, provePassword } from './passwords'
+import { failuresFrom } from './sign-in-limits'
+import type { Acceptance, InvitePreview } from '@portal/contract/auth'
+import type { SignedIn } from '@portal/contract/session'
+import type { Db } from '#/db/connection'
+import type { AuthContext, Visitor, Welcome } from './context'
+import type { Login } from './login-store'
+
+export interface Joining {
+  previewInvite: (code: string, visitor: Visitor) => Promise<InvitePreview>
+  acceptInvite: (
+    acceptance: Acceptance,
+    visitor: Visitor,
+    welcome: Welcome,
+  ) => Promise<SignedIn>
+}
+
+type Invite = typeof invites.$inferSelect & InvitePreview
+
+async function readInvite(db: Db, code: string, now: Date): Promise<Invite> {
+  const [row] = await db
+    .select({
+      invite: invites,
+      office_name: offices.name,
+      name: sql<string>`coalesce(${clients.name}, ${profiles.display_name})`,
+    })
+    .from(invites)
+    .innerJoin(offices, eq(offices.id, invites.office_id))
+    .leftJoin(clients, eq(clients.id, invites.client_id))
+    .leftJoin(profiles, eq(profiles.id, invites.staff_id))
+    .where(
+      and(
+        eq(invites.code_hash, hashOfCode(code)),
+        gt(invites.expires_at, now.toISOString()),
+      ),
+    )
+  if (!row) throw inviteInvalid().at('code')
+  const { invite, ...names } = row
+  return { ...invite, ...names, role: invite.staff_id ? 'staff' : 'client' }
+}
+
+async function useUp(db: Db, invite: Invite): Promise<void> {
+  const { rowCount } = await db.delete(invites).where(eq(invites.id, invite.id))
+  if (!rowCount) throw inviteInvalid().at('code')
+}
+
+/** An invite never reaches into another office or changes a role. */
+function canTakeCompany(login: Login, invite: Invite): boolean {
+  return (
+    login.office_id === invite.office_id &&
+    login.role === 'client' &&
+    invite.role === 'client'
+  )
+}
+
+export function createJoining(context: AuthContext): Joining {
+  const { transact, secret, clock, limits } = context
+
+  const findInvite = (code: string, visitor: Visitor): Promise<Invite> =>
+    limits.countFailures([failuresFrom(visitor)], () =>
+      transact((db) => readInvite(db, code, clock())),
+    )
+
+  function join(
+    invite: Invite,
+    visitor: Visitor,
+    welcome: Welcome,
+    loginIn: (db: Db) => Promise<string>,
+  ): Promise<SignedIn> {
+    const { office_id, client_id, invited_by, role } = invite
+    return transact(async (db) => {
+      await useUp(db, invite)
+      const user_id = await loginIn(db)
+      if (client_id) {
+        const joined_at = clock().toISOString()
+        await db
+          .insert(clientLogins)
+          .values({ office_id, user_id, client_id, invited_by, joined_at })
+          .onConflictDoNothing()
+      }
+      return openSignIn(context, db, await bindAuth(db, secret), {
+        login: { id: user_id, role, active: true },
+        clientId: client_id,
+        visitor,
+        welcome,
+      })
+    })
+  }
+
+  return {
+    previewInvite: findInvite,
+
+    async acceptInvite({ code, password, ...given }, visitor, welcome) {
+      const invite = await findInvite(code, visitor)
+      const email = invite.email ?? given.email ?? null
+      const existing =
+        email && (await transact((db) => lockLogin(db, { email })))
+
+      if (existing) {
+        const refuse = (): Error => cannotJoinLogin().at('password')
+        const proven = await provePassword(
+          context,
+          canTakeCompany(existing, invite) ? existing : undefined,
+          { email, password, visitor, refuse },
+        )
+        return join(invite, visitor, welcome, async (db) => {
+          return (await lockProven(db, proven)).id
+        })
+      }
+
+      const passwordHash = await hashPassword(password)
+      return join(invite, visitor, welcome, async (db) => {
+        const id = invite.staff_id ?? randomUUID()
+        const arrival = {
+          display_name: given.display_name ?? invite.name,
+          language: visitor.language,
+          joined: true,
+        }
+        const { office_id, role } = invite
+        const created_at = clock().toISOString()
+        await db
+          .insert(profiles)
+          .values({ id, office_id, role, email, created_at, ...arrival })
+          .onConflictDoUpdate({ target: profiles.id, set: arrival })
+        await createLogin(
+          db,
+          await bindAuth(db, secret),
+          { id, email },
+          passwordHash,
+        )
+        return id
+      })
+    },
+  }
+}
