@@ -15,6 +15,7 @@ import { failuresFrom } from './sign-in-limits'
 import type { Acceptance, InvitePreview } from '@portal/contract/auth'
 import type { SignedIn } from '@portal/contract/session'
 import type { Db } from '#/db/connection'
+import type { BoundAuth } from './better-auth'
 import type { AuthContext, Visitor, Welcome } from './context'
 import type { Login } from './login-store'
 
@@ -28,6 +29,11 @@ export interface Joining {
 }
 
 type Invite = typeof invites.$inferSelect & InvitePreview
+
+// Losing a client cancels one's invites for it; this covers one made in the same instant.
+const inviterStillMay = sql`exists (select from profiles inviter
+  where inviter.id = invites.invited_by and inviter.active and (inviter.role = 'owner' or exists (
+    select from staff_access a where a.staff_id = inviter.id and a.client_id = invites.client_id)))`
 
 async function readInvite(db: Db, code: string, now: Date): Promise<Invite> {
   const [row] = await db
@@ -44,6 +50,7 @@ async function readInvite(db: Db, code: string, now: Date): Promise<Invite> {
       and(
         eq(invites.code_hash, hashOfCode(code)),
         gt(invites.expires_at, now.toISOString()),
+        inviterStillMay,
       ),
     )
   if (!row) throw inviteInvalid().at('code')
@@ -77,12 +84,13 @@ export function createJoining(context: AuthContext): Joining {
     invite: Invite,
     visitor: Visitor,
     welcome: Welcome,
-    loginIn: (db: Db) => Promise<string>,
+    loginIn: (db: Db, auth: BoundAuth) => Promise<string>,
   ): Promise<SignedIn> {
     const { office_id, client_id, invited_by, role } = invite
     return transact(async (db) => {
       await useUp(db, invite)
-      const user_id = await loginIn(db)
+      const auth = await bindAuth(db, secret)
+      const user_id = await loginIn(db, auth)
       if (client_id) {
         const joined_at = clock().toISOString()
         await db
@@ -90,7 +98,7 @@ export function createJoining(context: AuthContext): Joining {
           .values({ office_id, user_id, client_id, invited_by, joined_at })
           .onConflictDoNothing()
       }
-      return openSignIn(context, db, await bindAuth(db, secret), {
+      return openSignIn(context, db, auth, {
         login: { id: user_id, role, active: true },
         clientId: client_id,
         visitor,
@@ -121,7 +129,7 @@ export function createJoining(context: AuthContext): Joining {
       }
 
       const passwordHash = await hashPassword(password)
-      return join(invite, visitor, welcome, async (db) => {
+      return join(invite, visitor, welcome, async (db, auth) => {
         const id = invite.staff_id ?? randomUUID()
         const arrival = {
           display_name: given.display_name ?? invite.name,
@@ -136,7 +144,7 @@ export function createJoining(context: AuthContext): Joining {
           .onConflictDoUpdate({ target: profiles.id, set: arrival })
         await createLogin(
           db,
-          await bindAuth(db, secret),
+          auth,
           { id, email },
           passwordHash,
         )

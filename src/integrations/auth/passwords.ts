@@ -10,7 +10,7 @@ import { guessesAt } from './sign-in-limits'
 import type { PasswordChange } from '@portal/contract/me'
 import type { SignedIn } from '@portal/contract/session'
 import type { Db } from '#/db/connection'
-import type { Caller, Scope } from '#/db/scope'
+import type { Caller, UserScope } from '#/db/scope'
 import type { AuthContext, Visitor, Welcome } from './context'
 import type { Login } from './login-store'
 
@@ -31,7 +31,7 @@ export interface Passwords {
     caller: Caller,
     change: PasswordChange,
     visitor: Visitor,
-    afterwards: (scope: Scope) => Promise<void>,
+    afterwards: (scope: UserScope) => Promise<void>,
   ) => Promise<void>
 }
 

@@ -1,0 +1,56 @@
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm'
+import { z } from 'zod'
+import { id, instant } from '@portal/contract/fields'
+import { readCursor, toPage } from '#/db/paging'
+import { found } from '#/db/queries'
+import { auditEvents as events } from '#/db/schema/audit'
+import { clients } from '#/db/schema/clients'
+import { profiles } from '#/db/schema/people'
+import type { AuditEvent, AuditFilter } from '@portal/contract/audit'
+import type { Page } from '@portal/contract/paging'
+import type { Scope } from '#/db/scope'
+
+const cursorKey = z.tuple([instant, id])
+
+// Names are looked up when the trail is read, so that erasing a person or a file leaves none here.
+const subjectName = sql<string | null>`case
+  when audit_events.subject = 'document'
+    then (select d.file_name from documents d where d.id = audit_events.subject_id)
+  when audit_events.subject in ('staff', 'login')
+    then (select p.display_name from profiles p where p.id = audit_events.subject_id)
+  end`
+
+const actorName = sql<string | null>`
+  (select p.display_name from profiles p where p.id = audit_events.actor_id)`
+
+const clientName = sql<string | null>`
+  (select c.name from clients c where c.id = audit_events.client_id)`
+
+export async function pageEvents(
+  { db }: Scope,
+  { client_id, actor_id, action, cursor, limit }: AuditFilter,
+): Promise<Page<AuditEvent>> {
+  if (client_id) found(await db.select().from(clients).where(eq(clients.id, client_id)))
+  if (actor_id) found(await db.select().from(profiles).where(eq(profiles.id, actor_id)))
+
+  const after = readCursor(cursor, cursorKey)
+  const rows = await db
+    .select({
+      ...getTableColumns(events),
+      subject_name: subjectName,
+      actor_name: actorName,
+      client_name: clientName,
+    })
+    .from(events)
+    .where(
+      and(
+        client_id ? eq(events.client_id, client_id) : undefined,
+        actor_id ? eq(events.actor_id, actor_id) : undefined,
+        action && eq(events.action, action),
+        after && sql`(${events.at}, ${events.id}) < (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(desc(events.at), desc(events.id))
+    .limit(limit + 1)
+  return toPage(rows, limit, (row) => [row.at, row.id])
+}

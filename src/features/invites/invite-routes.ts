@@ -1,0 +1,68 @@
+import * as api from '@portal/contract/invites'
+import { sheetMediaTypes } from '@portal/contract/sheets'
+import { found } from '#/db/queries'
+import { sendFile } from '#/integrations/http/send-file'
+import { writeSheet } from '#/integrations/sheets/write-sheet'
+import { deliveryFor, originFor } from './delivery'
+import { inviteClients, revokeInvite } from './invite-service'
+import { sheetOfInvites } from './invite-sheet'
+import {
+  issueResetCode,
+  keepLogin,
+  listAccess,
+  removeLogin,
+} from './login-service'
+import { pageLoginsToReview } from './login-store'
+import type { Router } from '#/integrations/http/router'
+import type { Services } from '#/integrations/services'
+
+export function inviteRoutes(
+  { serve, serveOpen }: Router,
+  services: Services,
+): void {
+  serveOpen(api.inviteClient, async (call) => {
+    const { email, send_mail } = call.body
+    const delivery = await deliveryFor(call, services, Number(send_mail))
+    return call.once(async (scope) =>
+      found(await inviteClients(scope, [call.params.id], delivery, email)),
+    )
+  })
+
+  serveOpen(api.inviteClients, async (call) => {
+    const { client_ids, send_mail } = call.body
+    const letters = send_mail ? client_ids.length : 0
+    const delivery = await deliveryFor(call, services, letters)
+    return call.once(async (scope) => ({
+      items: await inviteClients(scope, client_ids, delivery),
+    }))
+  })
+
+  serveOpen(api.inviteSheet, async (call) => {
+    const origin = originFor(call.request, services)
+    const sheet = await call.inScope((scope) =>
+      sheetOfInvites(scope, call.body.codes, origin, call.language),
+    )
+    return sendFile(call.reply, {
+      body: await writeSheet('xlsx', sheet),
+      type: sheetMediaTypes.xlsx,
+      name: `${sheet.name}.xlsx`,
+    })
+  })
+
+  serve(api.revokeInvite, ({ scope, params }) => revokeInvite(scope, params.id))
+  serve(api.listClientLogins, ({ scope, params }) =>
+    listAccess(scope, params.id),
+  )
+  serve(api.removeLogin, ({ scope, params }) =>
+    removeLogin(scope, { client_id: params.id, user_id: params.user_id }),
+  )
+  serve(api.keepLogin, ({ scope, params }) =>
+    keepLogin(scope, { client_id: params.id, user_id: params.user_id }),
+  )
+  serve(api.listLoginsToReview, ({ scope, query }) =>
+    pageLoginsToReview(scope, query),
+  )
+  serve(api.issueResetCode, ({ scope, params, request }) =>
+    issueResetCode(scope, params.id, originFor(request, services)),
+  )
+}
