@@ -20,7 +20,9 @@ BEGIN
      SELECT o.id FROM profiles o WHERE audience <> 'client' AND o.office_id = office AND o.role = 'owner'
    ) recipient (id)
     JOIN profiles p ON p.id = recipient.id
-   WHERE p.office_id = office AND p.active AND p.id IS DISTINCT FROM actor
+   WHERE p.office_id = office AND p.active AND p.joined
+     -- The owner's own act is what puts a login up for their review.
+     AND (p.id IS DISTINCT FROM actor OR new_kind = 'login_review')
      AND NOT EXISTS (SELECT FROM notification_settings s
        WHERE s.office_id = office AND s.user_id = p.id AND new_kind = ANY (s.muted))
      AND (e.client_id IS NULL OR actor_role IN ('owner', 'system') OR e.client_id = own_client

@@ -1,4 +1,3 @@
-import type { FastifyRequest } from 'fastify'
 import type { Caller } from '#/db/scope'
 import type { Limit } from '#/integrations/auth/limits'
 import type { Services } from '#/integrations/services'
@@ -10,22 +9,14 @@ const MAILED_INVITES: Limit = {
   minutes: 24 * 60,
 }
 
-/** A server without a public address is local, and is reached as its caller reached it. */
-export function originFor(
-  { protocol, host }: FastifyRequest,
-  { settings }: Services,
-): string {
-  return settings.publicUrl ?? `${protocol}://${host}`
-}
-
 /** Counts the letters against the office's allowance, so call it before the transaction. */
 export async function deliveryFor(
-  { request, caller }: { request: FastifyRequest; caller: Caller },
+  caller: Caller,
   services: Services,
   letters: number,
 ): Promise<Delivery> {
   const { mail, limits } = services
-  const origin = originFor(request, services)
+  const origin = services.origin()
   if (!mail.enabled || letters === 0) return { origin }
   await limits.spend([[MAILED_INVITES, caller.office_id]], letters)
   return { origin, mail }

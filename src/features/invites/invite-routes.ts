@@ -3,7 +3,7 @@ import { sheetMediaTypes } from '@portal/contract/sheets'
 import { found } from '#/db/queries'
 import { sendFile } from '#/integrations/http/send-file'
 import { writeSheet } from '#/integrations/sheets/write-sheet'
-import { deliveryFor, originFor } from './delivery'
+import { deliveryFor } from './delivery'
 import { inviteClients, revokeInvite } from './invite-service'
 import { sheetOfInvites } from './invite-sheet'
 import {
@@ -22,7 +22,7 @@ export function inviteRoutes(
 ): void {
   serveOpen(api.inviteClient, async (call) => {
     const { email, send_mail } = call.body
-    const delivery = await deliveryFor(call, services, Number(send_mail))
+    const delivery = await deliveryFor(call.caller, services, Number(send_mail))
     return call.once(async (scope) =>
       found(await inviteClients(scope, [call.params.id], delivery, email)),
     )
@@ -31,16 +31,15 @@ export function inviteRoutes(
   serveOpen(api.inviteClients, async (call) => {
     const { client_ids, send_mail } = call.body
     const letters = send_mail ? client_ids.length : 0
-    const delivery = await deliveryFor(call, services, letters)
+    const delivery = await deliveryFor(call.caller, services, letters)
     return call.once(async (scope) => ({
       items: await inviteClients(scope, client_ids, delivery),
     }))
   })
 
   serveOpen(api.inviteSheet, async (call) => {
-    const origin = originFor(call.request, services)
     const sheet = await call.inScope((scope) =>
-      sheetOfInvites(scope, call.body.codes, origin, call.language),
+      sheetOfInvites(scope, call.body.codes, services.origin(), call.language),
     )
     return sendFile(call.reply, {
       body: await writeSheet('xlsx', sheet),
@@ -62,7 +61,7 @@ export function inviteRoutes(
   serve(api.listLoginsToReview, ({ scope, query }) =>
     pageLoginsToReview(scope, query),
   )
-  serve(api.issueResetCode, ({ scope, params, request }) =>
-    issueResetCode(scope, params.id, originFor(request, services)),
+  serve(api.issueResetCode, ({ scope, params }) =>
+    issueResetCode(scope, params.id, services.origin()),
   )
 }

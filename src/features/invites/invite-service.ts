@@ -8,14 +8,14 @@ import { inviteLetter } from './invite-letter'
 import * as store from './invite-store'
 import type { ClientInvite, IssuedCode } from '@portal/contract/invites'
 import type { Scope, UserScope } from '#/db/scope'
-import type { Mail } from '#/integrations/mail/mail'
+import type { Mailer } from '#/integrations/mail/mail'
 import type { Guest } from './invite-store'
 
 export interface Delivery {
   /** The address of the server, as the people invited will reach it. */
   origin: string
-  /** Left out where the inviter shares the links by hand. */
-  mail?: Mail
+  /** Left out where the links are only shared by hand. */
+  mail?: Mailer
 }
 
 type Issued<T> = T & IssuedCode & { id: string; mailed: boolean }
@@ -39,13 +39,13 @@ export async function issueInvites<T extends Guest>(
       code_hash,
       link: inviteLink(origin, code),
       expires_at,
-      mailed: Boolean(mail?.enabled && guest.email),
+      mailed: Boolean(mail && guest.email),
     }
   })
   await store.saveInvites(scope, issued, expires_at)
   await audit(scope, 'create', 'invite', issued)
 
-  if (mail?.enabled) {
+  if (mail) {
     const host = await store.readHost(scope)
     const letters = issued.flatMap(({ email, ...invite }) =>
       email ? [inviteLetter(email, invite, host)] : [],

@@ -6,7 +6,7 @@ import { inviteLink } from './invite-service'
 import { findOpenInvites } from './invite-store'
 import type { Language } from '@portal/contract/phrase'
 import type { Scope } from '#/db/scope'
-import type { Sheet } from '#/integrations/sheets/write-sheet'
+import type { Table } from '#/integrations/sheets/write-sheet'
 
 const words = {
   en: {
@@ -25,7 +25,7 @@ export async function sheetOfInvites(
   codes: Array<string>,
   origin: string,
   language: Language,
-): Promise<Sheet> {
+): Promise<Table> {
   const byHash = new Map(codes.map((code) => [hashOfCode(code), code]))
   const invites = await findOpenInvites(scope, [...byHash.keys()])
   await audit(scope, 'export', 'invite', invites)

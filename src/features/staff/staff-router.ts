@@ -24,11 +24,11 @@ export const staffFeature: Feature = {
       assignClients(scope, params.id, body.client_ids),
     )
     serveOpen(api.inviteStaff, async (call) => {
-      const delivery = await deliveryFor(call, services, 1)
+      const delivery = await deliveryFor(call.caller, services, 1)
       return call.once((scope) => inviteMember(scope, call.body, delivery))
     })
     serveOpen(api.reinviteStaff, async (call) => {
-      const delivery = await deliveryFor(call, services, 1)
+      const delivery = await deliveryFor(call.caller, services, 1)
       return call.once((scope) =>
         reinviteMember(scope, call.params.id, call.body.email, delivery),
       )

@@ -66,7 +66,8 @@ export function createRegistrations(
 
   return {
     async register(registration, visitor, welcome) {
-      if (settings.publicUrl) {
+      // A local server has only its own machine's people to count.
+      if (settings.tls ?? settings.trustedProxies) {
         await limits.spend([[REGISTRATIONS, visitor.address]])
       }
       return limits.countFailures([failuresFrom(visitor)], () =>

@@ -8,7 +8,7 @@ const PER_ACCOUNT_AND_ADDRESS: Limit = { name: 'pair', times: 10, minutes: 15 }
 const PER_ACCOUNT: Limit = { name: 'account', times: 50, minutes: 15 }
 const PER_ADDRESS: Limit = { name: 'address', times: 100, minutes: 15 }
 
-export const REGISTRATIONS: Limit = { name: 'register', times: 20, minutes: 60 }
+export const REGISTRATIONS: Limit = { name: 'register', times: 30, minutes: 60 }
 
 export function failuresFrom({ address }: Visitor): Counter {
   return [PER_ADDRESS, address]

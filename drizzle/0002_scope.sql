@@ -41,30 +41,3 @@ CREATE TRIGGER assign_new_clients AFTER INSERT ON clients
 REFERENCING NEW TABLE AS created FOR EACH STATEMENT
 WHEN (current_setting('app.role', true) = 'staff')
 EXECUTE FUNCTION assign_new_clients();
---> statement-breakpoint
--- A client may not read who works for them, so the recipients are found here.
-CREATE FUNCTION add_notifications(
-  new_kind text, audience text, client_ids uuid[], ref_ids uuid[], new_detail jsonb, happened_at timestamptz
-) RETURNS void
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-DECLARE
-  office uuid := nullif(current_setting('app.office_id', true), '');
-  actor uuid := nullif(current_setting('app.user_id', true), '');
-  actor_role text := current_setting('app.role', true);
-  own_client uuid := nullif(current_setting('app.client_id', true), '');
-BEGIN
-  INSERT INTO notifications (office_id, user_id, client_id, kind, ref_id, detail, created_at)
-  SELECT office, p.id, e.client_id, new_kind, e.ref_id, new_detail, happened_at
-    FROM unnest(client_ids, ref_ids) AS e (client_id, ref_id)
-   CROSS JOIN LATERAL (
-     SELECT l.user_id FROM client_logins l WHERE audience = 'client' AND l.client_id = e.client_id
-     UNION ALL
-     SELECT a.staff_id FROM staff_access a WHERE audience = 'office' AND a.client_id = e.client_id
-     UNION
-     SELECT o.id FROM profiles o WHERE audience <> 'client' AND o.office_id = office AND o.role = 'owner'
-   ) recipient (id)
-    JOIN profiles p ON p.id = recipient.id
-   WHERE p.office_id = office AND p.active AND p.id IS DISTINCT FROM actor
-     AND (e.client_id IS NULL OR actor_role IN ('owner', 'system') OR e.client_id = own_client
-       OR e.client_id IN (SELECT a.client_id FROM staff_access a WHERE a.staff_id = actor));
-END $$;
