@@ -50,6 +50,13 @@ CREATE TABLE "credentials" (
 );
 --> statement-breakpoint
 ALTER TABLE "credentials" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer NOT NULL,
+	"expire" timestamp with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "rate_limits" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
@@ -65,7 +72,7 @@ CREATE TABLE "sessions" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "users" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"name" text NOT NULL,
@@ -245,6 +252,29 @@ CREATE TABLE "download_tickets" (
 );
 --> statement-breakpoint
 ALTER TABLE "download_tickets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid,
+	"staff_id" uuid,
+	"email" text,
+	"code_hash" text NOT NULL,
+	"invited_by" uuid NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "invites_code_hash_unique" UNIQUE("code_hash"),
+	CONSTRAINT "one_guest" CHECK (num_nonnulls(client_id, staff_id) = 1)
+);
+--> statement-breakpoint
+ALTER TABLE "invites" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reset_codes" (
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "reset_codes_code_hash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+ALTER TABLE "reset_codes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "invoices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
@@ -310,18 +340,21 @@ CREATE TABLE "client_logins" (
 	"client_id" uuid NOT NULL,
 	"invited_by" uuid,
 	"joined_at" timestamp(3) with time zone NOT NULL,
+	"last_used_at" timestamp(3) with time zone,
+	"needs_review" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "client_logins_user_id_client_id_pk" PRIMARY KEY("user_id","client_id")
 );
 --> statement-breakpoint
 ALTER TABLE "client_logins" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "profiles" (
-	"id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
 	"role" text NOT NULL,
 	"display_name" text NOT NULL,
-	"email" text NOT NULL,
+	"email" text,
 	"language" text DEFAULT 'tr' NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
+	"joined" boolean DEFAULT true NOT NULL,
 	"push_tokens" text[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "profiles_office_id_id_unique" UNIQUE("office_id","id"),
@@ -463,6 +496,7 @@ ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_fk" FOREIGN KEY
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_id_profiles_id_fk" FOREIGN KEY ("id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_notes" ADD CONSTRAINT "client_notes_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_officers" ADD CONSTRAINT "client_officers_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -477,6 +511,10 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_request_id_fk" FOREIGN KEY ("o
 ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_fk" FOREIGN KEY ("office_id","uploaded_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("uploaded_by") ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "storage_use" ADD CONSTRAINT "storage_use_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "download_tickets" ADD CONSTRAINT "download_tickets_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_staff_id_fk" FOREIGN KEY ("office_id","staff_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_fk" FOREIGN KEY ("office_id","invited_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -485,7 +523,6 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_client_id_fk" FOREIGN 
 ALTER TABLE "client_logins" ADD CONSTRAINT "client_logins_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_logins" ADD CONSTRAINT "client_logins_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_logins" ADD CONSTRAINT "client_logins_invited_by_fk" FOREIGN KEY ("office_id","invited_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("invited_by") ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_access" ADD CONSTRAINT "staff_access_staff_id_fk" FOREIGN KEY ("office_id","staff_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_access" ADD CONSTRAINT "staff_access_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -531,6 +568,9 @@ CREATE INDEX "documents_waiting" ON "documents" USING btree ("client_id","upload
 CREATE INDEX "documents_not_accepted" ON "documents" USING btree ("office_id","review","uploaded_at","id") WHERE review <> 'accepted';--> statement-breakpoint
 CREATE INDEX "documents_unseen" ON "documents" USING btree ("office_id","client_id") WHERE not seen_by_office and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "documents_in_trash" ON "documents" USING btree ("office_id","deleted_at","id") WHERE deleted_at is not null;--> statement-breakpoint
+CREATE INDEX "invites_client_id_index" ON "invites" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "invites_staff_id_index" ON "invites" USING btree ("staff_id");--> statement-breakpoint
+CREATE INDEX "invites_office_id_invited_by_index" ON "invites" USING btree ("office_id","invited_by");--> statement-breakpoint
 CREATE INDEX "invoices_office_id_date_id_index" ON "invoices" USING btree ("office_id","date","id");--> statement-breakpoint
 CREATE INDEX "invoices_client_id_date_id_index" ON "invoices" USING btree ("client_id","date","id");--> statement-breakpoint
 CREATE INDEX "mail_outbox_office_id_expires_at_index" ON "mail_outbox" USING btree ("office_id","expires_at");--> statement-breakpoint
@@ -538,7 +578,10 @@ CREATE INDEX "notifications_user_id_day_created_at_id_index" ON "notifications" 
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("office_id","user_id","day") WHERE not read;--> statement-breakpoint
 CREATE INDEX "notifications_client_id_ref_id_index" ON "notifications" USING btree ("client_id","ref_id");--> statement-breakpoint
 CREATE INDEX "client_logins_client_id_index" ON "client_logins" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "client_logins_office_id_invited_by_index" ON "client_logins" USING btree ("office_id","invited_by");--> statement-breakpoint
 CREATE INDEX "profiles_office_id_role_index" ON "profiles" USING btree ("office_id","role");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_owner" ON "profiles" USING btree ("office_id") WHERE role = 'owner';--> statement-breakpoint
+CREATE UNIQUE INDEX "one_colleague_per_address" ON "profiles" USING btree ("office_id","email") WHERE role <> 'client';--> statement-breakpoint
 CREATE INDEX "staff_access_client_id_index" ON "staff_access" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "document_requests_client_id_period_index" ON "document_requests" USING btree ("client_id","period");--> statement-breakpoint
 CREATE INDEX "document_requests_batch_id_index" ON "document_requests" USING btree ("batch_id");--> statement-breakpoint
@@ -582,6 +625,10 @@ CREATE POLICY "allow_update" ON "documents" AS PERMISSIVE FOR UPDATE TO "portal_
 CREATE POLICY "allow_delete" ON "documents" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or origin = 'client' and review = 'pending' and not seen_by_office)));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "storage_use" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "download_tickets" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "invites" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "invites" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))) and invited_by = (select nullif(current_setting('app.user_id', true), '')::uuid)));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "invites" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "reset_codes" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "invoices" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "mail_outbox" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (true));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "mail_outbox" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
@@ -591,10 +638,14 @@ CREATE POLICY "allow_update" ON "notifications" AS PERMISSIVE FOR UPDATE TO "por
 CREATE POLICY "allow_delete" ON "notifications" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "offices" AS PERMISSIVE FOR SELECT TO "portal_app" USING (id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (true));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "offices" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "offices" AS PERMISSIVE FOR DELETE TO "portal_app" USING (id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "client_logins" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "client_logins" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
 CREATE POLICY "allow_delete" ON "client_logins" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "profiles" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or id = (select nullif(current_setting('app.user_id', true), '')::uuid) or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and (role <> 'client' or id in (select user_id from client_logins)))));--> statement-breakpoint
-CREATE POLICY "allow_update" ON "profiles" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or id = (select nullif(current_setting('app.user_id', true), '')::uuid)));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "profiles" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) and role = 'staff'));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "profiles" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or (id = (select nullif(current_setting('app.user_id', true), '')::uuid) and role = (select nullif(current_setting('app.role', true), '')))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "profiles" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "staff_access" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "staff_access" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "staff_access" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint

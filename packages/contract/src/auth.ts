@@ -2,7 +2,6 @@ import { z } from 'zod'
 import { roles } from './enums'
 import { email, id, text } from './fields'
 import { knownPassword, newPassword } from './passwords'
-import { refusal } from './refusal'
 import { CLIENT, SIGNED_IN, route } from './route'
 import { signedIn } from './session'
 

@@ -31,7 +31,8 @@ export function authRoutes(
     auth.issueMailedCode(
       call.body.email,
       visitorOf(call),
-      (scope, code, login) => mail.send(scope, [codeLetter(code, login, scope.now)]),
+      (scope, code, login) =>
+        mail.send(scope, [codeLetter(code, login, scope.now)]),
     ),
   )
   servePublic(api.verifyCode, (call) =>

@@ -30,8 +30,10 @@ export async function pageEvents(
   { db }: Scope,
   { client_id, actor_id, action, cursor, limit }: AuditFilter,
 ): Promise<Page<AuditEvent>> {
-  if (client_id) found(await db.select().from(clients).where(eq(clients.id, client_id)))
-  if (actor_id) found(await db.select().from(profiles).where(eq(profiles.id, actor_id)))
+  if (client_id)
+    found(await db.select().from(clients).where(eq(clients.id, client_id)))
+  if (actor_id)
+    found(await db.select().from(profiles).where(eq(profiles.id, actor_id)))
 
   const after = readCursor(cursor, cursorKey)
   const rows = await db

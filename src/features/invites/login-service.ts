@@ -51,6 +51,12 @@ export async function issueResetCode(
   const { code, code_hash } = newCode()
   const expires_at = addHours(scope.now, RESET_CODE_HOURS).toISOString()
   await store.saveResetCode(scope, { user_id, code_hash, expires_at })
-  await audit(scope, 'update', 'login', { id: user_id }, { change: 'reset_code' })
+  await audit(
+    scope,
+    'update',
+    'login',
+    { id: user_id },
+    { change: 'reset_code' },
+  )
   return { code, expires_at, link: `${origin}/app/reset?code=${code}` }
 }

@@ -36,7 +36,9 @@ export async function grant(
   staffId: string,
   ids?: Array<string>,
 ): Promise<Array<string>> {
-  const source = ids ? sql`unnest(${arrayOf(ids, 'uuid')})` : sql`(select id from clients)`
+  const source = ids
+    ? sql`unnest(${arrayOf(ids, 'uuid')})`
+    : sql`(select id from clients)`
   const { rows } = await db.execute<{ client_id: string }>(sql`
     insert into staff_access (staff_id, client_id)
     select ${staffId}::uuid, id from ${source} as granted (id)

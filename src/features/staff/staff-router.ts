@@ -35,7 +35,11 @@ export const staffFeature: Feature = {
     })
     serveOpen(api.handOverOffice, async (call) => {
       const { caller, body, params } = call
-      await services.auth.confirmPassword(caller, body.password, visitorOf(call))
+      await services.auth.confirmPassword(
+        caller,
+        body.password,
+        visitorOf(call),
+      )
       return call.inScope((scope) => handOverOffice(scope, params.id))
     })
   },

@@ -13,7 +13,11 @@ import { issueInvites } from '../invites/invite-service'
 import { giveClients, handOverWork, takeClients } from './access-service'
 import { assignedTo, grant, revokeAllBut } from './access-store'
 import * as store from './staff-store'
-import type { Colleague, StaffChange, StaffInvite } from '@portal/contract/staff'
+import type {
+  Colleague,
+  StaffChange,
+  StaffInvite,
+} from '@portal/contract/staff'
 import type { Scope, UserScope } from '#/db/scope'
 import type { Delivery } from '../invites/invite-service'
 
@@ -68,7 +72,11 @@ export async function reinviteMember(
   if (member.joined) throw alreadyJoined()
   if (!member.active) throw staffInactive()
   if (email) await store.saveColleague(scope, id, { email })
-  return sendInvite(scope, { ...member, email: email ?? member.email }, delivery)
+  return sendInvite(
+    scope,
+    { ...member, email: email ?? member.email },
+    delivery,
+  )
 }
 
 export async function assignClients(

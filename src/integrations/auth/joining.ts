@@ -142,12 +142,7 @@ export function createJoining(context: AuthContext): Joining {
           .insert(profiles)
           .values({ id, office_id, role, email, created_at, ...arrival })
           .onConflictDoUpdate({ target: profiles.id, set: arrival })
-        await createLogin(
-          db,
-          auth,
-          { id, email },
-          passwordHash,
-        )
+        await createLogin(db, auth, { id, email }, passwordHash)
         return id
       })
     },
