@@ -5,13 +5,9 @@ import { cell, paperKinds, taxType } from './returns'
 import { OFFICE, route } from './route'
 
 export const MAX_FILES_IN_DROP = 2000
+export const MAX_DROP_BYTES = 500 * 1024 * 1024
 /** Unconfirmed files that one person can have at a time. */
 export const MAX_FILES_IN_REVIEW = 5000
-
-export const tooManyReturnFiles = refusal(413, 'too_many_files', {
-  en: 'One drop takes up to 2,000 files. Split the folder.',
-  tr: 'Bir seferde en çok 2.000 dosya alınır. Klasörü bölün.',
-})
 
 export const reviewFull = refusal(413, 'review_full', {
   en: 'Up to 5,000 files can wait for review. Confirm or clear those first.',
@@ -29,8 +25,8 @@ export const zipTooLarge = refusal(413, 'zip_too_large', (name: string) => ({
 }))
 
 export const notAPdf = refusal(415, 'not_a_pdf', (name: string) => ({
-  en: `“${name}” is not a PDF.`,
-  tr: `“${name}” bir PDF değil.`,
+  en: `“${name}” is not a PDF of up to 20 MB.`,
+  tr: `“${name}” en çok 20 MB’lık bir PDF değil.`,
 }))
 
 export const anotherReturnsPaper = refusal(
@@ -82,11 +78,9 @@ export type ReviewState = (typeof reviewStates)[number]
 const reviewItem = z.object({
   id: z.string(),
   file_name: z.string(),
-  state: z
-    .enum(reviewStates)
-    .meta({
-      description: '`attached`: this very file is on its return already.',
-    }),
+  state: z.enum(reviewStates).meta({
+    description: '`attached`: this very file is on its return already.',
+  }),
   reason: z.enum([...doubts, ...setAsideReasons]).nullable(),
   kind: z.enum(paperKinds).nullable(),
   corrected: z.boolean(),
@@ -98,7 +92,7 @@ const reviewItem = z.object({
   return_id: z
     .string()
     .nullable()
-    .meta({ description: 'Null unless the match is sure.' }),
+    .meta({ description: 'Null unless client, type and period are certain.' }),
   clients: z
     .array(z.object({ id: z.string(), name: z.string() }))
     .meta({ description: 'Who could be meant, likeliest first.' }),

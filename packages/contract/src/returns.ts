@@ -7,6 +7,9 @@ import { says } from './issues'
 import { pageOf, pageQuery } from './paging'
 import { refusal } from './refusal'
 import { OFFICE, SIGNED_IN, route } from './route'
+import { sheetMediaTypes } from './sheets'
+import type { TaxType } from '@portal/domain/return-periods'
+import type { Phrase } from './phrase'
 
 export const MAX_MARKED_CELLS = 10_000
 
@@ -14,6 +17,14 @@ export const taxType = z.enum(taxTypes)
 const status = z.enum(returnStatuses)
 const year = z.coerce.number<number>().int().min(1900).max(2199)
 const version = z.int().min(0).max(1_000_000_000)
+
+export const taxTypeNames: Record<TaxType, Phrase> = {
+  vat: { en: 'VAT', tr: 'KDV' },
+  withholding: { en: 'Withholding', tr: 'Muhtasar' },
+  provisional: { en: 'Provisional tax', tr: 'Geçici vergi' },
+  income: { en: 'Income tax', tr: 'Gelir vergisi' },
+  corporate: { en: 'Corporate tax', tr: 'Kurumlar vergisi' },
+}
 
 export const paperKinds = ['return', 'slip'] as const
 export type PaperKind = (typeof paperKinds)[number]
@@ -84,11 +95,9 @@ export type ChangeCause = (typeof changeCauses)[number]
 const historyEntry = z.object({
   version: z.number(),
   ...filingState,
-  status: status
-    .nullable()
-    .meta({
-      description: 'Null where the cell follows the client’s obligations.',
-    }),
+  status: status.nullable().meta({
+    description: 'Null where the cell follows the client’s obligations.',
+  }),
   cause: z.enum(changeCauses),
   changed_at: z.string(),
   changed_by_name: z.string().nullable(),
@@ -113,12 +122,10 @@ const tableFilters = clientFilters.extend({
   type: taxType,
   year,
   client_id: id.optional(),
-  missing: flag
-    .optional()
-    .meta({
-      description:
-        'Only clients with a pending return for a period that has ended.',
-    }),
+  missing: flag.optional().meta({
+    description:
+      'Only clients with a pending return for a period that has ended.',
+  }),
 })
 export type TableFilters = z.output<typeof tableFilters>
 
@@ -157,7 +164,7 @@ export const exportReturns = route({
   summary: 'The return table as a spreadsheet',
   access: OFFICE,
   query: tableFilters,
-  file: ['application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'],
+  file: [sheetMediaTypes.xlsx],
 })
 
 export const worklistViews = [
@@ -170,11 +177,9 @@ export const worklistViews = [
 export type WorklistView = (typeof worklistViews)[number]
 
 const worklistFilters = clientFilters.extend({
-  month: period
-    .optional()
-    .meta({
-      description: 'The month of the due dates; this month by default.',
-    }),
+  month: period.optional().meta({
+    description: 'The month of the due dates; this month by default.',
+  }),
   show: z
     .enum(worklistViews)
     .default('pending')

@@ -1,3 +1,72 @@
+import * as rules from '@portal/contract/return-rules'
+import * as api from '@portal/contract/returns'
+import { sheetMediaTypes } from '@portal/contract/sheets'
+import { dayAt } from '@portal/domain/days'
+import { sendFile } from '#/integrations/http/send-file'
+import { writeSheet } from '#/integrations/sheets/write-sheet'
+import { listClientReturns, readReturn } from './client-returns-service'
+import {
+  addExtension,
+  listExtensions,
+  removeExtension,
+} from './extension-service'
+import { detachFile, markCell, markCells, undoChange } from './marking-service'
+import { listObligations, setObligations } from './obligation-service'
+import { listTable, readWholeTable, totalTable } from './table-service'
+import { tableSheet } from './table-sheet'
+import { listWorklist, readOutlook } from './worklist-service'
 import type { Feature } from '#/integrations/feature'
 
-export const returnsFeature: Feature = { name: 'returns', routes() {} }
+export const returnsFeature: Feature = {
+  name: 'returns',
+  routes({ serve, serveOpen }, { clock }) {
+    serve(api.listReturns, ({ scope, query }) => listTable(scope, query))
+    serve(api.getReturnTotals, ({ scope, query }) => totalTable(scope, query))
+    serveOpen(
+      api.exportReturns,
+      async ({ inScope, query, language, reply }) => {
+        const rows = await readWholeTable(inScope, query)
+        const sheet = tableSheet(rows, query, dayAt(clock()), language)
+        return sendFile(reply, {
+          body: await writeSheet('xlsx', sheet),
+          type: sheetMediaTypes.xlsx,
+          name: `${sheet.name}.xlsx`,
+        })
+      },
+    )
+
+    serve(api.listWorklist, ({ scope, query }) => listWorklist(scope, query))
+    serve(api.getReturnOutlook, ({ scope }) => readOutlook(scope))
+    serve(api.listClientReturns, ({ scope, params, query }) =>
+      listClientReturns(scope, params.id, query.year),
+    )
+
+    serve(api.getReturn, ({ scope, params }) => readReturn(scope, params.id))
+    serve(api.setReturn, ({ scope, params, body }) =>
+      markCell(scope, params.id, body),
+    )
+    serve(api.markReturns, ({ scope, body }) =>
+      markCells(scope, body.cells, body),
+    )
+    serve(api.undoReturnChange, ({ scope, params }) =>
+      undoChange(scope, params.id),
+    )
+    serve(api.detachReturnFile, ({ scope, params }) =>
+      detachFile(scope, params.id, params.document_id),
+    )
+
+    serve(rules.getObligations, ({ scope, params }) =>
+      listObligations(scope, params.id),
+    )
+    serve(rules.setObligations, ({ scope, params, body }) =>
+      setObligations(scope, params.id, body),
+    )
+    serve(rules.listExtensions, ({ scope, query }) =>
+      listExtensions(scope, query),
+    )
+    serve(rules.createExtension, ({ scope, body }) => addExtension(scope, body))
+    serve(rules.deleteExtension, ({ scope, params }) =>
+      removeExtension(scope, params.id),
+    )
+  },
+}

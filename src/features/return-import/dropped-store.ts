@@ -1,0 +1,109 @@
+import { eq, lt, sql } from 'drizzle-orm'
+import { arrayOf, found, isAnyId } from '#/db/queries'
+import { droppedFiles } from '#/db/schema/returns'
+import type { fixReviewMatch } from '@portal/contract/return-import'
+import type { RouteValues } from '@portal/contract/route'
+import type { Scope, UserScope } from '#/db/scope'
+import type { Reading } from './reading/read-paper'
+
+/** A person's word on which return a file belongs to. It replaces what was read. */
+export type Choice = RouteValues<typeof fixReviewMatch>['body']
+
+export type NewDroppedFile = Pick<
+  typeof droppedFiles.$inferSelect,
+  'file_name' | 'file_key' | 'sha256' | 'size_bytes'
+> & { reading: Reading }
+export type DroppedFile = NewDroppedFile & { id: string; choice: Choice | null }
+
+export type KnownClient = {
+  id: string
+  name: string
+  tax_no: string | null
+  national_id: string | null
+}
+
+/** The caller's whole review, by file name. */
+export async function readDropped({
+  db,
+  caller,
+}: UserScope): Promise<Array<DroppedFile>> {
+  const rows = await db
+    .select()
+    .from(droppedFiles)
+    .where(eq(droppedFiles.user_id, caller.user_id))
+    .orderBy(droppedFiles.file_name, droppedFiles.id)
+  return rows as Array<DroppedFile>
+}
+
+export async function readDroppedFile(
+  { db }: UserScope,
+  id: string,
+): Promise<DroppedFile> {
+  return found(
+    await db.select().from(droppedFiles).where(eq(droppedFiles.id, id)),
+  ) as DroppedFile
+}
+
+export function countDropped({ db, caller }: UserScope): Promise<number> {
+  return db.$count(droppedFiles, eq(droppedFiles.user_id, caller.user_id))
+}
+
+export async function readDroppedHashes({
+  db,
+  caller,
+}: UserScope): Promise<Set<string>> {
+  const rows = await db
+    .select({ sha256: droppedFiles.sha256 })
+    .from(droppedFiles)
+    .where(eq(droppedFiles.user_id, caller.user_id))
+  return new Set(rows.map((row) => row.sha256))
+}
+
+export async function insertDropped(
+  { db, caller, now }: UserScope,
+  files: Array<NewDroppedFile>,
+): Promise<void> {
+  await db.execute(sql`
+    insert into dropped_files (file_name, file_key, sha256, size_bytes, reading, user_id, dropped_at)
+    select file_name, file_key, sha256, size_bytes, reading, ${caller.user_id}::uuid, ${now}::timestamptz
+    from json_populate_recordset(null::dropped_files, ${JSON.stringify(files)})
+    on conflict (user_id, sha256) do nothing`)
+}
+
+export async function saveChoice(
+  { db }: UserScope,
+  id: string,
+  choice: Choice,
+): Promise<void> {
+  await db.update(droppedFiles).set({ choice }).where(eq(droppedFiles.id, id))
+}
+
+type Removed = Promise<Array<{ file_key: string | null }>>
+
+export function deleteDropped({ db }: Scope, ids: Array<string>): Removed {
+  return db
+    .delete(droppedFiles)
+    .where(isAnyId(droppedFiles.id, ids))
+    .returning({ file_key: droppedFiles.file_key })
+}
+
+export function deleteDroppedBefore({ db }: Scope, instant: Date): Removed {
+  return db
+    .delete(droppedFiles)
+    .where(lt(droppedFiles.dropped_at, instant.toISOString()))
+    .returning({ file_key: droppedFiles.file_key })
+}
+
+/** The caller's clients that have one of these numbers or ids. */
+export async function findClients(
+  { db }: Scope,
+  numbers: Array<string>,
+  ids: Array<string>,
+): Promise<Array<KnownClient>> {
+  const { rows } = await db.execute<KnownClient>(sql`
+    select id, name, tax_no, national_id from clients
+    where tax_no in (select unnest(${arrayOf(numbers, 'text')}))
+      or national_id in (select unnest(${arrayOf(numbers, 'text')}))
+      or id in (select unnest(${arrayOf(ids, 'uuid')}))`)
+  return rows
+}

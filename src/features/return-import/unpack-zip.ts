@@ -1,0 +1,83 @@
+import { fileTypeFromFile } from 'file-type'
+import yauzl from 'yauzl'
+import {
+  MAX_FILES_IN_DROP,
+  unreadableZip,
+  zipTooLarge,
+} from '@portal/contract/return-import'
+import { Refusal } from '@portal/contract/refusal'
+import { tooManyFiles } from '@portal/contract/upload-refusals'
+import { cleanFileName } from '@portal/domain/file-names'
+import type { FileStore, StagedFile } from '#/integrations/files/file-store'
+
+export type NamedFile = StagedFile & { name: string }
+
+const MAX_UNPACKED_BYTES = 1024 ** 3
+/** Folders and the system's own files count here, though not against the drop. */
+const MAX_ENTRIES = 10 * MAX_FILES_IN_DROP
+const NOT_THE_USERS =
+  /[/\\]$|(^|[/\\])(__MACOSX[/\\].*|\.[^/\\]*|thumbs\.db|desktop\.ini)$/i
+
+export async function isZip(file: NamedFile): Promise<boolean> {
+  return (await fileTypeFromFile(file.path))?.ext === 'zip'
+}
+
+async function* guarded<T>(
+  source: AsyncIterable<T>,
+  fault: () => Error,
+): AsyncIterable<T> {
+  try {
+    yield* source
+  } catch (error) {
+    throw error instanceof Refusal ? error : fault()
+  }
+}
+
+/**
+ * Stages each file of a ZIP. Its directory is checked against the limits before anything is
+ * unpacked, and the library holds each entry to its declared size.
+ */
+export async function* unpackZip(
+  store: FileStore,
+  archive: NamedFile,
+  room: number,
+): AsyncIterable<NamedFile> {
+  const fault = (): Error => unreadableZip(archive.name)
+  const refuse = (): never => {
+    throw fault()
+  }
+  // Names are only shown, never used as paths, so an odd one need not fail the archive.
+  const zip = await yauzl
+    .openPromise(archive.path, {
+      lazyEntries: true,
+      autoClose: false,
+      decodeStrings: false,
+    })
+    .catch(refuse)
+  try {
+    if (zip.entryCount > MAX_ENTRIES) throw tooManyFiles(MAX_FILES_IN_DROP)
+    const entries = []
+    for await (const entry of guarded(zip.eachEntry(), fault)) {
+      const path = yauzl.getFileNameLowLevel(
+        entry.generalPurposeBitFlag,
+        entry.fileNameRaw,
+        entry.extraFields,
+        false,
+      )
+      if (!NOT_THE_USERS.test(path))
+        entries.push({ entry, name: cleanFileName(path) })
+    }
+    if (entries.length > room) throw tooManyFiles(MAX_FILES_IN_DROP)
+    if (
+      entries.reduce((sum, { entry }) => sum + entry.uncompressedSize, 0) >
+      MAX_UNPACKED_BYTES
+    )
+      throw zipTooLarge(archive.name)
+    for (const { entry, name } of entries) {
+      const bytes = await zip.openReadStreamPromise(entry).catch(refuse)
+      yield { ...(await store.stage(guarded<Buffer>(bytes, fault))), name }
+    }
+  } finally {
+    zip.close()
+  }
+}

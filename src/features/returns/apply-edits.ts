@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto'
+import { isDeepStrictEqual } from 'node:util'
+import { audit } from '../audit/audit-log'
+import { restoreDocuments, trashDocuments } from '../documents/record-documents'
+import { notify, withdraw } from '../notifications/notify'
+import {
+  insertAttachments,
+  readAttachments,
+  setAttached,
+} from './attachment-store'
+import { requireCells } from './cell-store'
+import { writeSteps } from './change-store'
+import type { Change, ChangeCause } from '@portal/contract/returns'
+import type { Scope } from '#/db/scope'
+import type { NewAttachment } from './attachment-store'
+import type { StoredCell } from './cell-sql'
+import type { FilingState, Step } from './change-store'
+
+export interface Edit {
+  cell: StoredCell
+  next: FilingState
+  added?: Array<NewAttachment>
+  /** Documents that were on the cell before, to be put back. */
+  restored?: Array<string>
+  removed?: Array<string>
+}
+
+export function stateOf(cell: StoredCell): FilingState {
+  const { stored_status, filed_at, amount, pay_by } = cell
+  return { status: stored_status, filed_at, amount, pay_by }
+}
+
+const changesSomething = (step: Step): boolean =>
+  !isDeepStrictEqual(step.before, step.after) ||
+  step.attached.length + step.detached.length > 0
+
+/** A mended filing date alone is no news to the client. */
+function isNews({ before, after, attached }: Step): boolean {
+  const same = isDeepStrictEqual(after, { ...before, filed_at: after.filed_at })
+  return after.status === 'filed' && (!same || attached.length > 0)
+}
+
+/** A client has at most one notification for a return, and none once its filing is taken back. */
+async function tellClients(
+  scope: Scope,
+  steps: Array<Step & StoredCell>,
+): Promise<void> {
+  const outdated = steps.filter(
+    (step) =>
+      step.before.status === 'filed' &&
+      (step.after.status !== 'filed' || isNews(step)),
+  )
+  if (outdated.length > 0)
+    await withdraw(
+      scope,
+      'return_filed',
+      outdated.map((step) => step.id),
+    )
+  await notify(scope, 'client', 'return_filed', steps.filter(isNews))
+}
+
+/**
+ * The one way that cells change: state, files, history and notifications together.
+ * The caller has taken its turn, and read the cells after that.
+ */
+export async function applyEdits(
+  scope: Scope,
+  cause: ChangeCause,
+  edits: Array<Edit>,
+): Promise<Change> {
+  const unfiled = edits.filter(
+    ({ cell, next }) => cell.status === 'filed' && next.status !== 'filed',
+  )
+  const lostFiles = await readAttachments(
+    scope,
+    unfiled.map(({ cell }) => cell.id),
+  )
+  const steps = edits
+    .map(({ cell, next, added = [], restored = [], removed = [] }) => ({
+      ...cell,
+      return_id: cell.id,
+      version: cell.version + 1,
+      before: stateOf(cell),
+      after: next,
+      attached: [...added.map((file) => file.document_id), ...restored],
+      detached:
+        lostFiles.get(cell.id)?.map((file) => file.document_id) ?? removed,
+    }))
+    .filter(changesSomething)
+  if (steps.length === 0)
+    return { change_id: null, items: edits.map(({ cell }) => cell) }
+
+  const change_id = randomUUID()
+  await writeSteps(scope, { id: change_id, cause }, steps)
+  await insertAttachments(
+    scope,
+    edits.flatMap((edit) => edit.added ?? []),
+  )
+  await trashDocuments(
+    scope,
+    await setAttached(
+      scope,
+      steps.flatMap((step) => step.detached),
+      false,
+    ),
+  )
+  await restoreDocuments(
+    scope,
+    await setAttached(
+      scope,
+      edits.flatMap((edit) => edit.restored ?? []),
+      true,
+    ),
+  )
+  await tellClients(scope, steps)
+  await audit(
+    scope,
+    cause === 'import' ? 'import' : 'update',
+    'return',
+    steps,
+    { cause },
+  )
+  return {
+    change_id,
+    items: await requireCells(
+      scope,
+      edits.map(({ cell }) => cell.id),
+    ),
+  }
+}

@@ -1,0 +1,61 @@
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm'
+import { z } from 'zod'
+import { day, id } from '@portal/contract/fields'
+import { readCursor, toPage } from '#/db/paging'
+import { arrayOf, found } from '#/db/queries'
+import { returnExtensions as extensions } from '#/db/schema/returns'
+import type { Page, PageQuery } from '@portal/contract/paging'
+import type { Scope } from '#/db/scope'
+
+export type ExtensionRow = typeof extensions.$inferSelect
+
+const cursorKey = z.tuple([day, id])
+
+/** An office enters a handful a year. */
+export function readAllExtensions({ db }: Scope): Promise<Array<ExtensionRow>> {
+  return db.select().from(extensions)
+}
+
+export async function pageExtensions(
+  { db }: Scope,
+  { cursor, limit }: PageQuery,
+): Promise<Page<ExtensionRow & { client_count: number }>> {
+  const after = readCursor(cursor, cursorKey)
+  const rows = await db
+    .select({
+      ...getTableColumns(extensions),
+      client_count: sql<number>`(select count(*)::int from return_extension_clients where extension_id = return_extensions.id)`,
+    })
+    .from(extensions)
+    .where(
+      after &&
+        sql`(${extensions.due_date}, ${extensions.id}) < (${after[0]}, ${after[1]})`,
+    )
+    .orderBy(desc(extensions.due_date), desc(extensions.id))
+    .limit(limit + 1)
+  return toPage(rows, limit, (row) => [row.due_date, row.id])
+}
+
+export async function insertExtension(
+  { db }: Scope,
+  values: typeof extensions.$inferInsert,
+  clientIds: Array<string>,
+): Promise<ExtensionRow> {
+  const row = found(await db.insert(extensions).values(values).returning())
+  await db.execute(sql`
+    insert into return_extension_clients (extension_id, client_id)
+    select ${row.id}::uuid, unnest(${arrayOf(clientIds, 'uuid')})`)
+  return row
+}
+
+export async function deleteExtension(
+  { db }: Scope,
+  extensionId: string,
+): Promise<ExtensionRow> {
+  return found(
+    await db
+      .delete(extensions)
+      .where(eq(extensions.id, extensionId))
+      .returning(),
+  )
+}
