@@ -449,6 +449,106 @@ CREATE TABLE "standing_requests" (
 );
 --> statement-breakpoint
 ALTER TABLE "standing_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "dropped_files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"file_key" text,
+	"sha256" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"reading" jsonb NOT NULL,
+	"choice" jsonb,
+	"dropped_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "dropped_files_user_id_sha256_unique" UNIQUE("user_id","sha256")
+);
+--> statement-breakpoint
+ALTER TABLE "dropped_files" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "return_changes" (
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"return_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"change_id" uuid NOT NULL,
+	"change_size" integer NOT NULL,
+	"cause" text NOT NULL,
+	"before" jsonb NOT NULL,
+	"after" jsonb NOT NULL,
+	"attached" uuid[] NOT NULL,
+	"detached" uuid[] NOT NULL,
+	"changed_by" uuid,
+	"changed_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "return_changes_return_id_version_pk" PRIMARY KEY("return_id","version"),
+	CONSTRAINT "known_cause" CHECK ("return_changes"."cause" in ('mark', 'import', 'file', 'undo'))
+);
+--> statement-breakpoint
+ALTER TABLE "return_changes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "return_extension_clients" (
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"extension_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	CONSTRAINT "return_extension_clients_extension_id_client_id_pk" PRIMARY KEY("extension_id","client_id")
+);
+--> statement-breakpoint
+ALTER TABLE "return_extension_clients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "return_extensions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"type" text NOT NULL,
+	"period" text collate "C" NOT NULL,
+	"due_date" date NOT NULL,
+	"note" text NOT NULL,
+	"for_all" boolean NOT NULL,
+	CONSTRAINT "return_extensions_office_id_id_unique" UNIQUE("office_id","id"),
+	CONSTRAINT "known_type" CHECK ("return_extensions"."type" in ('vat', 'withholding', 'provisional', 'income', 'corporate'))
+);
+--> statement-breakpoint
+ALTER TABLE "return_extensions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "return_files" (
+	"document_id" uuid PRIMARY KEY NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"return_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"corrected" boolean DEFAULT false NOT NULL,
+	"filed_at" date,
+	CONSTRAINT "known_kind" CHECK ("return_files"."kind" in ('return', 'slip'))
+);
+--> statement-breakpoint
+ALTER TABLE "return_files" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "return_obligations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"frequency" text NOT NULL,
+	"starts" text collate "C",
+	"ends" text collate "C",
+	CONSTRAINT "known_type" CHECK ("return_obligations"."type" in ('vat', 'withholding', 'provisional', 'income', 'corporate')),
+	CONSTRAINT "known_frequency" CHECK ("return_obligations"."frequency" in ('monthly', 'quarterly', 'yearly'))
+);
+--> statement-breakpoint
+ALTER TABLE "return_obligations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "returns" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"period" text collate "C" NOT NULL,
+	"status" text,
+	"filed_at" date,
+	"amount" numeric(14, 2),
+	"pay_by" date,
+	"version" integer DEFAULT 1 NOT NULL,
+	"updated_by" uuid,
+	CONSTRAINT "returns_id_office_id_unique" UNIQUE("id","office_id"),
+	CONSTRAINT "returns_client_id_type_period_unique" UNIQUE("client_id","type","period"),
+	CONSTRAINT "known_type" CHECK ("returns"."type" in ('vat', 'withholding', 'provisional', 'income', 'corporate')),
+	CONSTRAINT "known_status" CHECK ("returns"."status" in ('pending', 'filed', 'n_a')),
+	CONSTRAINT "dated_only_when_filed" CHECK (case when status = 'filed' then filed_at is not null else num_nonnulls(filed_at, amount, pay_by) = 0 end)
+);
+--> statement-breakpoint
+ALTER TABLE "returns" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "stored_replies" (
 	"office_id" uuid DEFAULT nullif(current_setting('app.office_id', true), '')::uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -538,6 +638,19 @@ ALTER TABLE "standing_clients" ADD CONSTRAINT "standing_clients_standing_id_fk" 
 ALTER TABLE "standing_clients" ADD CONSTRAINT "standing_clients_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "standing_requests" ADD CONSTRAINT "standing_requests_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "standing_requests" ADD CONSTRAINT "standing_requests_created_by_fk" FOREIGN KEY ("office_id","created_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("created_by") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dropped_files" ADD CONSTRAINT "dropped_files_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_changes" ADD CONSTRAINT "return_changes_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_changes" ADD CONSTRAINT "return_changes_return_id_fk" FOREIGN KEY ("office_id","return_id") REFERENCES "public"."returns"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_changes" ADD CONSTRAINT "return_changes_changed_by_fk" FOREIGN KEY ("office_id","changed_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("changed_by") ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_extension_clients" ADD CONSTRAINT "return_extension_clients_extension_id_fk" FOREIGN KEY ("office_id","extension_id") REFERENCES "public"."return_extensions"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_extension_clients" ADD CONSTRAINT "return_extension_clients_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_extensions" ADD CONSTRAINT "return_extensions_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_files" ADD CONSTRAINT "return_files_document_id_fk" FOREIGN KEY ("office_id","document_id") REFERENCES "public"."documents"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_files" ADD CONSTRAINT "return_files_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_files" ADD CONSTRAINT "return_files_return_id_fk" FOREIGN KEY ("office_id","return_id") REFERENCES "public"."returns"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_obligations" ADD CONSTRAINT "return_obligations_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_updated_by_fk" FOREIGN KEY ("office_id","updated_by") REFERENCES "public"."profiles"("office_id","id") ON DELETE set null ("updated_by") ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_replies" ADD CONSTRAINT "stored_replies_user_id_fk" FOREIGN KEY ("office_id","user_id") REFERENCES "public"."profiles"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_tasks" ADD CONSTRAINT "recurring_tasks_office_id_offices_id_fk" FOREIGN KEY ("office_id") REFERENCES "public"."offices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_tasks" ADD CONSTRAINT "recurring_tasks_client_id_fk" FOREIGN KEY ("office_id","client_id") REFERENCES "public"."clients"("office_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -590,6 +703,9 @@ CREATE INDEX "document_requests_office_id_created_at_id_index" ON "document_requ
 CREATE INDEX "document_requests_by_stage" ON "document_requests" USING btree ("office_id","stage","created_at","id");--> statement-breakpoint
 CREATE INDEX "request_batches_office_id_created_at_id_index" ON "request_batches" USING btree ("office_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "standing_clients_client_id_index" ON "standing_clients" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "return_changes_change_id_index" ON "return_changes" USING btree ("change_id");--> statement-breakpoint
+CREATE INDEX "return_files_return_id_index" ON "return_files" USING btree ("return_id");--> statement-breakpoint
+CREATE INDEX "return_obligations_client_id_type_index" ON "return_obligations" USING btree ("client_id","type");--> statement-breakpoint
 CREATE INDEX "stored_replies_office_id_created_at_index" ON "stored_replies" USING btree ("office_id","created_at");--> statement-breakpoint
 CREATE INDEX "recurring_tasks_office_id_active_next_due_id_index" ON "recurring_tasks" USING btree ("office_id","active","next_due","id");--> statement-breakpoint
 CREATE POLICY "allow_select" ON "appointments" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
@@ -665,6 +781,29 @@ CREATE POLICY "allow_select" ON "request_batches" AS PERMISSIVE FOR SELECT TO "p
 CREATE POLICY "allow_insert" ON "request_batches" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and created_by = (select nullif(current_setting('app.user_id', true), '')::uuid))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "standing_clients" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))) and standing_id in (select id from standing_requests)));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "standing_requests" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and created_by = (select nullif(current_setting('app.user_id', true), '')::uuid))));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "dropped_files" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('system')) or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and user_id = (select nullif(current_setting('app.user_id', true), '')::uuid))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "return_changes" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "return_changes" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "return_extension_clients" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "return_extension_clients" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "return_extension_clients" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "return_extension_clients" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "return_extensions" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or for_all or exists (select from return_extension_clients chosen where chosen.extension_id = return_extensions.id)));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "return_extensions" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "return_extensions" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "return_extensions" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "return_files" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "return_files" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "return_files" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "return_files" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "return_obligations" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "return_obligations" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "return_obligations" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "return_obligations" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "returns" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "returns" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "returns" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "returns" AS PERMISSIVE FOR DELETE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "stored_replies" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (user_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (select nullif(current_setting('app.role', true), '') in ('system'))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "recurring_tasks" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system', 'staff')) and (client_id is null or ((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid))))));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "task_occurrences" AS PERMISSIVE FOR ALL TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (exists (select from recurring_tasks t where t.id = task_id)));

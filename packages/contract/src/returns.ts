@@ -297,7 +297,7 @@ export const undoReturnChange = route({
 export const detachReturnFile = route({
   method: 'DELETE',
   path: '/returns/{id}/files/{document_id}',
-  summary: 'Take a file off a return and move it to the deleted documents',
+  summary: 'Take a file off a return, and so out of the client’s reach',
   access: OFFICE,
   params: z.object({ id, document_id: id }),
   reply: change,

@@ -90,6 +90,7 @@ export const returns = pgTable(
   ],
 )
 
+/** A file that is taken off is hidden as a document. Its row stays, so that this can be undone. */
 export const returnFiles = pgTable(
   'return_files',
   {
@@ -100,8 +101,6 @@ export const returnFiles = pgTable(
     kind: text({ enum: paperKinds }).notNull(),
     corrected: boolean().notNull().default(false),
     filed_at: date(),
-    /** False once taken off. The row stays so that the change can be undone. */
-    attached: boolean().notNull().default(true),
   },
   (t) => [
     index().on(t.return_id),

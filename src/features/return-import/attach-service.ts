@@ -8,6 +8,7 @@ import { findClients } from './dropped-store'
 import { filePapers } from './file-papers'
 import type { Cell, PaperKind } from '@portal/contract/returns'
 import type { UserScope } from '#/db/scope'
+import type { Services } from '#/integrations/services'
 import type { StoredCell } from '../returns/cell-sql'
 import type { Drop } from './drop-service'
 import type { NewDroppedFile } from './dropped-store'
@@ -31,6 +32,7 @@ async function namesAnother(
 
 async function attach(
   scope: UserScope,
+  services: Services,
   cellId: string,
   file: NewDroppedFile,
   kind: PaperKind,
@@ -45,7 +47,7 @@ async function attach(
     paper?.filed_at && paper.filed_at <= scope.today
       ? paper.filed_at
       : cell.filed_at
-  const { items } = await filePapers(scope, 'file', [
+  const { items } = await filePapers(scope, services, 'file', [
     { cell, file, kind: paper?.kind ?? kind, filed_at },
   ])
   return { cell: items[0] ?? cell, kept: items.length > 0 }
@@ -60,11 +62,11 @@ export async function attachFile(
 ): Promise<Cell> {
   const file = await readAndKeep(drop, received)
   const removeBytes = async (): Promise<void> => {
-    if (file.file_key) await drop.store.remove(file.file_key)
+    if (file.file_key) await drop.services.files.remove(file.file_key)
   }
   try {
     const { cell, kept } = await drop.inScope((scope) =>
-      attach(scope, cellId, file, kind),
+      attach(scope, drop.services, cellId, file, kind),
     )
     if (!kept) await removeBytes()
     return cell

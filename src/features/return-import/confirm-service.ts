@@ -7,10 +7,12 @@ import { readReview } from './review-service'
 import type { confirmReturnReview } from '@portal/contract/return-import'
 import type { RouteReply } from '@portal/contract/route'
 import type { UserScope } from '#/db/scope'
+import type { Services } from '#/integrations/services'
 
 /** Each file goes only where the caller saw it going. Anything else refuses the whole confirmation. */
 export async function confirmReview(
   scope: UserScope,
+  services: Services,
   seen: Array<{ id: string; return_id: string }>,
 ): Promise<RouteReply<typeof confirmReturnReview>> {
   await takeTurn(scope)
@@ -34,6 +36,7 @@ export async function confirmReview(
   const sure = review.filter(({ item }) => item.state === 'sure')
   const { change_id, items } = await filePapers(
     scope,
+    services,
     'import',
     sure.map(({ file, item }) => ({
       file,

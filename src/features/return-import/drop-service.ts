@@ -12,21 +12,21 @@ import { readReview } from './review-service'
 import { isZip, unpackZip } from './unpack-zip'
 import type { ReviewItem } from '@portal/contract/return-import'
 import type { Caller, InScope, UserScope } from '#/db/scope'
-import type { FileStore } from '#/integrations/files/file-store'
+import type { Services } from '#/integrations/services'
 import type { NewDroppedFile } from './dropped-store'
 import type { NamedFile } from './unpack-zip'
 
 export interface Drop {
   caller: Caller
   inScope: InScope<UserScope>
-  store: FileStore
+  services: Services
 }
 
 /** Rows are saved this many at a time, which is also how progress shows. */
 const BATCH = 25
 
 export async function readAndKeep(
-  { caller, store }: Drop,
+  { caller, services }: Drop,
   file: NamedFile,
 ): Promise<NewDroppedFile> {
   const reading =
@@ -36,7 +36,7 @@ export async function readAndKeep(
   const usable =
     reading.kind !== null || !['too_large', 'not_pdf'].includes(reading.reason)
   const file_key = usable ? newFileKey(caller.office_id) : null
-  if (file_key) await store.keep(file, file_key)
+  if (file_key) await services.files.keep(file, file_key)
   return {
     file_name: file.name,
     file_key,
@@ -83,7 +83,7 @@ export async function dropFiles(
       const room =
         MAX_FILES_IN_DROP - files.length - (received.length - index - 1)
       const contents = (await isZip(file))
-        ? unpackZip(drop.store, file, room)
+        ? unpackZip(drop.services.files, file, room)
         : [file]
       for await (const each of contents) files.push(each)
     }

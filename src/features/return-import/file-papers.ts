@@ -1,4 +1,4 @@
-import { recordDocuments } from '../documents/record-documents'
+import { fileReturnPapers } from '../documents/filing'
 import { applyEdits } from '../returns/apply-edits'
 import { readAttachments } from '../returns/attachment-store'
 import { groupBy } from '../returns/group-by'
@@ -10,6 +10,7 @@ import type {
 } from '@portal/contract/returns'
 import type { Day } from '@portal/domain/days'
 import type { UserScope } from '#/db/scope'
+import type { Services } from '#/integrations/services'
 import type { StoredCell } from '../returns/cell-sql'
 import type { FilingState } from '../returns/change-store'
 import type { NewDroppedFile } from './dropped-store'
@@ -40,7 +41,7 @@ function figuresOf({
 
 const ageOf = (paper: Dated): string => `${paper.filed_at} ${paper.corrected}`
 
-/** The filing date is the first paper's, and the amount is the newest slip's. */
+/** The filing date is the earliest known, and the amount is the newest slip's. */
 function filedState(
   cell: StoredCell,
   attached: Array<Dated>,
@@ -53,7 +54,9 @@ function filedState(
   const slip = added.find((paper) => paper === newestSlip)
   return {
     status: 'filed',
-    filed_at: papers[0]?.filed_at ?? cell.filed_at,
+    filed_at:
+      [cell, ...papers].flatMap((each) => each.filed_at ?? []).sort()[0] ??
+      null,
     amount: slip?.amount ?? cell.amount,
     pay_by: slip?.pay_by ?? cell.pay_by,
   }
@@ -62,6 +65,7 @@ function filedState(
 /** Files each cell with its papers, which join any that it has. The same bytes are never added twice. */
 export async function filePapers(
   scope: UserScope,
+  services: Services,
   cause: ChangeCause,
   matched: Array<MatchedPaper>,
 ): Promise<Change> {
@@ -73,14 +77,14 @@ export async function filePapers(
     ({ cell, file }) =>
       !attached.get(cell.id)?.some((each) => each.sha256 === file.sha256),
   )
-  const documentIds = await recordDocuments(
+  const documentIds = await fileReturnPapers(
     scope,
+    services,
     papers.map(({ cell, file }) => ({
       ...file,
       client_id: cell.client_id,
       period: cell.period,
-      category: 'certificate',
-      mime: 'application/pdf',
+      file_key: file.file_key!,
     })),
   )
   const recorded = papers.map((paper, index) => ({

@@ -17,7 +17,8 @@ import type { Feature } from '#/integrations/feature'
 
 export const returnImportFeature: Feature = {
   name: 'return-import',
-  routes({ serve, serveOpen }, { files: store }) {
+  routes({ serve, serveOpen }, services) {
+    const store = services.files
     serveOpen(api.dropReturnFiles, ({ request, caller, inScope }) => {
       const rules = {
         store,
@@ -27,7 +28,7 @@ export const returnImportFeature: Feature = {
         maxTotalBytes: api.MAX_DROP_BYTES,
       }
       return withFiles(request, rules, (files) =>
-        dropFiles({ caller, inScope, store }, files),
+        dropFiles({ caller, inScope, services }, files),
       )
     })
     serve(api.getReturnReview, ({ scope }) => listReview(scope))
@@ -50,7 +51,7 @@ export const returnImportFeature: Feature = {
       discardFiles(inScope, store, body.ids),
     )
     serve(api.confirmReturnReview, ({ scope, body }) =>
-      confirmReview(scope, body.items),
+      confirmReview(scope, services, body.items),
     )
 
     serveOpen(api.attachReturnFile, ({ request, caller, inScope, params }) => {
@@ -60,7 +61,7 @@ export const returnImportFeature: Feature = {
         maxFileBytes: MAX_FILE_BYTES,
       }
       return withFile(request, rules, (file, { kind }) =>
-        attachFile({ caller, inScope, store }, params.id, file, kind),
+        attachFile({ caller, inScope, services }, params.id, file, kind),
       )
     })
   },

@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
 import { audit } from '../audit/audit-log'
-import { restoreDocuments, trashDocuments } from '../documents/record-documents'
+import { setReturnPapersHidden } from '../documents/filing'
 import { notify, withdraw } from '../notifications/notify'
-import {
-  insertAttachments,
-  readAttachments,
-  setAttached,
-} from './attachment-store'
+import { insertAttachments, readAttachments } from './attachment-store'
 import { requireCells } from './cell-store'
 import { writeSteps } from './change-store'
 import type { Change, ChangeCause } from '@portal/contract/returns'
@@ -50,12 +46,7 @@ async function tellClients(
       step.before.status === 'filed' &&
       (step.after.status !== 'filed' || isNews(step)),
   )
-  if (outdated.length > 0)
-    await withdraw(
-      scope,
-      'return_filed',
-      outdated.map((step) => step.id),
-    )
+  if (outdated.length > 0) await withdraw(scope, 'return_filed', outdated)
   await notify(scope, 'client', 'return_filed', steps.filter(isNews))
 }
 
@@ -96,21 +87,15 @@ export async function applyEdits(
     scope,
     edits.flatMap((edit) => edit.added ?? []),
   )
-  await trashDocuments(
+  await setReturnPapersHidden(
     scope,
-    await setAttached(
-      scope,
-      steps.flatMap((step) => step.detached),
-      false,
-    ),
+    steps.flatMap((step) => step.detached),
+    true,
   )
-  await restoreDocuments(
+  await setReturnPapersHidden(
     scope,
-    await setAttached(
-      scope,
-      edits.flatMap((edit) => edit.restored ?? []),
-      true,
-    ),
+    edits.flatMap((edit) => edit.restored ?? []),
+    false,
   )
   await tellClients(scope, steps)
   await audit(

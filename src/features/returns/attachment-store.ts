@@ -8,7 +8,7 @@ import type { Scope } from '#/db/scope'
 
 export type Attachment = ReturnFile & { return_id: string; sha256: string }
 export type NewAttachment = Required<
-  Omit<typeof returnFiles.$inferInsert, 'office_id' | 'attached'>
+  Omit<typeof returnFiles.$inferInsert, 'office_id'>
 >
 
 /** Each cell's files, oldest first. One that was deleted or moved to another client is no longer among them. */
@@ -37,7 +37,7 @@ export async function readAttachments(
     .where(
       and(
         isAnyId(returnFiles.return_id, cellIds),
-        returnFiles.attached,
+
         isNull(documents.deleted_at),
       ),
     )
@@ -58,25 +58,4 @@ export async function insertAttachments(
     insert into return_files (document_id, client_id, return_id, kind, corrected, filed_at)
     select document_id, client_id, return_id, kind, corrected, filed_at
     from json_populate_recordset(null::return_files, ${JSON.stringify(rows)})`)
-}
-
-/** Gives those that changed, leaving out any document that now belongs to another client. */
-export async function setAttached(
-  { db }: Scope,
-  documentIds: Array<string>,
-  attached: boolean,
-): Promise<Array<string>> {
-  if (documentIds.length === 0) return []
-  const rows = await db
-    .update(returnFiles)
-    .set({ attached })
-    .where(
-      and(
-        isAnyId(returnFiles.document_id, documentIds),
-        eq(returnFiles.attached, !attached),
-        sql`${returnFiles.client_id} = (select d.client_id from documents d where d.id = ${returnFiles.document_id})`,
-      ),
-    )
-    .returning({ id: returnFiles.document_id })
-  return rows.map((row) => row.id)
 }
