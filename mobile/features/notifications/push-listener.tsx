@@ -1,0 +1,62 @@
+import { focusManager, useQueryClient } from '@tanstack/react-query'
+import { router } from 'expo-router'
+import { useEffect, useEffectEvent } from 'react'
+import { listNotifications } from '@portal/contract/notifications'
+import { readKey } from '@/lib/api'
+import { shownToast, toast } from '@/lib/feedback'
+import { useApi, useHome, useRefresh } from '@/lib/session'
+import {
+  UNREAD,
+  useHeadline,
+  useOpenNotification,
+} from './notification-queries'
+import { useNotificationsText } from './notifications-text'
+import { createPollingGateway } from './push-gateway'
+import type { Notification } from '@portal/contract/notifications'
+
+/** Announces what arrives, and brings the screen up to date with it. Mount it once. */
+export function PushListener(): null {
+  const t = useNotificationsText()
+  const api = useApi()
+  const home = useHome()
+  const queries = useQueryClient()
+  const refresh = useRefresh()
+  const headline = useHeadline()
+  const open = useOpenNotification()
+
+  const announce = useEffectEvent((arrived: Array<Notification>) => {
+    void refresh()
+    // An Undo or an error on screen matters more; the bell has the news.
+    if (shownToast.get()?.action || shownToast.get()?.failed) return
+    const [newest] = arrived
+    const several = arrived.length > 1
+    toast.show(
+      several ? t('several', { count: arrived.length }) : headline(newest),
+      {
+        action: {
+          label: t('open'),
+          onPress: () =>
+            several ? router.navigate(`${home}/notifications`) : open(newest),
+        },
+      },
+    )
+  })
+
+  useEffect(() => {
+    const gateway = createPollingGateway({
+      focus: focusManager,
+      async fetchUnread() {
+        const { items } = await queries.fetchQuery({
+          queryKey: readKey(listNotifications, UNREAD),
+          queryFn: () => api.call(listNotifications, UNREAD),
+          staleTime: 0,
+        })
+        return items
+      },
+    })
+    void gateway.register()
+    return gateway.onReceive((arrived) => announce(arrived))
+  }, [api, queries])
+
+  return null
+}
