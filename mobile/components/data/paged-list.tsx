@@ -8,15 +8,17 @@ import type { FlashListProps } from '@shopify/flash-list'
 import type { ReactNode } from 'react'
 import type { PagedRead, Read } from '@/lib/api'
 
-type Paging = Pick<PagedRead<unknown>, 'hasMore' | 'isLoadingMore' | 'loadMore'>
+type Paging = Pick<
+  PagedRead<unknown>,
+  'error' | 'refetch' | 'hasMore' | 'isLoadingMore' | 'loadMore'
+>
 
 interface PagedListProps<T> extends Pick<
   FlashListProps<T>,
   'numColumns' | 'getItemType' | 'stickyHeaderIndices' | 'extraData'
 > {
-  /** From `usePagedRead`, or any read whose data is a list. */
-  query: Pick<Read<ReadonlyArray<unknown>>, 'data' | 'error' | 'refetch'> &
-    Partial<Paging>
+  /** From `usePagedRead`, or anything whose `data` is a list. */
+  query: Pick<Read<ReadonlyArray<unknown>>, 'data'> & Partial<Paging>
   /** Rows are recycled: keep no state in them. */
   renderItem: (item: T, index: number) => ReactNode
   /** The item's `id` by default. */

@@ -66,7 +66,7 @@ export function ErrorState({
 }
 
 interface QueryStateProps<T> {
-  query: Pick<Read<T>, 'data' | 'error' | 'refetch'>
+  query: Pick<Read<T>, 'data'> & Partial<Pick<Read<T>, 'error' | 'refetch'>>
   children: (data: T) => ReactNode
 }
 
@@ -77,7 +77,7 @@ export function QueryState<T>({
 }: QueryStateProps<T>): ReactNode {
   if (query.data !== undefined) return children(query.data)
   return query.error ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
+    <ErrorState error={query.error} onRetry={() => query.refetch?.()} />
   ) : (
     <LoadingState />
   )

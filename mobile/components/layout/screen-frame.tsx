@@ -7,7 +7,7 @@ import { cn } from '@/lib/theme/cn'
 import { useIsWide } from '@/lib/theme/use-is-wide'
 import { usePullToRefresh } from '../data/use-pull-to-refresh'
 import { AddButton } from '../ui/add-button'
-import { BesideListContext } from './chrome'
+import { BesideListContext, ChromeContext } from './chrome'
 import { OfflineBanner } from './offline-banner'
 import type { ReactNode } from 'react'
 import type { AddAction } from '../ui/add-button'
@@ -59,6 +59,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets()
   const isWide = useIsWide()
   const isBesideList = use(BesideListContext)
+  const { status } = use(ChromeContext)
   const refreshControl = usePullToRefresh()
   const column = cn('w-full self-center', widths[width], isWide && 'px-2')
   useFocusEffect(useCallback(() => page.setTitle(title), [title]))
@@ -108,6 +109,7 @@ export function ScreenFrame({
             </View>
           ) : null}
         </View>
+        {!isWide && !footer && status}
         {bar}
       </View>
     </KeyboardAvoidingView>

@@ -108,14 +108,7 @@ export function TabScreen({
           }
         />
       }
-      bar={
-        !isWide && (
-          <>
-            {chrome.status}
-            <TabBar />
-          </>
-        )
-      }
+      bar={!isWide && <TabBar />}
     />
   )
 }

@@ -3,6 +3,8 @@ import { useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { ChromeContext } from '@/components/layout/chrome'
 import { SideRail } from '@/components/layout/side-rail'
+import { UploadStatusBar } from '@/features/uploads/upload-status'
+import { UploadsProvider } from '@/features/uploads/uploads-provider'
 import { homeOf, useHome, useProfile, useSession } from '@/lib/session'
 import { AccountProvider } from '@/lib/session/account'
 import { accountKey } from '@/lib/session/session-store'
@@ -16,7 +18,10 @@ function Shell(): ReactNode {
   const home = useHome()
   const isWide = useIsWide()
   const { tabs, rail } = useMenus()
-  const chrome = useMemo(() => ({ tabs, rail }), [tabs, rail])
+  const chrome = useMemo(
+    () => ({ tabs, rail, status: <UploadStatusBar /> }),
+    [tabs, rail],
+  )
   const isTab = (routeName: string): boolean =>
     tabs.some(
       ({ href }) => href === `${home}/${routeName}`.replace(/\/index$/, ''),
@@ -62,7 +67,9 @@ export function SignedInLayout({
     return <Redirect href={homeOf(signedIn.profile)} />
   return (
     <AccountProvider key={accountKey(signedIn)} signedIn={signedIn}>
-      <Shell />
+      <UploadsProvider>
+        <Shell />
+      </UploadsProvider>
     </AccountProvider>
   )
 }

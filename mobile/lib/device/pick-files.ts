@@ -6,6 +6,8 @@ export interface PickOptions {
   /** Media types. A browser also takes extensions, such as `.csv`. */
   types?: ReadonlyArray<string>
   multiple?: boolean
+  /** Asks a phone's browser for its camera. */
+  capture?: boolean
 }
 
 /** Opens the system's file chooser. Empty when the user backs out. */

@@ -5,6 +5,7 @@ import type { PickOptions } from './pick-files'
 export function pickFiles({
   types = [],
   multiple = false,
+  capture = false,
 }: PickOptions = {}): Promise<Array<LocalFile>> {
   const input = document.createElement('input')
   Object.assign(input, {
@@ -13,6 +14,7 @@ export function pickFiles({
     multiple,
     hidden: true,
   })
+  if (capture) input.setAttribute('capture', 'environment')
   // Safari forgets an input that is not in the page.
   document.body.append(input)
   return new Promise((resolve) => {

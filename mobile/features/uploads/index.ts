@@ -1,0 +1,2 @@
+export { RequestUploadStatus } from './upload-status'
+export { openUploadSheet, useConfirmSignOut, useUnsentCount } from './use-queue'
