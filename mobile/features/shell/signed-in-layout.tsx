@@ -3,6 +3,8 @@ import { useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { ChromeContext } from '@/components/layout/chrome'
 import { SideRail } from '@/components/layout/side-rail'
+import { NotificationBell } from '@/features/notifications/notification-bell'
+import { PushListener } from '@/features/notifications/push-listener'
 import { UploadStatusBar } from '@/features/uploads/upload-status'
 import { UploadsProvider } from '@/features/uploads/uploads-provider'
 import { homeOf, useHome, useProfile, useSession } from '@/lib/session'
@@ -19,7 +21,12 @@ function Shell(): ReactNode {
   const isWide = useIsWide()
   const { tabs, rail } = useMenus()
   const chrome = useMemo(
-    () => ({ tabs, rail, status: <UploadStatusBar /> }),
+    () => ({
+      tabs,
+      rail,
+      actions: <NotificationBell />,
+      status: <UploadStatusBar />,
+    }),
     [tabs, rail],
   )
   const isTab = (routeName: string): boolean =>
@@ -69,6 +76,7 @@ export function SignedInLayout({
     <AccountProvider key={accountKey(signedIn)} signedIn={signedIn}>
       <UploadsProvider>
         <Shell />
+        <PushListener />
       </UploadsProvider>
     </AccountProvider>
   )
