@@ -4,6 +4,7 @@ import { getClient } from '@portal/contract/clients'
 import { QueryState, ShortcutGrid } from '@/components/data'
 import { StackScreen } from '@/components/layout'
 import { Tabs } from '@/components/ui'
+import { ClientAppointmentsPane } from '@/features/appointments/client-appointments-pane'
 import { useClientsText } from '@/features/clients/clients-text'
 import { useRead } from '@/lib/api'
 import { useCommonText } from '@/lib/i18n'
@@ -56,6 +57,8 @@ function Pane({ tab, client }: { tab: Tab; client: Client }): ReactNode {
           {!client.archived && <ArchiveButton client={client} />}
         </>
       )
+    case 'appointments':
+      return <ClientAppointmentsPane clientId={client.id} />
   }
 }
 
