@@ -1,0 +1,1 @@
+export { TaskForm as default } from '@/features/tasks/task-form-screen'
