@@ -1,0 +1,1 @@
+export { OfficeHomeScreen as default } from '@/features/office-home/office-home-screen'
