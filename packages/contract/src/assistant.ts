@@ -42,6 +42,7 @@ const linkTargets = [
   'document',
   'documents',
   'clients',
+  'question',
 ] as const
 
 const answerLink = z.object({
@@ -51,6 +52,7 @@ const answerLink = z.object({
   opens: z.enum(linkTargets),
   id: z.string().optional(),
   client_id: z.string().optional(),
+  question: z.string().optional().describe('To ask next'),
 })
 export type AnswerLink = z.infer<typeof answerLink>
 

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { roles } from './enums'
 import { flag, idParams, text } from './fields'
 import { pageOf, pageQuery } from './paging'
+import { knownPassword } from './passwords'
 import { refusal } from './refusal'
 import { SIGNED_IN, route } from './route'
 
@@ -13,6 +14,7 @@ export const deletionRequest = z.object({
   id: z.string(),
   user_id: z.string().nullable().describe('Null once the person is erased'),
   display_name: z.string().nullable(),
+  email: z.string().nullable(),
   role: z.enum(roles),
   closes_office: z.boolean(),
   status: z.enum(deletionStatuses),
@@ -24,7 +26,7 @@ export type DeletionRequest = z.infer<typeof deletionRequest>
 
 export const officeClosing = z.object({
   office_name: text(200).min(1),
-  password: z.string().min(1).max(200),
+  password: knownPassword,
 })
 export type OfficeClosing = z.output<typeof officeClosing>
 
@@ -66,10 +68,10 @@ export const withdrawDeletion = route({
 
 export const ownerMustChoose = refusal(409, 'owner_must_choose', {
   en: 'An office needs an owner. Hand it to a staff member first, or close the whole office.',
-  tr: 'Büro sahipsiz kalamaz. Önce büroyu bir çalışana devredin ya da büroyu tümüyle kapatın.',
+  tr: 'Ofis sahipsiz kalamaz. Önce ofisi bir personele devredin ya da ofisi tümüyle kapatın.',
 })
 
 export const wrongOfficeName = refusal(422, 'wrong_office_name', {
   en: "This is not the office's name.",
-  tr: 'Yazdığınız ad büronun adıyla aynı değil.',
+  tr: 'Yazdığınız ad ofisin adıyla aynı değil.',
 })

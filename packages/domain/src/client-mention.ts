@@ -27,6 +27,24 @@ interface Word {
   asking: boolean
 }
 
+function wordsIn(sentence: string): Array<Word> {
+  return [...sentence.matchAll(WORD)].map(([written, stem = '']) => {
+    const folded = foldForSearch(stem)
+    return { written, folded, asking: isAskingWord(folded) }
+  })
+}
+
+/** A client can be meant only if its folded name or number holds one of these. */
+export function nameFragments(sentence: string): Array<string> {
+  return wordsIn(sentence.normalize('NFC'))
+    .filter((word) => !word.asking)
+    .map(({ folded }) =>
+      /^\d+$/.test(folded)
+        ? folded
+        : folded.slice(0, 3).replace(/(?<=..)g/, ''),
+    )
+}
+
 function wordsOf(text: string): Array<string> {
   return foldForSearch(text).match(/[\p{L}\p{N}]+/gu) ?? []
 }
@@ -78,10 +96,7 @@ export function findMention<T extends NamedClient>(
   clients: Array<T>,
 ): Mention<T> {
   const text = sentence.normalize('NFC')
-  const words = [...text.matchAll(WORD)].map(([written, stem = '']): Word => {
-    const folded = foldForSearch(stem)
-    return { written, folded, asking: isAskingWord(folded) }
-  })
+  const words = wordsIn(text)
   const named = clients.map((client) => ({
     client,
     naming: wordsNaming(client, words),

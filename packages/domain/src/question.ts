@@ -1,5 +1,7 @@
+import { taxTypes } from './return-periods'
 import { isPeriodWord } from './spoken-period'
 import { foldForSearch } from './turkish-text'
+import type { TaxType } from './return-periods'
 
 export const questionIntents = [
   'missing_documents',
@@ -36,14 +38,13 @@ const OTHER_TAX_TALK = any(
   'oran\\w*|hesapla\\w*|iade\\w*|rates?|calculate|refunds?',
 )
 
-const RETURN_TYPES = {
+const RETURN_TYPES: Record<TaxType, RegExp> = {
   provisional: any('gecici\\w*|provisional|advance tax'),
   vat: any('kdv\\w*|katma deger|vat'),
   withholding: any('muhtasar\\w*|muhsgk\\w*|stopaj\\w*|withholding'),
   corporate: any('kurumlar\\w*|corporate|corporation'),
   income: any('gelir (?:vergi|beyan)\\w*|yillik gelir|income'),
 }
-export type SpokenReturnType = keyof typeof RETURN_TYPES
 
 const TOPICS = [
   CERTIFICATE,
@@ -80,13 +81,12 @@ export function intentOf(sentence: string): QuestionIntent | null {
 }
 
 /** The return types that a sentence names. "Kurumlar geçici" is provisional alone. */
-export function returnTypesIn(sentence: string): Array<SpokenReturnType> {
+export function returnTypesIn(sentence: string): Array<TaxType> {
   const text = foldForSearch(sentence).replace(
     /(kurumlar|gelir) gecici/,
     'gecici',
   )
-  const types = Object.keys(RETURN_TYPES) as Array<SpokenReturnType>
-  return types.filter((type) => RETURN_TYPES[type].test(text))
+  return taxTypes.filter((type) => RETURN_TYPES[type].test(text))
 }
 
 /** Whether a folded word is part of asking, and so alone names no client. */

@@ -1,0 +1,35 @@
+-- The owner's notification is not the requester's row, and staff have no client to reach it by.
+CREATE FUNCTION forget_withdrawn_deletion() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  DELETE FROM notifications
+   WHERE user_id IN (SELECT id FROM profiles WHERE office_id = OLD.office_id AND role <> 'client')
+     AND kind = 'deletion_request' AND ref_id = OLD.id;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER forget_withdrawn_deletion AFTER DELETE ON deletion_requests
+FOR EACH ROW EXECUTE FUNCTION forget_withdrawn_deletion();
+--> statement-breakpoint
+-- Handing an office over ends both people's requests: the old owner can no longer
+-- close it, and the new one's going would leave it without an owner.
+CREATE FUNCTION end_deletion_on_new_role() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  DELETE FROM deletion_requests WHERE office_id = NEW.office_id AND user_id = NEW.id AND status = 'received';
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER end_deletion_on_new_role AFTER UPDATE OF role ON profiles
+FOR EACH ROW WHEN (OLD.role <> NEW.role) EXECUTE FUNCTION end_deletion_on_new_role();
+--> statement-breakpoint
+-- Better Auth files a one-time code under the address, with no key to its user.
+CREATE FUNCTION forget_codes() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  DELETE FROM verifications WHERE identifier = 'sign-in-otp-' || OLD.email;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER forget_codes AFTER DELETE ON users
+FOR EACH ROW EXECUTE FUNCTION forget_codes();
