@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto'
+import { hashPassword } from 'better-auth/crypto'
+import { credentials } from '#/db/schema/auth'
 import { callerFor } from './http-caller'
 import type { Profile, SignedIn } from '@portal/contract/session'
 import type { HttpCaller, TestReply } from './http-caller'
@@ -44,4 +46,23 @@ export async function accept(
     server,
     await server.nobody.post('/auth/invite/accept', body),
   )
+}
+
+let passwordHash: Promise<string> | undefined
+
+/** Lets one of the builders' users sign in with `PASSWORD`. */
+export async function givePassword(
+  server: TestServer,
+  { id }: { id: string },
+): Promise<void> {
+  await server.db
+    .insert(credentials)
+    .values({
+      id,
+      userId: id,
+      accountId: id,
+      providerId: 'credential',
+      password: await (passwordHash ??= hashPassword(PASSWORD)),
+    })
+    .onConflictDoNothing()
 }
