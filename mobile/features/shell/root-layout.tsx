@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect } from 'react'
 import { AppState, View } from 'react-native'
 import { FeedbackHost } from '@/components/ui/feedback-host'
+import { page } from '@/lib/device/page'
 import { watchNetwork } from '@/lib/session/connection'
 import { createQueryClient } from '@/lib/session/query-cache'
 import { colors } from '@/lib/theme/tokens'
@@ -26,6 +27,7 @@ focusManager.setEventListener((setFocused) => {
 
 export function RootLayout(): ReactNode {
   useEffect(watchNetwork, [])
+  useEffect(page.keepForOffline, [])
   if (!useTypeface()) return null
   return (
     <ThemeProvider value={theme}>

@@ -13,9 +13,11 @@ import { accountKey } from '@/lib/session/session-store'
 import { useIsWide } from '@/lib/theme/use-is-wide'
 import { wantedAddress } from './landing'
 import { useMenus } from './menus'
+import { useFreshProfile } from './use-fresh-profile'
 import type { ReactNode } from 'react'
 
 function Shell(): ReactNode {
+  useFreshProfile()
   const profile = useProfile()
   const home = useHome()
   const isWide = useIsWide()

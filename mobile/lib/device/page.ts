@@ -4,13 +4,19 @@ export interface Page {
   origin: string | null
   setLanguage: (language: string) => void
   setTitle: (title: string) => void
-  /** Asks before the tab closes, until the returned function is called. */
-  holdOpen: () => () => void
+  /** Stores the app's own files, so that it can start without a connection. */
+  keepForOffline: () => void
+  /**
+   * Keeps the page at a path until the returned function is called: closing
+   * the tab asks first, and the browser's Back calls `onBack` instead.
+   */
+  hold: (path: string, onBack: () => void) => () => void
 }
 
 export const page: Page = {
   origin: null,
   setLanguage: () => undefined,
   setTitle: () => undefined,
-  holdOpen: () => () => undefined,
+  keepForOffline: () => undefined,
+  hold: () => () => undefined,
 }

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from 'expo-router'
+import { router, useIsFocused, useNavigation, usePathname } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useEffect } from 'react'
 import { page } from '@/lib/device/page'
@@ -41,6 +41,7 @@ export function confirmDiscard(): Promise<boolean> {
 export function useUnsavedChanges(isDirty: boolean): void {
   const navigation = useNavigation()
   const isFocused = useIsFocused()
+  const path = usePathname()
 
   usePreventRemove(isDirty, ({ data }) => {
     void confirmDiscard().then(
@@ -50,11 +51,11 @@ export function useUnsavedChanges(isDirty: boolean): void {
 
   useEffect(() => {
     if (!isDirty || !isFocused) return
-    const release = page.holdOpen()
+    const release = page.hold(path, () => router.canGoBack() && router.back())
     unsavedOnScreen += 1
     return () => {
       unsavedOnScreen -= 1
       release()
     }
-  }, [isDirty, isFocused])
+  }, [isDirty, isFocused, path])
 }
