@@ -90,6 +90,7 @@ export function ClientInfo({ client }: { client: Client }): ReactNode {
     <>
       <Section icon="document-text-outline" title={t('taxDetails')}>
         <Card className="gap-6">
+          {lineOf('name')}
           {client.national_id && lineOf('national_id')}
           {client.tax_no && lineOf('tax_no')}
           {lineOf('tax_office')}

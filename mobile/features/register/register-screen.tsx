@@ -25,7 +25,7 @@ function Standing({ client }: { client: ClientSummary }): ReactNode {
   const t = useClientsText()
   if (client.archived)
     return <Badge icon="archive-outline" label={t('archived')} />
-  return <Badge tone="waiting" label={t('notJoined')} />
+  return <Badge label={t('notJoined')} />
 }
 
 function NoClients({ search }: { search: ClientSearch }): ReactNode {
@@ -61,6 +61,7 @@ export function RegisterScreen(): ReactNode {
   ).data?.count
   const { selectedId, open } = useSelection((id) => `/office/clients/${id}`)
   const [exporting, setExporting] = useState(false)
+  const isEmpty = count === 0 && !search.isNarrowed
   const shortcut = {
     variant: 'tinted',
     size: 'small',
@@ -74,7 +75,7 @@ export function RegisterScreen(): ReactNode {
     >
       <TabScreen
         title={t('title')}
-        subtitle={count === undefined ? null : t('count', { count })}
+        subtitle={isEmpty || count === undefined ? null : t('count', { count })}
         scroll={false}
         add={{
           label: t('add'),
@@ -97,6 +98,7 @@ export function RegisterScreen(): ReactNode {
                   {...shortcut}
                   icon="mail-outline"
                   label={t('invite')}
+                  disabled={isEmpty}
                   onPress={() => router.push('/office/clients/invite')}
                 />
                 <Button

@@ -116,7 +116,7 @@ export const useRegisterText = defineText('register', {
       email: 'E-posta',
       officers: 'Ortaklar ve yöneticiler',
       notes: 'Ofis notları',
-      track_from: 'Beyanname takibi başlangıcı',
+      track_from: 'Takip başlangıcı',
     },
   },
 })

@@ -23,7 +23,9 @@ export const taxNoInvalid: Phrase = {
 }
 
 const line = (max: number): z.ZodString =>
-  text(max).overwrite((value) => value.replace(/\s+/g, ' '))
+  text(max).overwrite((value) =>
+    value.replace(/[\s\p{Control}]+/gu, ' ').trim(),
+  )
 
 const code = z.string().overwrite(withoutSpaces)
 
@@ -80,15 +82,13 @@ export const clientFields = z.object({
     ),
   ),
   nace_code: clearable(
-    code
-      .overwrite(dotNaceCode)
-      .refine(
-        isNaceCode,
-        says({
-          en: 'NACE code invalid (six digits, as in 47.11.01)',
-          tr: 'NACE kodu geçersiz (47.11.01 gibi altı rakam olmalı)',
-        }),
-      ),
+    code.overwrite(dotNaceCode).refine(
+      isNaceCode,
+      says({
+        en: 'NACE code invalid (six digits, as in 47.11.01)',
+        tr: 'NACE kodu geçersiz (47.11.01 gibi altı rakam olmalı)',
+      }),
+    ),
   ),
   book_type: z.enum(bookTypes),
   phone: clearable(

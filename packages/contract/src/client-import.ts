@@ -111,3 +111,8 @@ export const noNumberColumn = refusal(422, 'no_number_column', {
   en: 'No column holds the tax number or the national ID. Head one "Vergi No" or "Tax number", or match the columns by hand.',
   tr: 'Vergi numarası ya da T.C. kimlik numarası sütunu bulunamadı. Sütunun başlığını “Vergi No” yapın ya da sütunları elle eşleştirin.',
 })
+
+export const noClientRows = refusal(422, 'no_client_rows', {
+  en: 'The file has a header, but no clients under it.',
+  tr: 'Dosyada başlık satırı var, ancak altında hiç mükellef yok.',
+})

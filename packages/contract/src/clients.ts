@@ -44,11 +44,9 @@ export const clientDetail = clientSummary.extend({
 export type Client = z.infer<typeof clientDetail>
 
 export const clientFilter = z.object({
-  q: text(200)
-    .optional()
-    .meta({
-      description: "Part of a name, a number, or a partner's or manager's name",
-    }),
+  q: text(200).optional().meta({
+    description: "Part of a name, a number, or a partner's or manager's name",
+  }),
   book_type: z.enum(bookTypes).optional(),
   kind: z.enum(clientKinds).optional(),
   staff_id: z

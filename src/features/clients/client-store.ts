@@ -54,13 +54,18 @@ const cursorKey = z.tuple([z.string().regex(/^[ -~]*$/), id])
 type PageRow = ClientSummary & { sort_key: string }
 type PageStatement = ReturnType<typeof prepared<Array<PageRow>>>
 
+const LIMIT_STEP = 50
+
 /** One for each combination of filters, so that each has its own plan. */
 const pageStatements = new Map<string, PageStatement>()
 
 function pageStatement(
   values: ReturnType<typeof conditionValues>,
+  limit: number,
 ): PageStatement {
-  const combination = Object.keys(values).join()
+  // With the limit as a parameter, PostgreSQL plans the statement again at every call.
+  const rows = Math.ceil(limit / LIMIT_STEP) * LIMIT_STEP + 1
+  const combination = [rows, ...Object.keys(values)].join()
   const statement =
     pageStatements.get(combination) ??
     prepared((db) =>
@@ -74,7 +79,7 @@ function pageStatement(
           ),
         )
         .orderBy(...inTurkishOrder)
-        .limit(sql.placeholder('limit')),
+        .limit(sql.raw(String(rows)) as never),
     )
   pageStatements.set(combination, statement)
   return statement
@@ -88,11 +93,10 @@ export async function pageClients(
 ): Promise<Page<ClientSummary>> {
   const [afterKey, afterId] = readCursor(query.cursor, cursorKey) ?? BEFORE_ALL
   const values = conditionValues(query)
-  const rows = await pageStatement(values)(scope, {
+  const rows = await pageStatement(values, query.limit)(scope, {
     ...values,
     afterKey,
     afterId,
-    limit: query.limit + 1,
   })
   return toPage(rows, query.limit, (row) => [row.sort_key, row.id])
 }

@@ -13,13 +13,16 @@ export interface SheetRow {
 /** Titles and a header may stand above the rows that count towards the limit. */
 export const HEADING_ROWS = 30
 
+/** Control characters other than tabs and line breaks, such as the padding of old programs. */
+const UNPRINTABLE = /[^\P{Control}\t\n\r]/gu
+
 /** Adds a row to a sheet, unless it is blank or takes the sheet past its limits. */
 export function addRow(
   rows: Array<SheetRow>,
   number: number,
   rawCells: Array<string>,
 ): void {
-  const trimmed = rawCells.map((cell) => cell.trim())
+  const trimmed = rawCells.map((cell) => cell.replace(UNPRINTABLE, '').trim())
   const width = trimmed.findLastIndex((cell) => cell !== '') + 1
   if (width === 0) return
   if (width > sheetLimits.columns) throw tooManyColumns()

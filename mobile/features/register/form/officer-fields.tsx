@@ -6,7 +6,14 @@ import {
   totalShare,
 } from '@portal/contract/client-fields'
 import { Card, Section } from '@/components/data'
-import { Button, Chips, Field, IconButton, TextField } from '@/components/ui'
+import {
+  Button,
+  Chips,
+  Field,
+  IconButton,
+  Text,
+  TextField,
+} from '@/components/ui'
 import { useRegisterText } from '../register-text'
 import { useFieldWords } from '../use-field-words'
 import { useFormText } from './form-text'
@@ -66,6 +73,11 @@ function OfficerCard({
           kind="decimal"
           label={t('officerShare', person)}
           placeholder={t('share')}
+          trailing={
+            <Text tone="quiet" className="pr-3">
+              {t('percent')}
+            </Text>
+          }
           onBlur={() => form.validate([`officers[${index}].share_pct`])}
           className="w-28"
         />

@@ -1,15 +1,19 @@
-import { View } from 'react-native'
 import { getImportTemplate } from '@portal/contract/client-import'
 import { sheetMediaTypes } from '@portal/contract/sheets'
 import { Section } from '@/components/data'
-import { Button, IconBox, Text } from '@/components/ui'
+import { Button, IconBox, Text, Touchable } from '@/components/ui'
 import { saveFile } from '@/lib/device/share'
 import { useApi } from '@/lib/session'
 import { cn } from '@/lib/theme/cn'
 import { useImportText } from './import-text'
 import type { ReactNode } from 'react'
 
-export function FileStep({ isDropping }: { isDropping: boolean }): ReactNode {
+interface FileStepProps {
+  isDropping: boolean
+  onChoose: () => void
+}
+
+export function FileStep({ isDropping, onChoose }: FileStepProps): ReactNode {
   const t = useImportText()
   const api = useApi()
 
@@ -24,7 +28,8 @@ export function FileStep({ isDropping }: { isDropping: boolean }): ReactNode {
 
   return (
     <>
-      <View
+      <Touchable
+        onPress={onChoose}
         className={cn(
           'items-center gap-2 rounded-control border border-dashed px-4 py-8',
           isDropping
@@ -42,7 +47,7 @@ export function FileStep({ isDropping }: { isDropping: boolean }): ReactNode {
         <Text variant="small" tone="quiet">
           {t('limits')}
         </Text>
-      </View>
+      </Touchable>
       <Section
         icon="grid-outline"
         title={t('templateTitle')}

@@ -42,7 +42,7 @@ function ListedRow({ row }: { row: ImportRow }): ReactNode {
         <Text
           variant="small"
           tone={row.message ? 'bad' : 'ink'}
-          className="-mt-1"
+          className="-mt-1 web:first-letter:uppercase"
         >
           {remark}
         </Text>

@@ -3,6 +3,7 @@ import { StepScreen } from '@/components/layout'
 import { Text } from '@/components/ui'
 import { pickFiles } from '@/lib/device/pick-files'
 import { useDroppedFiles } from '@/lib/device/use-dropped-files'
+import { toast } from '@/lib/feedback'
 import { ColumnsStep } from './columns-step'
 import { FileStep } from './file-step'
 import { useImportText } from './import-text'
@@ -22,6 +23,8 @@ export function ImportScreen(): ReactNode {
   const { step, file, columns, result, isBusy } = flow
   const take = ([chosen]: Array<LocalFile>): void =>
     void (chosen && flow.chooseFile(chosen))
+  const choose = (): void =>
+    void pickFiles({ types: FILE_TYPES }).then(take, toast.error)
   const isDropping = useDroppedFiles(take, step === 'file')
   const good = result ? result.created + result.updated : 0
   const faulty = result?.errors.length ?? 0
@@ -31,7 +34,7 @@ export function ImportScreen(): ReactNode {
       file: {
         label: t(file ? 'chooseAnother' : 'choose'),
         icon: 'folder-open-outline',
-        onPress: () => void pickFiles({ types: FILE_TYPES }).then(take),
+        onPress: choose,
       },
       columns: { onPress: flow.preview },
       preview: {
@@ -69,7 +72,9 @@ export function ImportScreen(): ReactNode {
         )
       }
     >
-      {step === 'file' && <FileStep isDropping={isDropping} />}
+      {step === 'file' && (
+        <FileStep isDropping={isDropping} onChoose={choose} />
+      )}
       {step === 'columns' && columns && (
         <ColumnsStep columns={columns} onChange={flow.setColumns} />
       )}

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises'
-import { noNumberColumn } from '@portal/contract/client-import'
-import { emptySheet, sheetLimits, tooManyRows } from '@portal/contract/sheets'
+import { noClientRows, noNumberColumn } from '@portal/contract/client-import'
+import { sheetLimits, tooManyRows } from '@portal/contract/sheets'
 import { readSheets } from '#/integrations/sheets/read-sheets'
 import { writeSheet } from '#/integrations/sheets/write-sheet'
 import { findLayout, hasNumberColumn } from './find-columns'
@@ -28,8 +28,12 @@ export async function readClientList(input: {
   if (!hasNumberColumn(columns.map(({ field }) => field))) {
     throw noNumberColumn().with({ columns })
   }
-  if (rows.length === 0) throw emptySheet()
-  return { columns, clients: rows.map((row) => readRow(row, columns)) }
+  // A row with only its serial number, say, holds no client.
+  const filled = rows.filter(({ cells }) =>
+    cells.some((cell, index) => cell && columns[index]?.field),
+  )
+  if (filled.length === 0) throw noClientRows()
+  return { columns, clients: filled.map((row) => readRow(row, columns)) }
 }
 
 export function writeClientList(input: {

@@ -192,7 +192,7 @@ describe('importing', () => {
 
   test('unknown columns are offered for matching by hand', async () => {
     const { owner } = await createOffice(server)
-    const file = ['Sıra;Kim;Kod', `1;Ada;${A}`]
+    const file = ['Sıra;Kim;Kod', `1;Ada\0;${A}`, '2;;']
     const refused = await send(owner, file)
     expect(refused.status).toBe(422)
     expect(refused.body.columns[2]).toEqual({
@@ -200,9 +200,8 @@ describe('importing', () => {
       sample: A,
       field: null,
     })
-    expect(
-      (await send(owner, file, { columns: ',name,tax_no' })).body.created,
-    ).toBe(1)
+    const matched = await send(owner, file, { columns: ',name,tax_no' })
+    expect(matched.body).toMatchObject({ created: 1, errors: [] })
     expect((await send(owner, file, { columns: 'role' })).status).toBe(422)
   })
 
