@@ -5,10 +5,11 @@ export default defineConfig({
   resolve: {
     alias: {
       '#/': fileURLToPath(new URL('src/', import.meta.url)),
+      '@/': fileURLToPath(new URL('mobile/', import.meta.url)),
     },
   },
   test: {
-    include: ['{src,packages,bench,scripts}/**/*.test.ts'],
+    include: ['{src,packages,bench,scripts,mobile}/**/*.test.ts'],
     // Generous, because these only catch a hang.
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -69,7 +69,9 @@ export async function createApp(parts: AppParts): Promise<App> {
   }
   await jobs.prepare()
 
-  const http = await createHttpServer(log)
+  const http = await createHttpServer(log, settings, () =>
+    database.pool.query('select'),
+  )
   acceptTickets(http, scopes, secrets)
   for (const { name, routes } of features) {
     routes(createRouter(http, name, { scopes, secret, secrets }), services)

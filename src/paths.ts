@@ -9,7 +9,7 @@ const manifest = createRequire(import.meta.url).resolve(
 
 export const PACKAGE_ROOT = dirname(manifest)
 export const MIGRATIONS_FOLDER = join(PACKAGE_ROOT, 'drizzle')
-export const WEB_APP_FOLDER = join(PACKAGE_ROOT, 'dist', 'web')
+export const WEB_APP_FOLDER = join(PACKAGE_ROOT, 'mobile', 'dist')
 export const VERSION = (
   JSON.parse(readFileSync(manifest, 'utf8')) as { version: string }
 ).version

@@ -15,9 +15,14 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
   return pool
 }
 
+/** How our connections show in `pg_stat_activity`. */
+export const APPLICATION_NAME = 'accounting-office'
+
 export function connectPostgres(url: string): Database {
   const pool = createPool({
     connectionString: url,
+    application_name: APPLICATION_NAME,
+    keepAlive: true,
     max: 16,
     idleTimeoutMillis: 300_000,
     connectionTimeoutMillis: 10_000,

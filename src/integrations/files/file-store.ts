@@ -73,3 +73,11 @@ export function derivedKey(key: string, kind: string): string {
 export function originalKey(key: string): string {
   return key.replace(/\.[^/]*$/, '')
 }
+
+/** Resolves to undefined where `work` finds that its file is not in the store. */
+export function unlessFileMissing<T>(work: Promise<T>): Promise<T | undefined> {
+  return work.catch((error: unknown) => {
+    if (error instanceof FileMissingError) return undefined
+    throw error
+  })
+}

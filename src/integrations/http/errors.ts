@@ -17,7 +17,7 @@ const ROW_SECURITY_VIOLATION = '42501'
 /** SQLSTATE classes: connection, deadlock, resources, shutdown, input and output. */
 const PASSING_DATABASE_FAULT = /^(08|40|53|57|58)/
 const PASSING_SYSTEM_FAULT =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|ENOSPC|EDQUOT|EMFILE)$/
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|ENETUNREACH|ENOSPC|EDQUOT|EMFILE)$/
 /** `pg` gives a lost connection no code. */
 const LOST_CONNECTION =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/

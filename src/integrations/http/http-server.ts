@@ -4,23 +4,30 @@ import Fastify, { LogController } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import { noSuchRoute } from '@portal/contract/common-refusals'
 import { sendError } from './errors'
+import { readCertificate, secureEveryReply } from './transport-security'
+import type { AddressInfo } from 'node:net'
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify'
 import type { z } from 'zod'
 import type { Settings } from '#/env'
 
 const MAX_JSON_BYTES = 2 * 1024 * 1024
+const SILENT_CONNECTION_MS = 5 * 60_000
+const CLOSING_GRACE_MS = 10_000
 
 export function originOf(app: FastifyInstance, settings: Settings): string {
   if (settings.publicUrl) return settings.publicUrl
   const host = settings.host.includes(':')
     ? `[${settings.host}]`
     : settings.host
-  return `http://${host}:${app.addresses()[0]?.port ?? settings.port}`
+  return `http://${host}:${(app.server.address() as AddressInfo | null)?.port ?? settings.port}`
 }
 
 /** Fastify with our conventions, and no routes of the product yet. */
 export async function createHttpServer(
   log: FastifyBaseLogger,
+  settings: Settings,
+  /** Rejects while the server cannot work. */
+  checkHealth: () => Promise<unknown>,
 ): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: log,
@@ -28,6 +35,17 @@ export async function createHttpServer(
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: sendError,
+    connectionTimeout: SILENT_CONNECTION_MS,
+    trustProxy: settings.trustedProxies,
+    return503OnClosing: false,
+    // A HEAD would run an export, and be audited as a view.
+    exposeHeadRoutes: false,
+    ...(settings.tls && { https: readCertificate(settings.tls) }),
+  }) as FastifyInstance
+  secureEveryReply(app, settings)
+  app.addHook('preClose', (done) => {
+    setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE_MS).unref()
+    done()
   })
 
   // Many HTTP clients name JSON as the type of an empty body.
@@ -64,8 +82,8 @@ export async function createHttpServer(
     },
     transform: jsonSchemaTransform,
   })
-  const hidden = { schema: { hide: true } }
+  const hidden = { schema: { hide: true }, exposeHeadRoute: true }
   app.get('/openapi.json', hidden, () => app.swagger())
-  app.get('/health', hidden, () => ({ status: 'ok' }))
+  app.get('/health', hidden, () => checkHealth().then(() => ({ status: 'ok' })))
   return app
 }

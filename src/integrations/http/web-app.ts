@@ -1,8 +1,31 @@
+import helmet from '@fastify/helmet'
 import staticFiles from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
 
 /** These files carry a hash of their contents in their names. */
 const HASHED = /^\/app\/(_expo|assets)\//
+
+const OWN = ["'self'"]
+const OWN_AND_LOCAL = [...OWN, 'blob:', 'data:']
+
+/** Nothing may be loaded from, or sent to, another host. */
+const POLICY = {
+  defaultSrc: OWN,
+  // pdf.js decodes some scans in WebAssembly.
+  scriptSrc: [...OWN, "'wasm-unsafe-eval'"],
+  // React Native for Web writes its styles at run time.
+  styleSrc: [...OWN, "'unsafe-inline'"],
+  imgSrc: OWN_AND_LOCAL,
+  fontSrc: OWN_AND_LOCAL,
+  connectSrc: OWN_AND_LOCAL,
+  workerSrc: [...OWN, 'blob:'],
+  // Printing shows the file in a frame.
+  frameSrc: [...OWN, 'blob:'],
+  objectSrc: ['blob:'],
+  baseUri: ["'none'"],
+  formAction: OWN,
+  frameAncestors: ["'none'"],
+}
 
 /** Serves the app's browser build under `/app/`. */
 export async function serveWebApp(
@@ -14,6 +37,12 @@ export async function serveWebApp(
 
   await http.register(
     async (app) => {
+      await app.register(helmet, {
+        contentSecurityPolicy: { useDefaults: false, directives: POLICY },
+        frameguard: { action: 'deny' },
+        // Sent for every reply alike, where the server is encrypted.
+        hsts: false,
+      })
       await app.register(staticFiles, {
         root: folder,
         preCompressed: true,

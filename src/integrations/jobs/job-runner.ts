@@ -1,6 +1,6 @@
-import PgBoss from 'pg-boss'
 import { OFFICE_ZONE } from '@portal/domain/days'
 import { connectionOf } from '#/db/connection'
+import { RETRIES, createBoss } from './boss'
 import type { Database } from '#/db/database'
 import type { Scopes } from '#/db/scopes'
 import type { Services } from '../services'
@@ -24,7 +24,6 @@ export interface JobRunner extends Jobs {
 }
 
 const BATCH_SIZE = 20
-const RETRIES = { retryLimit: 8, retryDelay: 5, retryBackoff: true }
 
 // The application role adds jobs but cannot read them back.
 const GRANTS = `
@@ -33,17 +32,16 @@ const GRANTS = `
   grant select on pgboss.queue to portal_app;
   grant insert, select (id) on pgboss.job to portal_app`
 
+const RESUME_INTERRUPTED = `
+  update pgboss.job set state = 'retry' where state = 'active' and policy = 'standard'`
+
 export function createJobRunner(
   database: Database,
   scopes: Scopes,
   jobs: Array<Job>,
   services: () => Services,
 ): JobRunner {
-  const boss = new PgBoss({
-    db: { executeSql: (text, values) => database.pool.query(text, values) },
-    archiveCompletedAfterSeconds: 3600,
-    deleteAfterDays: 1,
-  })
+  const boss = createBoss(database)
   const report = (err: unknown, job?: string): void =>
     services().log.error({ err, job }, 'A background job failed.')
   boss.on('error', report)
@@ -112,6 +110,8 @@ export function createJobRunner(
     },
 
     async startWorking() {
+      // No other process has the embedded database, so a running job is one that a crash cut off.
+      if (database.embedded) await database.pool.query(RESUME_INTERRUPTED)
       for (const job of jobs) {
         if (job.cron) {
           await boss.schedule(job.name, job.cron, {}, { tz: OFFICE_ZONE })

@@ -1,0 +1,82 @@
+import { existsSync, statSync } from 'node:fs'
+import { join, resolve } from 'node:path'
+import { FolderLocked } from '#/db/embedded/folder-lock'
+import { backupName } from '#/operations/backup/backup-folder'
+import { restoreBackup } from '#/operations/backup/restore'
+import { openInstallation } from '#/operations/installation'
+import { OperatorError, failing } from '#/operator-error'
+import { sendOrder } from './control'
+import { reportFaults, tasks } from './tasks'
+import type { Settings } from '#/env'
+import type { Installation } from '#/operations/installation'
+import type { Order } from './control'
+import type { Report } from './tasks'
+
+async function withInstallation(
+  settings: Settings,
+  work: (installation: Installation) => Promise<Report>,
+): Promise<Report> {
+  const installation = await openInstallation(settings)
+  try {
+    return await work(installation)
+  } finally {
+    await installation.database.close()
+  }
+}
+
+/** Here, or in the server that holds the embedded database. */
+export async function runTask(
+  settings: Settings,
+  order: Order,
+): Promise<Report> {
+  const { dataDir, databaseUrl } = settings
+  if (!databaseUrl && !existsSync(join(dataDir, 'database'))) {
+    throw new OperatorError(`No server has kept data in ${dataDir} yet.`)
+  }
+  try {
+    return await withInstallation(settings, (installation) => {
+      const app = async () =>
+        (await import('#/server')).createInstalledApp(installation)
+      return tasks[order.task]({ installation, app }, order.argument)
+    })
+  } catch (error) {
+    if (!(error instanceof FolderLocked)) throw error
+    return sendOrder(dataDir, order).catch(
+      failing(`The process that holds ${dataDir} did not answer`),
+    )
+  }
+}
+
+/** `target` is a new file, or a folder to make one in. */
+export function backUp(settings: Settings, target?: string): Promise<Report> {
+  const place = resolve(target ?? settings.backupDir)
+  const isFolder =
+    !target || statSync(place, { throwIfNoEntry: false })?.isDirectory()
+  const argument = isFolder
+    ? join(place, backupName('backup', new Date()))
+    : place
+  return runTask(settings, { task: 'backup', argument })
+}
+
+export function restore(
+  settings: Settings,
+  archive: string,
+  replace: boolean,
+): Promise<Report> {
+  if (!existsSync(archive)) throw new OperatorError(`There is no ${archive}.`)
+  return withInstallation(settings, async (installation) => {
+    const result = await restoreBackup(installation, resolve(archive), {
+      replace,
+    })
+    const summary = [
+      `Restored the backup of ${result.madeAt}, with ${result.checked} files.`,
+      result.replaced && `The data that it replaced is in ${result.replaced}`,
+      result.otherSecret &&
+        "SECRET is not the backup's, so everyone signs in again and open invites are void.",
+    ]
+    return reportFaults(
+      summary.filter((line) => typeof line === 'string'),
+      result,
+    )
+  })
+}

@@ -1,0 +1,56 @@
+import { sql } from 'drizzle-orm'
+import type { Db } from './connection'
+
+export type Column = { name: string; type: string; serial: boolean }
+export type Table = { name: string; columns: Array<Column> }
+
+/** The product's tables with their writable columns, as the database has them now. */
+export async function listTables(db: Db): Promise<Array<Table>> {
+  const { rows } = await db.execute<Table>(sql`
+    select c.relname as name,
+      json_agg(json_build_object(
+        'name', a.attname,
+        'type', format_type(a.atttypid, a.atttypmod),
+        'serial', pg_get_serial_sequence(c.oid::regclass::text, a.attname) is not null
+      ) order by a.attnum) as columns
+    from pg_class c
+    join pg_attribute a on a.attrelid = c.oid
+    where c.relnamespace = 'public'::regnamespace and c.relkind = 'r'
+      and a.attnum > 0 and not a.attisdropped and a.attgenerated = ''
+    group by c.relname
+    order by c.relname`)
+  return rows
+}
+
+/** The SHA-256 of each file that a row names, by key. Null where none is recorded. */
+export type NamedFiles = Map<string, string | null>
+
+/** Reads every `file_key` or `x_file_key` column, with its `sha256` or `x_sha256`. */
+export async function listNamedFiles(
+  db: Db,
+  officeId?: string,
+): Promise<NamedFiles> {
+  const files: NamedFiles = new Map()
+  for (const table of await listTables(db)) {
+    const names = table.columns.map(({ name }) => name)
+    for (const name of names.filter((n) => n.endsWith('file_key'))) {
+      const hash = name.replace(/file_key$/, 'sha256')
+      const ofOffice =
+        officeId && names.includes('office_id')
+          ? sql`office_id = ${officeId}`
+          : sql`true`
+      const { rows } = await db.execute<{
+        key: string
+        sha256: string | null
+      }>(sql`
+        select ${sql.identifier(name)} as key,
+          ${names.includes(hash) ? sql.identifier(hash) : sql`null`} as sha256
+        from ${sql.identifier(table.name)}
+        where ${sql.identifier(name)} is not null and ${ofOffice}`)
+      for (const { key, sha256 } of rows) {
+        files.set(key, sha256 ?? files.get(key) ?? null)
+      }
+    }
+  }
+  return files
+}
