@@ -1,0 +1,1 @@
+export { DeletionsScreen as default } from '@/features/deletion/deletions-screen'

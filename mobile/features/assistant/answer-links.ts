@@ -1,0 +1,43 @@
+import type { AnswerLink } from '@portal/contract/assistant'
+
+function withQuery(
+  path: string,
+  query: Record<string, string | undefined>,
+): string {
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value ? `${name}=${value}` : [],
+  )
+  return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path
+}
+
+/** The address of the screen that an answer points to, on the reader's side of the app. */
+export function addressOf(
+  { opens, id, client_id }: AnswerLink,
+  home: '/office' | '/client',
+): string {
+  const isClient = home === '/client'
+  switch (opens) {
+    case 'request':
+      return isClient ? home : `${home}/requests/${id}`
+    case 'requests':
+      return isClient ? home : withQuery(`${home}/requests`, { client_id })
+    case 'returns':
+      return isClient || !client_id
+        ? withQuery(`${home}/returns`, { id })
+        : `${home}/clients/${client_id}?tab=returns`
+    case 'document':
+      return `${home}/documents/${id}`
+    case 'documents':
+      return isClient
+        ? `${home}/documents`
+        : withQuery(`${home}/documents/search`, {
+            client_id,
+            category: 'certificate',
+          })
+    case 'appointments':
+    case 'clients':
+      return `${home}/${opens}`
+    case 'question':
+      return `${home}/assistant`
+  }
+}
