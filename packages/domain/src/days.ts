@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz'
 import { addDays } from 'date-fns/addDays'
 import { addMonths } from 'date-fns/addMonths'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
@@ -14,33 +13,43 @@ export type Period = string
 export const OFFICE_ZONE = 'Europe/Istanbul'
 
 const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd')
-const inOfficeZone = (instant: Date | string): Date =>
-  new TZDate(new Date(instant), OFFICE_ZONE)
+
+// Not @date-fns/tz, which needs parts of Intl that Hermes lacks.
+const officeClock = new Intl.DateTimeFormat('en-GB', {
+  timeZone: OFFICE_ZONE,
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+})
+
+/** What Istanbul's clocks show, as `YYYY-MM-DDTHH:mm`. */
+function wallClockAt(instant: Date | string): string {
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    officeClock
+      .formatToParts(new Date(instant))
+      .map(({ type, value }) => [type, value]),
+  )
+  return `${year}-${month}-${day}T${hour}:${minute}`
+}
 
 /** The day in Istanbul at an instant, whatever the host's zone. */
 export function dayAt(instant: Date | string): Day {
-  return toDay(inOfficeZone(instant))
+  return wallClockAt(instant).slice(0, 10)
 }
 
 /** The time of day in Istanbul, as `HH:mm`. */
 export function timeAt(instant: Date | string): string {
-  return lightFormat(inOfficeZone(instant), 'HH:mm')
+  return wallClockAt(instant).slice(11)
 }
 
 /** The instant at which Istanbul's clocks show this day and `HH:mm`. */
 export function instantOf(day: Day, time = '00:00'): Date {
-  const [hours = 0, minutes = 0] = time.split(':').map(Number)
-  const period = periodOf(day)
-  return new Date(
-    +new TZDate(
-      yearOf(period),
-      monthOf(period) - 1,
-      Number(day.slice(8)),
-      hours,
-      minutes,
-      OFFICE_ZONE,
-    ),
-  )
+  const asUtc = Date.parse(`${day}T${time}Z`)
+  const offset = Date.parse(`${wallClockAt(new Date(asUtc))}Z`) - asUtc
+  return new Date(asUtc - offset)
 }
 
 export function shiftDay(day: Day, days: number): Day {
