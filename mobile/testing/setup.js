@@ -8,8 +8,8 @@ jest.mock('expo-crypto', () => ({
   getRandomBytes: (count) => require('node:crypto').randomBytes(count),
 }))
 jest.mock('expo-secure-store', () => ({
-  getItem: (key) => phone.keychain.get(key) ?? null,
-  setItem: (key, value) => phone.keychain.set(key, value),
+  getItem: (key) => globalThis.phone.keychain.get(key) ?? null,
+  setItem: (key, value) => globalThis.phone.keychain.set(key, value),
 }))
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],
@@ -17,7 +17,7 @@ jest.mock('expo-localization', () => ({
 jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove() {} }),
 }))
-jest.mock('expo-image-picker', () => phone.imagePicker)
-jest.mock('expo-document-picker', () => phone.documentPicker)
+jest.mock('expo-image-picker', () => globalThis.phone.imagePicker)
+jest.mock('expo-document-picker', () => globalThis.phone.documentPicker)
 jest.mock('expo-image-manipulator', () => require('./image-manipulator'))
 jest.mock('react-native-mmkv', () => require('./mmkv'))

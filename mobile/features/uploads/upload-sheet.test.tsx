@@ -1,5 +1,10 @@
 import { openSettings } from 'expo-linking'
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library'
+import {
+  act,
+  fireEvent,
+  renderRouter,
+  screen,
+} from 'expo-router/testing-library'
 import { TabScreen } from '@/components/layout'
 import { Button } from '@/components/ui'
 import { RootLayout } from '@/features/shell/root-layout'
@@ -44,8 +49,10 @@ jest.mock('expo-linking', () => ({
   openSettings: jest.fn(),
 }))
 
-const tap = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }))
+async function tap(name, role = 'button') {
+  const control = await screen.findByRole(role, { name })
+  await act(async () => fireEvent.press(control))
+}
 
 async function openSheet(options) {
   renderRouter(

@@ -10,6 +10,7 @@ import type { Upload } from './upload'
 
 const FIRST_PAUSE_MS = 1000
 const LONGEST_PAUSE_MS = 30_000
+const TRIES_IN_A_ROW = 2
 
 export type Activity =
   | { kind: 'idle' }
@@ -36,12 +37,13 @@ function mayPassLater(error: unknown): error is ApiError {
 /** Sends one file at a time, since a weak signal is better spent finishing one than starting five. */
 export function createSender(ledger: Ledger, api: ApiClient): Sender {
   const activity = createStore<Activity>({ kind: 'idle' })
-  /** Files that were cut off or turned away stand behind the others. */
+  /** Files that keep being cut off or turned away stand behind the others. */
   const setbacks = new Map<string, number>()
   let wake = (): void => undefined
 
   function nextWaiting(): Upload | undefined {
-    const turn = ({ id }: Upload): number => setbacks.get(id) ?? 0
+    const turn = ({ id }: Upload): number =>
+      Math.floor((setbacks.get(id) ?? 0) / TRIES_IN_A_ROW)
     return ledger.uploads
       .get()
       .filter(({ state }) => state === 'waiting')
