@@ -5,6 +5,8 @@ const { withNativeWind } = require('nativewind/metro')
 const config = getDefaultConfig(__dirname)
 
 config.maxWorkers = 2
+// pdf.js decodes scanned pages with WebAssembly.
+config.resolver.assetExts.push('wasm')
 // The default cache is shared by every checkout on the machine.
 config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: path.join(__dirname, '../.cache/metro') }),

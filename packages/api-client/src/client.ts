@@ -6,6 +6,7 @@ import type { Language } from '@portal/contract/phrase'
 import type { Route, RouteInput, RouteReply } from '@portal/contract/route'
 
 const CALL_TIMEOUT_MS = 15_000
+const paramsSerializer = { indexes: null }
 
 export interface ClientSettings {
   origin: string
@@ -44,6 +45,19 @@ export function pathOf(route: Route, params: Parts['params'] = {}): string {
   )
 }
 
+/** The path of a call, with its query string. */
+export function addressOf<T extends Route>(
+  route: T,
+  input: RouteInput<T>,
+): string {
+  const { params, query } = input as Parts
+  return axios.getUri({
+    url: pathOf(route, params),
+    params: query,
+    paramsSerializer,
+  })
+}
+
 function toApiError({ response, code }: AxiosError): ApiError {
   if (!response) {
     const timedOut = code === 'ECONNABORTED' || code === 'ETIMEDOUT'
@@ -68,7 +82,7 @@ export function createApiClient(settings: ClientSettings): ApiClient {
   const http = axios.create({
     baseURL: settings.origin,
     timeout: CALL_TIMEOUT_MS,
-    paramsSerializer: { indexes: null },
+    paramsSerializer,
     headers: settings.token
       ? { Authorization: `Bearer ${settings.token}` }
       : {},

@@ -1,3 +1,3 @@
 export { ApiError } from './api-error'
-export { createApiClient, pathOf } from './client'
+export { addressOf, createApiClient, pathOf } from './client'
 export type { ApiClient, CallOptions, ClientSettings } from './client'

@@ -227,7 +227,15 @@ export const shelves = [...categories, 'return'] as const
 export type Shelf = (typeof shelves)[number]
 
 export const clientShelves = z.object({
-  counts: z.record(z.enum(shelves), z.number()),
+  shelves: z
+    .array(
+      z.object({
+        shelf: z.enum(shelves),
+        files: z.number(),
+        latest: z.array(clientDocument),
+      }),
+    )
+    .describe('Those that hold something'),
   tax_certificate: clientDocument.nullable(),
 })
 export type ClientShelves = z.infer<typeof clientShelves>
@@ -235,7 +243,7 @@ export type ClientShelves = z.infer<typeof clientShelves>
 export const getShelves = route({
   method: 'GET',
   path: '/documents/shelves',
-  summary: "A client's documents counted by category, and the tax certificate",
+  summary: "A client's latest documents by category, and the tax certificate",
   access: SIGNED_IN,
   query: z.object({ client_id: id.optional().describe('For office users') }),
   reply: clientShelves,

@@ -6,7 +6,7 @@ import { requestForFile } from '#/features/requests/request-progress'
 import { FileMissingError } from '#/integrations/files/file-store'
 import {
   changeDocuments,
-  countByShelf,
+  latestByShelf,
   newestCertificate,
   pageDocuments,
   readDocument,
@@ -19,6 +19,8 @@ import type {
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type { Scope, UserScope } from '#/db/scope'
 import type { DocumentRow } from './document-store'
+
+const SHOWN_ON_SHELF = 3
 
 /** The caller's own company, or the one that an office user names. */
 export async function clientMeant(
@@ -55,17 +57,15 @@ export async function readShelves(
   named: string | undefined,
 ): Promise<ClientShelves> {
   const clientId = await clientMeant(scope, named)
-  const [counted, tax_certificate] = await Promise.all([
-    countByShelf(scope, clientId),
+  const [rows, tax_certificate] = await Promise.all([
+    latestByShelf(scope, clientId, SHOWN_ON_SHELF),
     newestCertificate(scope, clientId),
   ])
-  const counts = Object.fromEntries(
-    shelves.map((shelf) => [
-      shelf,
-      counted.find((row) => row.shelf === shelf)?.files ?? 0,
-    ]),
-  ) as ClientShelves['counts']
-  return { counts, tax_certificate }
+  const filled = shelves.flatMap((shelf) => {
+    const latest = rows.filter((row) => row.shelf === shelf)
+    return latest[0] ? { shelf, files: latest[0].files, latest } : []
+  })
+  return { shelves: filled, tax_certificate }
 }
 
 /** From here on the client can no longer withdraw them. */

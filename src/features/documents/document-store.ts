@@ -1,4 +1,4 @@
-import { and, count, desc, eq, getTableColumns, sql } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { id, instant } from '@portal/contract/fields'
 import { readCursor, toPage } from '#/db/paging'
@@ -111,18 +111,30 @@ export async function changeDocuments(
   await db.update(documents).set(changes).where(isAnyId(documents.id, ids))
 }
 
-export async function countByShelf(
+/** The newest few of each shelf, each with the number of files on that shelf. */
+export function latestByShelf(
   { db }: Scope,
   clientId: string,
-): Promise<Array<{ shelf: Shelf; files: number }>> {
-  return db
+  few: number,
+): Promise<Array<FullDocument & { shelf: Shelf; files: number }>> {
+  const shelf = sql<Shelf>`case when origin = 'return' then 'return' else category end`
+  const shelved = db
     .select({
-      shelf: sql<Shelf>`case when origin = 'return' then 'return' else category end`,
-      files: count(),
+      shelf: shelf.as('shelf'),
+      files: sql<number>`count(*)::int`.as('files'),
+      ids: sql`(array_agg(id order by uploaded_at desc, id desc))[1:${few}]`.as(
+        'ids',
+      ),
     })
     .from(documents)
     .where(and(eq(documents.client_id, clientId), sql`deleted_at is null`))
-    .groupBy(sql`1`)
+    .groupBy(shelf)
+    .as('shelved')
+  return db
+    .select({ ...fullColumns, shelf: shelved.shelf, files: shelved.files })
+    .from(shelved)
+    .innerJoin(documents, sql`${documents.id} = any(${shelved.ids})`)
+    .orderBy(desc(documents.uploaded_at), desc(documents.id))
 }
 
 export async function newestCertificate(

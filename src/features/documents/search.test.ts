@@ -110,7 +110,14 @@ test('filed returns stand apart from the current tax certificate', async () => {
   )
 
   expect((await shopLogin.get('/documents/shelves')).body).toMatchObject({
-    counts: { certificate: 2, return: 1, invoice: 0 },
+    shelves: [
+      {
+        shelf: 'certificate',
+        files: 2,
+        latest: [{ file_name: 'levha 2026.pdf' }, {}],
+      },
+      { shelf: 'return', files: 1 },
+    ],
     tax_certificate: { file_name: 'levha 2026.pdf' },
   })
   expect(await names(shopLogin, { of_returns: true })).toEqual(['kdv.pdf'])

@@ -1,0 +1,1 @@
+export { MyDocumentsScreen as default } from '@/features/documents/my-documents-screen'

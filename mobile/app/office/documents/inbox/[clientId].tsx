@@ -1,0 +1,1 @@
+export { WaitingFilesScreen as default } from '@/features/documents/waiting-files-screen'

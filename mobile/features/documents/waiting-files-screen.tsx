@@ -1,0 +1,140 @@
+import { router, useLocalSearchParams } from 'expo-router'
+import { View, useWindowDimensions } from 'react-native'
+import { getClient } from '@portal/contract/clients'
+import { getArchiveSize } from '@portal/contract/documents'
+import { EmptyState } from '@/components/data'
+import { PagedList } from '@/components/data/paged-list'
+import {
+  FormFooter,
+  StackScreen,
+  useGoBack,
+  useIsWide,
+} from '@/components/layout'
+import { Badge, IconButton, Text, Touchable } from '@/components/ui'
+import { useRead } from '@/lib/api'
+import { searchHref, viewerHref } from './document-links'
+import { useDocumentWords } from './document-words'
+import { useAccept, useDocuments } from './documents-queries'
+import { useDocumentsText } from './documents-text'
+import { Thumbnail } from './thumbnail'
+import type { ReactNode } from 'react'
+import type { ClientDocument } from '@portal/contract/documents'
+
+const TILE_WIDTH = 170
+/** What the rail and the inbox leave of a desk's width. */
+const DESK_SHARE = 0.48
+
+function DocumentTile({
+  document,
+  onPress,
+}: {
+  document: ClientDocument
+  onPress: () => void
+}): ReactNode {
+  const words = useDocumentWords()
+  return (
+    <Touchable
+      onPress={onPress}
+      className="overflow-hidden rounded-control border border-line bg-paper web:hover:border-brand"
+    >
+      <Thumbnail
+        document={document}
+        className="h-44 w-full rounded-none border-0 border-b"
+      />
+      <View className="gap-0.5 px-3 py-2">
+        <Text variant="label" numberOfLines={1}>
+          {document.file_name}
+        </Text>
+        <Text variant="small" tone="quiet" numberOfLines={1}>
+          {words.filing(document)}
+        </Text>
+      </View>
+      <View className="absolute inset-x-2 top-2 flex-row flex-wrap gap-1">
+        {words.marks(document).map((mark) => (
+          <Badge key={mark.label} className="border" {...mark} />
+        ))}
+      </View>
+    </Touchable>
+  )
+}
+
+/** One client's files that wait for review. */
+export function WaitingFiles({
+  clientId,
+  onDone,
+}: {
+  clientId: string
+  onDone: () => void
+}): ReactNode {
+  const t = useDocumentsText()
+  const filter = { client_id: clientId, review: 'pending' } as const
+  const client = useRead(getClient, { params: { id: clientId } })
+  const files = useDocuments(filter)
+  const total = useRead(
+    getArchiveSize,
+    { query: filter },
+    { enabled: files.hasMore },
+  )
+  const accept = useAccept()
+  const width = useWindowDimensions().width * (useIsWide() ? DESK_SHARE : 1)
+
+  const [newest] = files.items
+  const count = (files.hasMore && total.data?.all.files) || files.items.length
+  const showAll = {
+    label: t('inbox.all'),
+    onPress: () => router.push(searchHref('/office', { client_id: clientId })),
+  }
+  return (
+    <StackScreen
+      title={newest?.client_name ?? client.data?.name ?? t('title')}
+      subtitle={newest && t('files', { count })}
+      scroll={false}
+      width="full"
+      actions={<IconButton icon="folder-open-outline" {...showAll} />}
+      footer={
+        newest && (
+          <FormFooter
+            primary={{
+              icon: 'checkmark-done',
+              label: t('inbox.acceptAll', { count }),
+              // What arrives while this screen is open has not been looked at.
+              onPress: () =>
+                accept(
+                  { client_id: clientId, until: newest.uploaded_at },
+                  onDone,
+                ),
+            }}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={files}
+        numColumns={Math.max(2, Math.floor(width / TILE_WIDTH))}
+        renderItem={(document) => (
+          <DocumentTile
+            document={document}
+            onPress={() =>
+              router.push(viewerHref('/office', document.id, filter))
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="checkmark-done-outline"
+            message={t('inbox.done')}
+            action={showAll}
+          />
+        }
+      />
+    </StackScreen>
+  )
+}
+
+export function WaitingFilesScreen(): ReactNode {
+  const { clientId } = useLocalSearchParams<{ clientId: string }>()
+  const goBack = useGoBack()
+  const leave = (): void =>
+    router.canGoBack() ? goBack() : router.replace('/office/documents')
+  return <WaitingFiles clientId={clientId} onDone={leave} />
+}
