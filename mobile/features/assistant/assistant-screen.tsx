@@ -1,19 +1,17 @@
-import { useRef, useState } from 'react'
-import { ScrollView, View } from 'react-native'
+import { useState } from 'react'
 import { MAX_SCANNED_FILES } from '@portal/contract/invoices'
 import { tooManyFiles } from '@portal/contract/upload-refusals'
-import { QueryState } from '@/components/data'
 import { StackScreen } from '@/components/layout'
-import { Button, Notice, Text } from '@/components/ui'
+import { Button, Notice } from '@/components/ui'
 import { useDroppedFiles } from '@/lib/device/use-dropped-files'
 import { toast } from '@/lib/feedback'
 import { useUnsavedChanges } from '@/lib/form'
-import { errorMessage, useCommonText, useFormat } from '@/lib/i18n'
+import { errorMessage, useCommonText } from '@/lib/i18n'
 import { useHome } from '@/lib/session'
 import { useAssistantText } from './assistant-text'
 import { AttachSheet } from './attach-sheet'
 import { Composer } from './composer'
-import { Answer, OwnMessage, Welcome, Working } from './message'
+import { Thread } from './thread'
 import { useChat } from './use-chat'
 import type { ReactNode } from 'react'
 import type { LocalFile } from '@/lib/device/local-file'
@@ -21,16 +19,12 @@ import type { LocalFile } from '@/lib/device/local-file'
 export function AssistantScreen(): ReactNode {
   const t = useAssistantText()
   const common = useCommonText()
-  const format = useFormat()
   const isOffice = useHome() === '/office'
   const { history, pending, failed, send } = useChat()
   const [text, setText] = useState('')
   const [attaching, setAttaching] = useState(false)
-  const thread = useRef<ScrollView>(null)
-  const followsEnd = useRef(true)
 
   function ask(question: string, files?: Array<LocalFile>): void {
-    followsEnd.current = true
     if (!pending) void send({ text: question, files })
   }
 
@@ -44,7 +38,6 @@ export function AssistantScreen(): ReactNode {
 
   /** The text stays until it has arrived, and so does a paste that was not understood. */
   async function sendTyped(): Promise<void> {
-    followsEnd.current = true
     const reply = await send({ text })
     const isWorthKeeping =
       reply?.intent === 'unknown' && text.trim().includes('\n')
@@ -85,65 +78,7 @@ export function AssistantScreen(): ReactNode {
         </>
       }
     >
-      <ScrollView
-        ref={thread}
-        tabIndex={0}
-        className="web:outline-none"
-        keyboardShouldPersistTaps="handled"
-        onLayout={() =>
-          followsEnd.current && thread.current?.scrollToEnd({ animated: false })
-        }
-        onContentSizeChange={() =>
-          followsEnd.current && thread.current?.scrollToEnd({ animated: false })
-        }
-      >
-        <View role="log" className="gap-3 px-4 pb-4 pt-2">
-          <QueryState query={history}>
-            {(messages) => (
-              <>
-                {history.hasMore ? (
-                  <Button
-                    variant="ghost"
-                    size="small"
-                    label={t('earlier')}
-                    busy={history.isLoadingMore}
-                    onPress={() => {
-                      followsEnd.current = false
-                      history.loadMore()
-                    }}
-                  />
-                ) : (
-                  <Welcome onAsk={ask} />
-                )}
-                {[...messages]
-                  .reverse()
-                  .map(({ id, body, payload, created_at }) =>
-                    payload ? (
-                      <Answer key={id} id={id} answer={payload} onAsk={ask} />
-                    ) : (
-                      <View key={id} className="gap-1 pt-2">
-                        <Text
-                          variant="caption"
-                          tone="quiet"
-                          className="self-end"
-                        >
-                          {format.relativeInstant(created_at)}
-                        </Text>
-                        <OwnMessage text={body} />
-                      </View>
-                    ),
-                  )}
-              </>
-            )}
-          </QueryState>
-          {pending && (
-            <>
-              <OwnMessage text={pending.text.slice(0, 1000)} />
-              <Working text={t(pending.files ? 'scanning' : 'answering')} />
-            </>
-          )}
-        </View>
-      </ScrollView>
+      <Thread history={history} pending={pending} onAsk={ask} />
       {attaching && (
         <AttachSheet
           isDropping={isDropping}

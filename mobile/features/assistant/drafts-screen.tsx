@@ -16,13 +16,14 @@ import { useAssistantText } from './assistant-text'
 import { DraftSheet } from './draft-sheet'
 import { draftLines } from './draft-table'
 import type { ReactNode } from 'react'
+import type { Read } from '@/lib/api'
 import type { Corrections, DraftLine } from './draft-table'
 
 function useDraftLines(
   id: string,
   clientId: string | null,
   corrections: Corrections,
-) {
+): Read<Array<DraftLine>> {
   const read = useRead(getDrafts, { params: { id } })
   const { data: client } = useRead(
     getClient,

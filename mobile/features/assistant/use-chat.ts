@@ -12,7 +12,7 @@ interface Outgoing {
   files?: Array<LocalFile>
 }
 
-interface Chat {
+export interface Chat {
   history: PagedRead<ChatMessage>
   /** The message that is on its way. */
   pending: Outgoing | null

@@ -86,11 +86,13 @@ export function InvoiceRow(props: InvoiceRowProps): ReactNode {
             `${invoiceFieldNames[problem.field][language]} – ${explainProblem(problem)[language]}`,
         )
       : [t('unreadLine')]
-  const badges =
-    faults.length > 0 &&
-    faults.map((fault) => (
-      <Badge key={fault} tone="bad" icon="alert-circle" label={fault} />
-    ))
+  const marks = faults.length > 0 && (
+    <View className="-ml-2 shrink flex-row flex-wrap">
+      {faults.map((fault) => (
+        <Badge key={fault} tone="bad" icon="alert-circle" label={fault} />
+      ))}
+    </View>
+  )
 
   if (!useIsWide()) {
     const sums = t('sums', { ...shown, rate: shown.vat_rate })
@@ -98,11 +100,20 @@ export function InvoiceRow(props: InvoiceRowProps): ReactNode {
       <Row
         testID="invoice-row"
         onPress={onPress}
-        badges={badges}
-        className={cn(badges && 'border-bad bg-bad-tint web:hover:bg-bad-tint')}
+        badges={
+          <View className="-mt-1 flex-1 gap-1">
+            {unread === undefined && (
+              <Text variant="small" tone="quiet">
+                {sums}
+              </Text>
+            )}
+            {marks}
+          </View>
+        }
+        className={cn(marks && 'border-bad bg-bad-tint web:hover:bg-bad-tint')}
         title={unread ?? (values.counterparty || shown.number)}
         {...(unread === undefined && {
-          subtitle: `${shown.number} · ${shown.date}\n${sums}`,
+          subtitle: `${shown.number} · ${shown.date}`,
           value: shown.total,
         })}
       />
@@ -114,7 +125,7 @@ export function InvoiceRow(props: InvoiceRowProps): ReactNode {
       onPress={onPress}
       className={cn(
         'min-h-11 justify-center gap-1 border-b border-line px-3 py-2',
-        badges ? 'bg-bad-tint' : 'web:hover:bg-canvas',
+        marks ? 'bg-bad-tint' : 'web:hover:bg-canvas',
       )}
     >
       {unread === undefined ? (
@@ -137,7 +148,7 @@ export function InvoiceRow(props: InvoiceRowProps): ReactNode {
       ) : (
         <Text numberOfLines={2}>{unread}</Text>
       )}
-      {badges && <View className="-ml-2 flex-row flex-wrap">{badges}</View>}
+      {marks}
     </Touchable>
   )
 }

@@ -58,6 +58,15 @@ export function explainProblem(problem: InvoiceProblem): Phrase {
       tr: 'oran 0, 1, 10 ya da 20 olmalı',
     }
   }
+  if (
+    problem.code === 'unreadable' &&
+    ['net', 'vat', 'total'].includes(problem.field)
+  ) {
+    return {
+      en: 'could not be read: write it like 1.234,56',
+      tr: 'okunamadı: 1.234,56 biçiminde yazın',
+    }
+  }
   return faultPhrases[problem.code]
 }
 
@@ -75,7 +84,7 @@ function withSums<T extends z.infer<typeof amounts>>(
   return { ...line, vat, total: line.total ?? sumOf([line.net, vat]) }
 }
 
-export const invoiceLine = amounts
+const invoiceLine = amounts
   .extend({
     number: text(MAX_NUMBER_LENGTH).min(1),
     date: day,

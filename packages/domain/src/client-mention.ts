@@ -25,13 +25,17 @@ interface Word {
   written: string
   folded: string
   asking: boolean
+  opensSentence: boolean
 }
 
 function wordsIn(sentence: string): Array<Word> {
-  return [...sentence.matchAll(WORD)].map(([written, stem = '']) => {
-    const folded = foldForSearch(stem)
-    return { written, folded, asking: isAskingWord(folded) }
-  })
+  return [...sentence.matchAll(WORD)].map(
+    ({ 0: written, 1: stem = '', index }) => {
+      const folded = foldForSearch(stem)
+      const opensSentence = /(^|[.!?\n])\s*$/.test(sentence.slice(0, index))
+      return { written, folded, asking: isAskingWord(folded), opensSentence }
+    },
+  )
 }
 
 /** A client can be meant only if its folded name or number holds one of these. */
@@ -81,7 +85,7 @@ function strangerIn(sentence: string, words: Array<Word>): string | null {
   const likeAName = unknown.some(
     (word) =>
       /['’]|^\d{10,11}$/.test(word.written) ||
-      (!shouted && word !== words[0] && /^\p{Lu}/u.test(word.written)),
+      (!shouted && !word.opensSentence && /^\p{Lu}/u.test(word.written)),
   )
   if (!likeAName) return null
   return unknown

@@ -1,6 +1,7 @@
 import { readDay, writeDay } from './day-text'
 import { readAmount, writeAmount } from './money'
 import {
+  VAT_RATES,
   amountProblems,
   differenceOf,
   rateBehind,
@@ -79,7 +80,7 @@ function readText(text: string, maxLength: number): string | null {
 }
 
 /** Works out the amounts that were left blank, where the others fix them. */
-export function completeAmounts(given: AmountValues): AmountValues {
+function completeAmounts(given: AmountValues): AmountValues {
   let { net, vat_rate, vat, total } = given
   if (net === null && total !== null) {
     vat ??= vat_rate === null ? null : vatWithin(total, vat_rate)
@@ -125,6 +126,8 @@ export function readCells(cells: InvoiceCells): CellReading {
   const { net, vat_rate, vat, total } = values
   if (net && vat_rate !== null && vat && total) {
     problems.push(...amountProblems({ net, vat_rate, vat, total }))
+  } else if (vat_rate !== null && !VAT_RATES.includes(vat_rate)) {
+    problems.push({ field: 'vat_rate', code: 'rate' })
   }
   return { values, problems }
 }

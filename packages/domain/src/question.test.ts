@@ -17,6 +17,8 @@ const questions = {
     'KDV için hangi evraklar eksik',
     'kimler fiş göndermedi',
     'open requests',
+    "Which clients haven't sent their receipts?",
+    'İyi günler. Rica etsem eksik evraklar?',
   ],
   return_status: [
     'mart kdv verildi mi',

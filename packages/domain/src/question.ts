@@ -61,6 +61,7 @@ const SMALL_WORDS = any(
     'm[iu](?:s[iu]n|y|d)?\\w{0,3}|ne|neler\\w*|nedir|nere\\w*|nasil|zaman|kac\\w*|kim\\w{0,5}|var|yok|ve|ile|icin|bu|su|bir|ben\\w{0,2}|bana|biz\\w{0,2}|tum|butun|hala|henuz|acaba|lutfen|merhaba|selam',
     'veril\\w*|verme\\w*|verdi\\w*|indir\\w*|goster\\w*|listele\\w*|ol(?:an|du)\\w*|yaklasan|sonraki|siradaki|bugun\\w*|yarin\\w*|hafta\\w*|vergi\\w*|gelir|katma|deger|mukellef\\w*|musteri\\w*|firma\\w*|sirket\\w*',
     'i|a|s|an|the|is|are|was|were|has|have|had|been|do|does|did|can|my|our|me|we|you|for|of|from|to|in|on|with|and|not|yet|any|all|there|what|when|where|who|whose|how|show|list|tell|get|download|please|hello|hi|this|next|upcoming|today|tomorrow|week|tax|clients?|company',
+    '(?:is|are|was|were|has|have|did|do|does)n|let|it|that|they|their|sen[dt]|upload(?:ed)?',
   ].join('|'),
 )
 

@@ -55,6 +55,7 @@ describe('readCells', () => {
 
   it.each([
     [{ net: '100', vat_rate: '18' }, ['vat_rate rate']],
+    [{ net: '?', vat_rate: '8' }, ['net unreadable', 'vat_rate rate']],
     [{ net: '100' }, ['vat_rate missing']],
     [{ net: '100', vat: '13' }, ['vat_rate missing']],
     [{ net: 'yüz', vat_rate: '20', total: '120' }, ['net unreadable']],

@@ -10,6 +10,7 @@ import {
 } from '#/testing/accounts'
 import { upload } from '#/testing/papers'
 import { confirmDrop, drop, slipOf } from '#/testing/returns'
+import { ok } from '#/testing/separation/cases'
 import { useServer } from '#/testing/use-server'
 import { carryOutDeletions } from './erasure'
 
@@ -20,12 +21,6 @@ const DAY_29 = '2027-02-24T20:59:00Z'
 const DAY_30 = '2027-02-24T21:05:00Z'
 const query = async (text, ...values) =>
   (await server.database.pool.query(text, values)).rows
-
-async function ok(call) {
-  const { status, body } = await call
-  if (status >= 300) throw new Error(JSON.stringify(body))
-  return body
-}
 
 async function runAt(instant) {
   server.setNow(instant)

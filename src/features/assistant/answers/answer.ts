@@ -1,4 +1,4 @@
-import type { AnswerPayload } from '@portal/contract/assistant'
+import type { AnswerLink, AnswerPayload } from '@portal/contract/assistant'
 import type { InvoiceDraft } from '@portal/contract/invoices'
 import type { Language, Phrase } from '@portal/contract/phrase'
 import type { UserScope } from '#/db/scope'
@@ -29,6 +29,18 @@ export function joined(
   ...parts: Array<string | false | null | undefined>
 ): string {
   return parts.filter(Boolean).join(' · ')
+}
+
+/** In a list of many clients each is its line's title, where a long name has room. */
+export function itemWords(
+  { client }: Question,
+  clientName: string,
+  subject: string,
+  detail: string,
+): Pick<AnswerLink, 'title' | 'detail'> {
+  return client
+    ? { title: subject, detail }
+    : { title: clientName, detail: joined(subject, detail) }
 }
 
 /** Opens a sentence with whom it is about. A client is simply addressed. */

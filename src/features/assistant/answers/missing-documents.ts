@@ -3,34 +3,27 @@ import { writeDay } from '@portal/domain/day-text'
 import { periodOf } from '@portal/domain/days'
 import { readSpokenPeriod } from '@portal/domain/spoken-period'
 import { listRequests } from '#/features/requests/request-service'
-import { MAX_LISTED, about, joined } from './answer'
+import { MAX_LISTED, about, itemWords, joined } from './answer'
 import { periodName } from './period-name'
 import type { AnswerLink } from '@portal/contract/assistant'
 import type { Phrase } from '@portal/contract/phrase'
 import type { DocumentRequest } from '@portal/contract/requests'
 import type { Findings, Question } from './answer'
 
-function itemOf(
-  request: DocumentRequest,
-  { client, language, say }: Question,
-): AnswerLink {
+function itemOf(request: DocumentRequest, question: Question): AnswerLink {
+  const { language, say } = question
   const { period, overdue } = request
+  const subject = joined(
+    say(categoryNames[request.category]),
+    period && periodName({ from: period, to: period }, language),
+  )
   const due = request.due_date && writeDay(request.due_date)
+  const deadline = overdue
+    ? { en: `Overdue since ${due}`, tr: `Gecikti, son gün ${due} idi` }
+    : { en: `Due ${due}`, tr: `Son gün ${due}` }
+  const detail = joined(due && say(deadline), request.note)
   return {
-    title: joined(
-      !client && request.client_name,
-      say(categoryNames[request.category]),
-      period && periodName({ from: period, to: period }, language),
-    ),
-    detail: joined(
-      due &&
-        say(
-          overdue
-            ? { en: `Overdue since ${due}`, tr: `Gecikti, son gün ${due} idi` }
-            : { en: `Due ${due}`, tr: `Son gün ${due}` },
-        ),
-      request.note,
-    ),
+    ...itemWords(question, request.client_name, subject, detail),
     tone: overdue ? 'bad' : 'waiting',
     opens: 'request',
     id: request.id,

@@ -3,7 +3,7 @@ import { writeDay } from '@portal/domain/day-text'
 import { shiftPeriod } from '@portal/domain/days'
 import { writeAmount } from '@portal/domain/money'
 import { standingOf } from '@portal/domain/return-periods'
-import { joined } from './answer'
+import { itemWords, joined } from './answer'
 import { periodName } from './period-name'
 import type { AnswerLink } from '@portal/contract/assistant'
 import type { Phrase } from '@portal/contract/phrase'
@@ -57,9 +57,10 @@ function stateOf(
 }
 
 export function returnItem(cell: NamedCell, question: Question): AnswerLink {
+  const { detail = '', tone } = stateOf(cell, question)
   return {
-    title: joined(!question.client && cell.client_name, nameOf(cell, question)),
-    ...stateOf(cell, question),
+    ...itemWords(question, cell.client_name, nameOf(cell, question), detail),
+    tone,
     opens: 'returns',
     id: cell.id,
     client_id: cell.client_id,

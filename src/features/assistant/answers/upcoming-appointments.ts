@@ -1,7 +1,7 @@
 import { writeDay } from '@portal/domain/day-text'
 import { dayAt, timeAt } from '@portal/domain/days'
 import { listAppointments } from '#/features/appointments/appointment-store'
-import { MAX_LISTED, about, joined } from './answer'
+import { MAX_LISTED, about, itemWords, joined } from './answer'
 import type { Findings, Question } from './answer'
 
 export async function upcomingAppointments(
@@ -35,15 +35,16 @@ export async function upcomingAppointments(
       ),
     ),
     items: upcoming.map(({ starts_at, status, ...appointment }) => ({
-      title: joined(
+      ...itemWords(
+        question,
+        appointment.client_name,
         `${writeDay(dayAt(starts_at))} ${timeAt(starts_at)}`,
-        !client && appointment.client_name,
-      ),
-      detail: joined(
-        status === 'approved'
-          ? say({ en: 'Approved', tr: 'Onaylandı' })
-          : say({ en: 'Waiting for approval', tr: 'Onay bekliyor' }),
-        appointment.note,
+        joined(
+          status === 'approved'
+            ? say({ en: 'Approved', tr: 'Onaylandı' })
+            : say({ en: 'Waiting for approval', tr: 'Onay bekliyor' }),
+          appointment.note,
+        ),
       ),
       tone: status === 'approved' ? 'good' : 'waiting',
       opens: 'appointments',
