@@ -1,5 +1,5 @@
-import { useCommonText, useFormat, useLanguage } from '@/lib/i18n'
 import { readablePhone } from '@portal/domain/phone'
+import { useCommonText, useFormat, useLanguage } from '@/lib/i18n'
 import { useRegisterText } from './register-text'
 import type { Client, Officer } from '@portal/contract/clients'
 import type { FormField } from './form/client-form-values'

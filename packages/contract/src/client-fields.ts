@@ -37,7 +37,7 @@ function clearable<T extends z.ZodType>(
     (value: z.input<T> | null) =>
       typeof value === 'string' && value.trim() === '' ? null : value,
     schema.nullable(),
-  ) as never
+  )
 }
 
 const share = z

@@ -18,6 +18,7 @@ export const sheetLimits = {
   unpackedBytes: 100 * MEGABYTE,
   rows: 20_000,
   columns: 256,
+  rowCharacters: 32_767,
 }
 
 export const emptySheet = refusal(422, 'empty_sheet', {
@@ -59,6 +60,11 @@ export const tooManyColumns = refusal(413, 'too_many_columns', {
   en: 'The sheet has more than 256 columns. Delete those that are not needed.',
   tr: 'Sayfada 256’dan fazla sütun var. Gerekmeyenleri silin.',
 })
+
+export const rowTooLong = refusal(413, 'row_too_long', (row: number) => ({
+  en: `Row ${row} holds more than 32,767 characters. Check it for a quotation mark that is never closed.`,
+  tr: `${row}. satırda 32.767’den fazla karakter var. Kapatılmamış bir tırnak işareti olup olmadığına bakın.`,
+}))
 
 export const unpacksTooLarge = refusal(413, 'unpacks_too_large', {
   en: 'The workbook unpacks to more than 100 MB. Copy the list into a new workbook.',

@@ -2,6 +2,9 @@ import { CsvError, parse } from 'csv-parse/sync'
 import { detect } from 'jschardet'
 import {
   notASheet,
+  rowTooLong,
+  sheetLimits,
+  tooManyColumns,
   unclosedQuote,
   unreadableLetters,
 } from '@portal/contract/sheets'
@@ -10,6 +13,7 @@ import { addRow } from './sheet-rows'
 import type { SheetRow } from './sheet-rows'
 
 const DELIMITERS = [';', '\t', ',', '|']
+const EXCEL_COLUMNS = 16_384
 const SAMPLE_LENGTH = 20_000
 
 /** jschardet's names, and what TextDecoder calls them. */
@@ -48,16 +52,28 @@ function findDelimiter(text: string): string {
   )
 }
 
+/** Excel writes a line of delimiters for every row that was ever formatted, up to a million. */
+function withoutBlankEnd(text: string, delimiter: string): string {
+  const blank = `${delimiter} \r\n`
+  let end = text.length
+  while (end > 0 && blank.includes(text.charAt(end - 1))) end -= 1
+  return text.slice(0, end)
+}
+
 export function readCsv(bytes: Uint8Array): Array<SheetRow> {
   // Excel hides a `sep=;` line, so it takes no row number.
   const text = decode(bytes).replace(/^sep=.\r?\n/i, '')
   // Some programs save a web page under the name of a spreadsheet.
   if (/^\s*<[!?a-z]/i.test(text)) throw notASheet()
+  const delimiter = findDelimiter(text)
+  const filled = withoutBlankEnd(text, delimiter)
+  if (filled.includes(delimiter.repeat(EXCEL_COLUMNS))) throw tooManyColumns()
   const rows: Array<SheetRow> = []
   let number = 0
   try {
-    parse(text, {
-      delimiter: findDelimiter(text),
+    parse(filled, {
+      delimiter,
+      max_record_size: 4 * sheetLimits.rowCharacters,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
@@ -68,7 +84,10 @@ export function readCsv(bytes: Uint8Array): Array<SheetRow> {
       },
     })
   } catch (error) {
-    throw error instanceof CsvError ? unclosedQuote(number + 1) : error
+    if (!(error instanceof CsvError)) throw error
+    const refuse =
+      error.code === 'CSV_MAX_RECORD_SIZE' ? rowTooLong : unclosedQuote
+    throw refuse(number + 1)
   }
   return rows
 }

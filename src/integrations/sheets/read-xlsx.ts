@@ -1,4 +1,5 @@
 import { text as readText } from 'node:stream/consumers'
+import { isValid } from 'date-fns/isValid'
 import readWorkbook from 'read-excel-file/universal'
 import { fromBufferPromise } from 'yauzl'
 import { Refusal } from '@portal/contract/refusal'
@@ -9,12 +10,10 @@ import {
   tooManyRows,
   unpacksTooLarge,
 } from '@portal/contract/sheets'
-import { addRow } from './sheet-rows'
+import { LAST_FILLED_ROW, addRow } from './sheet-rows'
 import type { SheetRow } from './sheet-rows'
 
 const EXCEL_ROWS = 1_048_576
-/** Leaves room for blank rows between the filled ones. */
-const LAST_FILLED_ROW = 3 * sheetLimits.rows
 
 const ROW_TAG = /<(?:\w+:)?row\s[^<>]*?\br=["']([^"'<>]*)/g
 const CELL_TAG = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*>/g
@@ -50,8 +49,8 @@ async function checkSize(bytes: Buffer): Promise<void> {
 }
 
 function cellText(value: unknown): string {
-  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? ''
-  return String(value ?? '')
+  const isDay = value instanceof Date && isValid(value)
+  return isDay ? value.toISOString().slice(0, 10) : String(value ?? '')
 }
 
 /** The rows of each of the workbook's sheets. A date cell reads as `YYYY-MM-DD`. */

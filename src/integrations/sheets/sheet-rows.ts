@@ -1,4 +1,5 @@
 import {
+  rowTooLong,
   sheetLimits,
   tooManyColumns,
   tooManyRows,
@@ -12,6 +13,8 @@ export interface SheetRow {
 
 /** Titles and a header may stand above the rows that count towards the limit. */
 export const HEADING_ROWS = 30
+/** Leaves room for blank rows between the filled ones. */
+export const LAST_FILLED_ROW = 3 * sheetLimits.rows
 
 /** Control characters other than tabs and line breaks, such as the padding of old programs. */
 const UNPRINTABLE = /[^\P{Control}\t\n\r]/gu
@@ -22,6 +25,9 @@ export function addRow(
   number: number,
   rawCells: Array<string>,
 ): void {
+  const length = rawCells.reduce((total, cell) => total + cell.length, 0)
+  if (length > sheetLimits.rowCharacters) throw rowTooLong(number)
+  if (number > LAST_FILLED_ROW) throw tooManyRows()
   const trimmed = rawCells.map((cell) => cell.replace(UNPRINTABLE, '').trim())
   const width = trimmed.findLastIndex((cell) => cell !== '') + 1
   if (width === 0) return

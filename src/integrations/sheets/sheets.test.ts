@@ -58,6 +58,10 @@ describe('reading CSV', () => {
     ])
   })
 
+  it('reads a list that ends in a million blank rows', async () => {
+    expect(await read(text + ';\r\n'.repeat(1_000_000))).toEqual(rows)
+  })
+
   it('names the row of a quotation mark that is never closed', async () => {
     await expect(read('a;b\nc;d\n"e;f\ng;h')).rejects.toThrow('Row 3')
   })
@@ -119,6 +123,9 @@ describe('refusals', () => {
     ['damaged_workbook', () => 'PK\x03\x04 and no more'],
     ['damaged_workbook', () => zipOf('word/document.xml', '<w/>')],
     ['too_many_rows', () => 'a;1\n'.repeat(21_000)],
+    ['too_many_rows', () => `a${'\n'.repeat(2_000_000)}a`],
+    ['row_too_long', () => `a;b\n"${'c;d\n'.repeat(100_000)}`],
+    ['too_many_columns', () => `a${';'.repeat(2_000_000)}a`],
     ['too_many_columns', () => 'a;'.repeat(300)],
     ['too_many_rows', () => sheet('<row r="999999999"/>')],
     ['too_many_rows', () => sheet('<c r="A1048576"><v>1</v></c>')],
