@@ -53,6 +53,14 @@ export const inviteClients = route({
   status: 201,
 })
 
+export const listUninvited = route({
+  method: 'GET',
+  path: '/invites/missing',
+  summary: 'The clients with neither a login nor an open invite',
+  access: OFFICE,
+  reply: z.object({ ids: z.array(z.string()) }),
+})
+
 export const inviteSheet = route({
   method: 'POST',
   path: '/invites/sheet',

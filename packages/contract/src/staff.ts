@@ -24,7 +24,11 @@ export type Colleague = z.output<typeof colleague>
 
 export const newStaff = z.object({ email, display_name: displayName })
 
-const staffInvite = issuedCode.extend({ id: z.string(), mailed: z.boolean() })
+const staffInvite = issuedCode.extend({
+  id: z.string(),
+  email: z.string().nullable(),
+  mailed: z.boolean(),
+})
 export type StaffInvite = z.output<typeof staffInvite>
 
 export const listStaff = route({

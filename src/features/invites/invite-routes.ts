@@ -6,6 +6,7 @@ import { writeSheet } from '#/integrations/sheets/write-sheet'
 import { deliveryFor } from './delivery'
 import { inviteClients, revokeInvite } from './invite-service'
 import { sheetOfInvites } from './invite-sheet'
+import { listUninvited } from './invite-store'
 import {
   issueResetCode,
   keepLogin,
@@ -48,6 +49,7 @@ export function inviteRoutes(
     })
   })
 
+  serve(api.listUninvited, ({ scope }) => listUninvited(scope))
   serve(api.revokeInvite, ({ scope, params }) => revokeInvite(scope, params.id))
   serve(api.listClientLogins, ({ scope, params }) =>
     listAccess(scope, params.id),

@@ -47,6 +47,17 @@ export function readClientGuests(
     .orderBy(clients.sort_key, clients.id)
 }
 
+export async function listUninvited({
+  db,
+  now,
+}: Scope): Promise<{ ids: Array<string> }> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select id from clients c where not archived
+      and not exists (select from client_logins l where l.client_id = c.id)
+      and not exists (select from invites i where i.client_id = c.id and i.expires_at > ${now})`)
+  return { ids: rows.map(({ id }) => id) }
+}
+
 /** Replaces a client's open invite to the same address. */
 export async function saveInvites(
   { db, caller }: UserScope,

@@ -16,6 +16,7 @@ export default separationCases({
     `POST /clients/${id.client}/invite`,
     ['POST /invites', { client_ids: [id.client] }],
     ['POST /invites/sheet', { codes: [id.code] }],
+    'GET /invites/missing',
     `DELETE /invites/${id.invite}`,
     `GET /clients/${id.client}/logins`,
     `DELETE /clients/${id.client}/logins/${id.login}`,

@@ -1,0 +1,1 @@
+export { InviteClientsScreen as default } from '@/features/invites/invite-clients-screen'

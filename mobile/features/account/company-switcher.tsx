@@ -1,0 +1,113 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { switchCompany } from '@portal/contract/auth'
+import { listCompanies } from '@portal/contract/me'
+import { QueryState, Row } from '@/components/data'
+import { Badge, Button, IconButton, Sheet } from '@/components/ui'
+import { useConfirmSignOut } from '@/features/uploads'
+import { useRead, useWrite } from '@/lib/api'
+import { defineText } from '@/lib/i18n'
+import { useProfile } from '@/lib/session'
+import { replaceSignIn } from './sign-out'
+import type { ReactNode } from 'react'
+
+const useText = defineText('companies', {
+  en: {
+    title: 'Your companies',
+    switch: 'Switch company',
+    open: 'Open now',
+    add: 'Add a company by invite',
+    hint: 'Switch company, or add one',
+  },
+  tr: {
+    title: 'Firmalarınız',
+    switch: 'Firma değiştir',
+    open: 'Şu an açık',
+    add: 'Davetle firma ekle',
+    hint: 'Firma değiştirin ya da ekleyin',
+  },
+})
+
+function CompanySheet({ onClose }: { onClose: () => void }): ReactNode {
+  const t = useText()
+  const { client_id: openId } = useProfile()
+  const companies = useRead(listCompanies, {})
+  const change = useWrite(switchCompany, { refresh: false })
+  const mayLeave = useConfirmSignOut()
+
+  async function open(client_id: string): Promise<void> {
+    if (client_id === openId) return onClose()
+    if (!(await mayLeave('switch'))) return
+    await change.fire({ body: { client_id } }, (signedIn) => {
+      replaceSignIn(signedIn)
+      router.replace('/client')
+    })
+  }
+
+  async function add(): Promise<void> {
+    if (!(await mayLeave('switch'))) return
+    onClose()
+    router.push('/invite')
+  }
+
+  return (
+    <Sheet title={t('title')} onClose={onClose}>
+      <QueryState query={companies}>
+        {({ items }) => (
+          <View className="gap-2">
+            {items.map(({ id, name }) => (
+              <Row
+                key={id}
+                icon="storefront-outline"
+                title={name}
+                selected={id === openId}
+                badges={
+                  id === openId && <Badge tone="brand" label={t('open')} />
+                }
+                onPress={() => open(id)}
+              />
+            ))}
+          </View>
+        )}
+      </QueryState>
+      <Button variant="secondary" icon="add" label={t('add')} onPress={add} />
+    </Sheet>
+  )
+}
+
+/** For a client's header. Nothing for a login with one company. */
+export function CompanySwitcher(): ReactNode {
+  const t = useText()
+  const companies = useRead(listCompanies, {}).data?.items ?? []
+  const [open, setOpen] = useState(false)
+  if (companies.length < 2) return null
+  return (
+    <>
+      <IconButton
+        icon="swap-horizontal"
+        label={t('switch')}
+        onPress={() => setOpen(true)}
+      />
+      {open && <CompanySheet onClose={() => setOpen(false)} />}
+    </>
+  )
+}
+
+/** For a client's settings. */
+export function CompanyRow(): ReactNode {
+  const t = useText()
+  const { client_name } = useProfile()
+  const [open, setOpen] = useState(false)
+  return (
+    <>
+      <Row
+        icon="storefront-outline"
+        title={client_name ?? t('title')}
+        subtitle={t('hint')}
+        onPress={() => setOpen(true)}
+      />
+      {open && <CompanySheet onClose={() => setOpen(false)} />}
+    </>
+  )
+}
