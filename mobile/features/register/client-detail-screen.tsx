@@ -6,6 +6,8 @@ import { StackScreen } from '@/components/layout'
 import { Tabs } from '@/components/ui'
 import { ClientAppointmentsPane } from '@/features/appointments/client-appointments-pane'
 import { useClientsText } from '@/features/clients/clients-text'
+import { ClientDocumentsPane } from '@/features/documents/client-documents-pane'
+import { openUploadSheet } from '@/features/uploads'
 import { useRead } from '@/lib/api'
 import { useCommonText } from '@/lib/i18n'
 import { ArchiveButton, ArchivedNotice } from './archive-controls'
@@ -21,12 +23,17 @@ type Tab = (typeof tabs)[number]
 function Actions({ client }: { client: Client }): ReactNode {
   const t = useRegisterText()
   const common = useCommonText()
-  const { id } = client
+  const { id, name } = client
   const collecting: Array<Shortcut> = [
     {
       icon: 'paper-plane-outline',
       label: t('request'),
       onPress: () => router.push(`/office/requests/new?client_id=${id}`),
+    },
+    {
+      icon: 'cloud-upload-outline',
+      label: t('upload'),
+      onPress: () => openUploadSheet({ client: { id, name } }),
     },
   ]
   return (
@@ -57,6 +64,8 @@ function Pane({ tab, client }: { tab: Tab; client: Client }): ReactNode {
           {!client.archived && <ArchiveButton client={client} />}
         </>
       )
+    case 'documents':
+      return <ClientDocumentsPane clientId={client.id} />
     case 'appointments':
       return <ClientAppointmentsPane clientId={client.id} />
   }

@@ -4,7 +4,6 @@ import {
   notASheet,
   rowTooLong,
   sheetLimits,
-  tooManyColumns,
   unclosedQuote,
   unreadableLetters,
 } from '@portal/contract/sheets'
@@ -13,7 +12,9 @@ import { addRow } from './sheet-rows'
 import type { SheetRow } from './sheet-rows'
 
 const DELIMITERS = [';', '\t', ',', '|']
-const EXCEL_COLUMNS = 16_384
+const MAX_RECORD_BYTES = 4 * sheetLimits.rowCharacters
+/** csv-parse's own cap counts no delimiters. */
+const ENDLESS_LINE = new RegExp(`^[^\\r\\n]{${MAX_RECORD_BYTES}}`, 'm')
 const SAMPLE_LENGTH = 20_000
 
 /** jschardet's names, and what TextDecoder calls them. */
@@ -67,13 +68,15 @@ export function readCsv(bytes: Uint8Array): Array<SheetRow> {
   if (/^\s*<[!?a-z]/i.test(text)) throw notASheet()
   const delimiter = findDelimiter(text)
   const filled = withoutBlankEnd(text, delimiter)
-  if (filled.includes(delimiter.repeat(EXCEL_COLUMNS))) throw tooManyColumns()
+  const endless = filled.search(ENDLESS_LINE)
+  if (endless >= 0)
+    throw rowTooLong(filled.slice(0, endless).split('\n').length)
   const rows: Array<SheetRow> = []
   let number = 0
   try {
     parse(filled, {
       delimiter,
-      max_record_size: 4 * sheetLimits.rowCharacters,
+      max_record_size: MAX_RECORD_BYTES,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,

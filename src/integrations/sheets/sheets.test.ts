@@ -125,7 +125,7 @@ describe('refusals', () => {
     ['too_many_rows', () => 'a;1\n'.repeat(21_000)],
     ['too_many_rows', () => `a${'\n'.repeat(2_000_000)}a`],
     ['row_too_long', () => `a;b\n"${'c;d\n'.repeat(100_000)}`],
-    ['too_many_columns', () => `a${';'.repeat(2_000_000)}a`],
+    ['row_too_long', () => `a${';'.repeat(2_000_000)}a`],
     ['too_many_columns', () => 'a;'.repeat(300)],
     ['too_many_rows', () => sheet('<row r="999999999"/>')],
     ['too_many_rows', () => sheet('<c r="A1048576"><v>1</v></c>')],
