@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import { createContext } from 'react'
+import { Platform } from 'react-native'
 import { hasUnsavedChanges } from '@/lib/form/unsaved-changes'
 import type { ReactNode } from 'react'
 import type { IconName } from '../ui/icon'
@@ -42,7 +43,11 @@ export function destinationOf(
 }
 
 export function openDestination({ href }: Destination): void {
-  // Replacing an unsaved form makes it ask. Otherwise a destination comes back as it was left.
-  if (hasUnsavedChanges()) router.replace(href)
-  else router.navigate(href, { dangerouslySingular: true })
+  // Replacing an unsaved form makes it ask.
+  if (hasUnsavedChanges()) return router.replace(href)
+  // A browser's history needs an entry for each visit. On a phone a tab comes back as it was left.
+  router.navigate(
+    href,
+    Platform.OS === 'web' ? {} : { dangerouslySingular: true },
+  )
 }

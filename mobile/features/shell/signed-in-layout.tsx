@@ -16,6 +16,9 @@ import { useMenus } from './menus'
 import { useFreshProfile } from './use-fresh-profile'
 import type { ReactNode } from 'react'
 
+/** A day at the desk is hundreds of visits. Older screens are drawn afresh when Back reaches them. */
+const SCREENS_KEPT = 8
+
 function Shell(): ReactNode {
   useFreshProfile()
   const profile = useProfile()
@@ -47,6 +50,12 @@ function Shell(): ReactNode {
         )}
         <View className="flex-1">
           <Stack
+            screenLayout={({ route, navigation, children }) => {
+              const recent = navigation.getState().routes.slice(-SCREENS_KEPT)
+              return (
+                <>{recent.some(({ key }) => key === route.key) && children}</>
+              )
+            }}
             screenOptions={({ route }) => ({
               headerShown: false,
               ...(isTab(route.name) && {
