@@ -2,21 +2,29 @@ import { sql } from 'drizzle-orm'
 import type { Db } from './connection'
 
 export type Column = { name: string; type: string; serial: boolean }
-export type Table = { name: string; columns: Array<Column> }
+export type Table = { name: string; columns: Array<Column>; key: Array<string> }
 
-/** The product's tables with their writable columns, as the database has them now. */
-export async function listTables(db: Db): Promise<Array<Table>> {
+/** The product's tables with their columns and primary key, as the database has them now. */
+export async function listTables(
+  db: Db,
+  { generated = false } = {},
+): Promise<Array<Table>> {
   const { rows } = await db.execute<Table>(sql`
     select c.relname as name,
       json_agg(json_build_object(
         'name', a.attname,
         'type', format_type(a.atttypid, a.atttypmod),
         'serial', pg_get_serial_sequence(c.oid::regclass::text, a.attname) is not null
-      ) order by a.attnum) as columns
+      ) order by a.attnum) as columns,
+      coalesce(
+        json_agg(a.attname order by array_position(p.conkey, a.attnum)) filter (where a.attnum = any(p.conkey)),
+        '[]'
+      ) as key
     from pg_class c
     join pg_attribute a on a.attrelid = c.oid
+    left join pg_constraint p on p.conrelid = c.oid and p.contype = 'p'
     where c.relnamespace = 'public'::regnamespace and c.relkind = 'r'
-      and a.attnum > 0 and not a.attisdropped and a.attgenerated = ''
+      and a.attnum > 0 and not a.attisdropped and (${generated} or a.attgenerated = '')
     group by c.relname
     order by c.relname`)
   return rows

@@ -1,15 +1,13 @@
-import { addAbortSignal } from 'node:stream'
-import { finished } from 'node:stream/promises'
-import { ZipFile } from 'yazl'
+import { Readable } from 'node:stream'
 import { MAX_ARCHIVE_FILES, archiveTooLarge } from '@portal/contract/documents'
 import { audit } from '#/features/audit/audit-log'
-import { FileMissingError } from '#/integrations/files/file-store'
+import { unlessFileMissing } from '#/integrations/files/file-store'
+import { streamZip } from '#/integrations/http/zip-stream'
 import { defineWorker } from '#/integrations/workers/workers'
 import { archiveName, createArchiveLayout } from './archive-layout'
 import { measure, recordExported } from './archive-store'
 import { checkFilter, markSeen } from './document-service'
 import { pageDocuments } from './document-store'
-import type { Readable } from 'node:stream'
 import type {
   ArchiveFilter,
   ArchiveSize,
@@ -18,6 +16,7 @@ import type {
 import type { Language } from '@portal/contract/phrase'
 import type { InScope, UserScope } from '#/db/scope'
 import type { FileStore } from '#/integrations/files/file-store'
+import type { AddEntry } from '#/integrations/http/zip-stream'
 import type * as indexWorker from './archive-index.worker'
 import type { FullDocument } from './document-store'
 
@@ -73,39 +72,29 @@ async function* exportedRows({
   } while (cursor)
 }
 
-/** Opens one file at a time, at the pace of the download. */
-async function fill(
-  zip: ZipFile,
-  order: ArchiveOrder,
-  signal: AbortSignal,
-): Promise<void> {
+async function fill(add: AddEntry, order: ArchiveOrder): Promise<void> {
   const layout = createArchiveLayout(order.language)
   const sent: Array<string> = []
   for await (const row of exportedRows(order)) {
-    try {
-      const file = addAbortSignal(signal, await order.files.read(row.file_key))
-      // Photos and PDFs are compressed already.
-      const entry = { compress: false, mtime: new Date(row.uploaded_at) }
-      const read = finished(file)
-      if (!signal.aborted) zip.addReadStream(file, layout.place(row), entry)
-      await read
-      sent.push(row.id)
-    } catch (error) {
-      if (!(error instanceof FileMissingError)) throw error
+    const file = await unlessFileMissing(order.files.read(row.file_key))
+    if (!file) {
       layout.noteLost(row)
+      continue
     }
+    // Photos and PDFs are compressed already.
+    const entry = { compress: false, mtime: new Date(row.uploaded_at) }
+    await add(layout.place(row), file, entry)
+    sent.push(row.id)
   }
   const index = layout.index()
   const sheet = Buffer.from(await inIndexWorker('writeIndex', index))
-  zip.addBuffer(sheet, `${index.name}.xlsx`, { compress: false })
+  await add(`${index.name}.xlsx`, Readable.from(sheet), { compress: false })
 
   // Only a ZIP that got this far counts for "only what is new".
-  signal.throwIfAborted()
   while (sent.length > 0) {
     const ids = sent.splice(0, RECORD_BATCH)
     await order.inScope((scope) => recordExported(scope, ids))
   }
-  zip.end()
 }
 
 export async function streamArchive(
@@ -119,12 +108,5 @@ export async function streamArchive(
     return archiveName(language, filter.period ?? scope.today)
   })
 
-  const zip = new ZipFile()
-  const body = zip.outputStream as Readable
-  const closed = new AbortController()
-  const fail = (error: Error): unknown => body.destroy(error)
-  body.once('close', () => closed.abort())
-  zip.on('error', fail)
-  fill(zip, order, closed.signal).catch(fail)
-  return { body, name }
+  return { body: streamZip((add) => fill(add, order)), name }
 }

@@ -26,20 +26,23 @@ function shown(cell: Cell): string {
   return 'money' in cell ? cell.money.replace('.', ',') : writeDay(cell.day)
 }
 
-function writeCsv({ header, rows }: Table): Buffer {
-  const lines = [header, ...rows].map((row) =>
+/** Part of a CSV file. The first part carries the byte-order mark. */
+export function csvLines(rows: Table['rows'], { first = false } = {}): string {
+  const lines = rows.map((row) =>
     row.map((cell) =>
       typeof cell === 'string' ? shieldText(cell) : shown(cell),
     ),
   )
-  return Buffer.from(
-    stringify(lines, {
-      bom: true,
-      delimiter: ';',
-      record_delimiter: 'windows',
-      quoted_match: /[\r\n,\t]/,
-    }),
-  )
+  return stringify(lines, {
+    bom: first,
+    delimiter: ';',
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n,\t]/,
+  })
+}
+
+function writeCsv({ header, rows }: Table): Buffer {
+  return Buffer.from(csvLines([header, ...rows], { first: true }))
 }
 
 function toWorkbookCell(cell: Cell): WorkbookCell {
