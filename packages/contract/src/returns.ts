@@ -1,8 +1,8 @@
 import { z } from 'zod'
 import { writeDay } from '@portal/domain/day-text'
 import { returnStatuses, taxTypes } from '@portal/domain/return-periods'
-import { bookTypes } from './enums'
-import { day, flag, id, idParams, money, period, text } from './fields'
+import { clientFilter } from './clients'
+import { day, flag, id, idParams, money, period } from './fields'
 import { says } from './issues'
 import { pageOf, pageQuery } from './paging'
 import { refusal } from './refusal'
@@ -111,14 +111,7 @@ const changeId = z
 const change = z.object({ change_id: changeId, items: z.array(cell) })
 export type Change = z.infer<typeof change>
 
-const clientFilters = z.object({
-  q: text(200).optional(),
-  book_type: z.enum(bookTypes).optional(),
-  staff_id: z.union([id, z.literal('none')]).optional(),
-})
-export type ReturnClientFilters = z.output<typeof clientFilters>
-
-const tableFilters = clientFilters.extend({
+const tableFilters = clientFilter.extend({
   type: taxType,
   year,
   client_id: id.optional(),
@@ -176,7 +169,7 @@ export const worklistViews = [
 ] as const
 export type WorklistView = (typeof worklistViews)[number]
 
-const worklistFilters = clientFilters.extend({
+const worklistFilters = clientFilter.extend({
   month: period.optional().meta({
     description: 'The month of the due dates; this month by default.',
   }),

@@ -32,10 +32,8 @@ function tableClients(
 ): SQL {
   // Asked for by id, an archived client's history stays readable.
   const only = filters.client_id ?? caller.client_id
-  const { q, book_type, staff_id } = filters
-  const matching = only
-    ? eq(clients.id, only)
-    : clientMatches({ q, book_type, staff_id })
+
+  const matching = only ? eq(clients.id, only) : clientMatches(filters)
   const ended = terms.filter((term) => term.period < periodOf(today))
   const lacksOne = sql`exists (
     select from ${termsTable(ended)}, ${cellOfClientAndTerm} where cell.tracked and cell.status = 'pending' offset 0)`

@@ -56,7 +56,7 @@ function shownIn(view: WorklistView, today: Day): SQL {
 export async function pageWorklist(
   { db, today }: Scope,
   { from, to, terms }: DueSpan,
-  { q, book_type, staff_id, show, cursor, limit }: WorklistFilters & PageQuery,
+  { show, cursor, limit, ...filters }: WorklistFilters & PageQuery,
 ): Promise<Page<WorklistRow>> {
   const key = readCursor(cursor, cursorKey)
   const resumeAt = key?.slice(0, 3).join(' ') ?? ''
@@ -97,7 +97,7 @@ export async function pageWorklist(
     select cell.*, ${papersOfCell(today)} as papers from (
       select k.place, listed.* from ${table}, lateral (
         select cell.*, c.sort_key
-        from (select * from ${clients} where ${clientMatches({ q, book_type, staff_id })}) c, ${cellOfClientAndTerm}
+        from (select * from ${clients} where ${clientMatches(filters)}) c, ${cellOfClientAndTerm}
         where (c.sort_key, c.id) > (k.after_key, k.after_id)
           and cell.tracked and cell.due_date = k.due_on and ${shownIn(show, today)}
         order by c.sort_key, c.id limit ${limit + 1}

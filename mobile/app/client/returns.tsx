@@ -1,0 +1,1 @@
+export { ClientReturnsScreen as default } from '@/features/returns/client-returns-screen'

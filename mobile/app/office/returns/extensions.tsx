@@ -1,0 +1,1 @@
+export { ExtensionsScreen as default } from '@/features/returns/rules/extensions-screen'

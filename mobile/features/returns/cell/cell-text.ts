@@ -1,0 +1,93 @@
+import { defineText } from '@/lib/i18n'
+
+export const useCellText = defineText('return-cell', {
+  en: {
+    status: 'Status',
+    amount: 'Amount to pay',
+    amountHint: 'Empty is “not entered”; 0 is “nothing to pay”.',
+    payBy: 'Payment date',
+    takesBack:
+      'The amount, the files and the notification are taken back from the client.',
+    markAs: {
+      filed: 'Mark as filed',
+      pending: 'Mark as pending',
+      n_a: 'Mark as not applicable',
+    },
+    marked: {
+      filed_one: 'Marked as filed',
+      filed_other: '{{count}} returns marked as filed',
+      pending_one: 'Marked as pending',
+      pending_other: '{{count}} returns marked as pending',
+      n_a_one: 'Marked as not applicable',
+      n_a_other: '{{count}} returns marked as not applicable',
+    },
+    undone: 'Undone',
+    selected: '{{count}} selected',
+    mark: 'Mark',
+    markMany_one: 'Mark 1 return',
+    markMany_other: 'Mark {{count}} returns',
+    tellsClients: 'Each client is notified.',
+    changedMeanwhile_one:
+      '1 of these was changed meanwhile and is now left out. Nothing was saved; check and mark the rest.',
+    changedMeanwhile_other:
+      '{{count}} of these were changed meanwhile and are now left out. Nothing was saved; check and mark the rest.',
+    allChanged: 'Someone else changed these meanwhile. Nothing was saved.',
+    files: 'Files',
+    attach: 'Attach PDF',
+    attached: 'The file is attached',
+    noFiles: 'No files yet. The amount is read from a slip that you attach.',
+    detach: 'Remove {{name}}',
+    detached: 'The file is taken off the return',
+    history: 'History ({{count}})',
+    usual: 'Follows the obligations',
+    cause: {
+      mark: 'By hand',
+      import: 'From a folder',
+      file: 'File change',
+      undo: 'Undo',
+    },
+  },
+  tr: {
+    status: 'Durum',
+    amount: 'Ödenecek tutar',
+    amountHint: 'Boş: henüz girilmedi. 0: ödeme yok.',
+    payBy: 'Son ödeme tarihi',
+    takesBack: 'Tutar, dosyalar ve bildirim mükelleften geri alınır.',
+    markAs: {
+      filed: 'Verildi olarak işaretle',
+      pending: 'Bekliyor olarak işaretle',
+      n_a: 'Tabi değil olarak işaretle',
+    },
+    marked: {
+      filed_one: 'Verildi olarak işaretlendi',
+      filed_other: '{{count}} beyanname verildi olarak işaretlendi',
+      pending_one: 'Bekliyor olarak işaretlendi',
+      pending_other: '{{count}} beyanname bekliyor olarak işaretlendi',
+      n_a_one: 'Tabi değil olarak işaretlendi',
+      n_a_other: '{{count}} beyanname tabi değil olarak işaretlendi',
+    },
+    undone: 'Geri alındı',
+    selected: '{{count}} seçili',
+    mark: 'İşaretle',
+    markMany_other: '{{count}} beyannameyi işaretle',
+    tellsClients: 'Her mükellefe bildirim gider.',
+    changedMeanwhile_other:
+      'Seçtiklerinizden {{count}} tanesi bu arada değiştiği için seçimden çıkarıldı. Hiçbir şey kaydedilmedi; kalanları yeniden işaretleyin.',
+    allChanged:
+      'Seçtikleriniz bu arada başkası tarafından değiştirildi. Hiçbir şey kaydedilmedi.',
+    files: 'Dosyalar',
+    attach: 'PDF ekle',
+    attached: 'Dosya eklendi',
+    noFiles: 'Henüz dosya yok. Eklediğiniz tahakkuk fişinden tutar okunur.',
+    detach: 'Kaldır: {{name}}',
+    detached: 'Dosya beyannameden kaldırıldı',
+    history: 'Geçmiş ({{count}})',
+    usual: 'Yükümlülüklere göre',
+    cause: {
+      mark: 'Elle',
+      import: 'Klasörden',
+      file: 'Dosya değişikliği',
+      undo: 'Geri alma',
+    },
+  },
+})

@@ -1,0 +1,47 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+import { Row } from '@/components/data'
+import { useFormat } from '@/lib/i18n'
+import { CellSheet } from './cell/cell-sheet'
+import { ReturnsByYear } from './returns-by-year'
+import { useReturnsText } from './returns-text'
+import { ObligationsSection } from './rules/obligations-section'
+import { StandingBadge, useDateLine } from './standing'
+import { useReturnNames } from './use-return-names'
+import type { ReactNode } from 'react'
+import type { NamedCell } from '@portal/contract/returns'
+
+/** The Returns tab of a client's detail, for the office. */
+export function ClientReturnsPane({
+  clientId,
+}: {
+  clientId: string
+}): ReactNode {
+  const t = useReturnsText()
+  const format = useFormat()
+  const names = useReturnNames()
+  const dateLine = useDateLine()
+  const [opened, setOpened] = useState<NamedCell>()
+  return (
+    <View className="gap-6">
+      <ObligationsSection clientId={clientId} />
+      <ReturnsByYear
+        clientId={clientId}
+        title={t('title')}
+        renderCell={(cell) => (
+          <Row
+            title={names.title(cell)}
+            subtitle={[dateLine(cell), cell.amount && format.money(cell.amount)]
+              .filter(Boolean)
+              .join(' · ')}
+            value={<StandingBadge cell={cell} />}
+            onPress={() => setOpened(cell)}
+          />
+        )}
+      />
+      {opened && (
+        <CellSheet cell={opened} onClose={() => setOpened(undefined)} />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,98 @@
+import { View } from 'react-native'
+import { monthOf, shiftPeriod } from '@portal/domain/days'
+import { IconButton, Text, Touchable } from '@/components/ui'
+import { useFormat } from '@/lib/i18n'
+import { cn } from '@/lib/theme/cn'
+import { useTableText } from './table-text'
+import type { ReactNode } from 'react'
+import type { MonthTotal } from '@portal/contract/returns'
+import type { Period } from '@portal/domain/days'
+import type { TableView } from './use-table-view'
+
+interface GridHeadingProps {
+  view: TableView
+  periods: Array<Period>
+  totals: Array<MonthTotal>
+  width: number
+  onPress: (period: Period) => void
+}
+
+export function GridHeading({
+  view,
+  periods,
+  totals,
+  width,
+  onPress,
+}: GridHeadingProps): ReactNode {
+  const t = useTableText()
+  const format = useFormat()
+  const step = (direction: number): void =>
+    view.showPeriod(shiftPeriod(view.period, direction * periods.length))
+  return (
+    <View className="min-h-12 flex-row border-y border-line-strong">
+      <View className="flex-1 flex-row items-center">
+        <Text variant="label" tone="quiet" numberOfLines={1} className="flex-1">
+          {t('client')}
+        </Text>
+        {periods.length < 12 && (
+          <>
+            <IconButton
+              icon="chevron-back"
+              tone="brand"
+              label={t('earlier')}
+              onPress={() => step(-1)}
+            />
+            <IconButton
+              icon="chevron-forward"
+              tone="brand"
+              label={t('later')}
+              onPress={() => step(1)}
+            />
+          </>
+        )}
+      </View>
+      {periods.map((period) => {
+        const {
+          filed = 0,
+          pending = 0,
+          overdue = 0,
+        } = totals.find((each) => each.period === period) ?? {}
+        const total = filed + pending
+        const isDue = period === view.due
+        return (
+          <Touchable
+            key={period}
+            aria-label={t('heading', {
+              month: format.period(period),
+              filed,
+              total,
+            })}
+            onPress={() => onPress(period)}
+            style={{ width }}
+            className={cn(
+              'items-center justify-center border-l border-line web:-outline-offset-2',
+              isDue ? 'bg-brand-tint' : 'web:hover:bg-canvas',
+            )}
+          >
+            <Text variant="label" tone={isDue ? 'brand' : 'ink'}>
+              {format.shortMonth(monthOf(period))}
+            </Text>
+            <Text
+              variant="caption"
+              tone={
+                overdue > 0
+                  ? 'bad'
+                  : filed > 0 && pending === 0
+                    ? 'good'
+                    : 'quiet'
+              }
+              className="text-center"
+            >
+              {total > 0 ? `${filed}/\u200b${total}` : '–'}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}

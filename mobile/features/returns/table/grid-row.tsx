@@ -1,0 +1,143 @@
+import { router } from 'expo-router'
+import { memo, useEffect, useRef } from 'react'
+import { Pressable, View } from 'react-native'
+import { standingOf } from '@portal/domain/return-periods'
+import { Icon, Text, Touchable } from '@/components/ui'
+import { useFormat } from '@/lib/i18n'
+import { cn } from '@/lib/theme/cn'
+import { tintClass } from '@/lib/theme/tones'
+import { useReturnsText } from '../returns-text'
+import { STANDING_LOOK } from '../standing'
+import { useTableText } from './table-text'
+import type { Row } from '@tanstack/react-table'
+import type { ReactNode, RefObject } from 'react'
+import type { Cell, TableRow } from '@portal/contract/returns'
+import type { Day, Period } from '@portal/domain/days'
+import type { Position } from './grid-keys'
+
+export interface Spot extends Position {
+  client: TableRow
+  /** Absent before the client's tracking starts. */
+  cell: Cell | undefined
+}
+
+/** The same object for the grid's whole life, so that rows are drawn again only when they change. */
+export interface GridActions {
+  press: (spot: Spot) => void
+  select: (spot: Spot) => void
+  key: (spot: Spot, event: KeyboardEvent) => void
+  /** Set by a key press, and cleared by the cell that takes the focus. */
+  movesFocus: RefObject<boolean>
+}
+
+interface GridCellProps extends Spot {
+  period: Period
+  today: Day
+  width: number
+  selected: boolean
+  hasCursor: boolean
+  actions: GridActions
+}
+
+const GridCell = memo(function GridCell({
+  period,
+  today,
+  width,
+  selected,
+  hasCursor,
+  actions,
+  ...spot
+}: GridCellProps): ReactNode {
+  const t = useTableText()
+  const shared = useReturnsText()
+  const format = useFormat()
+  const self = useRef<View>(null)
+  useEffect(() => {
+    if (!hasCursor || !actions.movesFocus.current) return
+    actions.movesFocus.current = false
+    self.current?.focus()
+  }, [hasCursor, actions, spot.row])
+
+  const standing = spot.cell && standingOf(spot.cell, today)
+  const look = standing && STANDING_LOOK[standing]
+  const state = standing ? shared(`standing.${standing}`) : t('untracked')
+  return (
+    <Pressable
+      ref={self}
+      role="button"
+      aria-label={`${spot.client.client_name}, ${format.period(period)}: ${state}${selected ? `, ${t('selected')}` : ''}`}
+      tabIndex={hasCursor ? 0 : -1}
+      onPress={() => actions.press(spot)}
+      onLongPress={() => actions.select(spot)}
+      {...{
+        onKeyDownCapture: (event: KeyboardEvent) => actions.key(spot, event),
+      }}
+      style={{ width }}
+      className={cn(
+        'items-center justify-center border-l active:opacity-70 web:-outline-offset-2',
+        look ? look.tone !== 'quiet' && tintClass[look.tone] : 'bg-canvas',
+        selected && 'bg-brand',
+        'border-line',
+      )}
+    >
+      {look && (
+        <Icon
+          name={look.icon}
+          size={standing === 'n_a' ? 12 : 18}
+          tone={selected ? 'inverse' : look.tone}
+        />
+      )}
+    </Pressable>
+  )
+})
+
+interface GridRowProps extends Pick<
+  GridCellProps,
+  'today' | 'width' | 'actions'
+> {
+  row: Row<TableRow>
+  /** The table's visible cells of this row. */
+  cells: ReturnType<Row<TableRow>['getVisibleCells']>
+  selection: ReadonlyMap<string, Cell>
+  /** The cursor's column, where it is in this row. */
+  cursor: number | undefined
+}
+
+export const GridRow = memo(function GridRow({
+  row,
+  cells,
+  selection,
+  cursor,
+  ...shared
+}: GridRowProps): ReactNode {
+  const client = row.original
+  return (
+    <View className="min-h-[45px] flex-row border-b border-line">
+      <Touchable
+        role="link"
+        tabIndex={-1}
+        onPress={() =>
+          router.push(`/office/clients/${client.client_id}?tab=returns`)
+        }
+        className="flex-1 justify-center pr-2"
+      >
+        <Text numberOfLines={2}>{client.client_name}</Text>
+      </Touchable>
+      {cells.map((each, column) => {
+        const cell = each.getValue<Cell | undefined>()
+        return (
+          <GridCell
+            // By place, so that a recycled row keeps its views.
+            key={column}
+            {...shared}
+            {...{ client, cell, column }}
+            row={row.index}
+            period={each.column.id}
+            selected={selection.has(cell?.id ?? '')}
+            hasCursor={cursor === column}
+          />
+        )
+      })}
+    </View>
+  )
+})

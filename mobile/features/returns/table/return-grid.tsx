@@ -1,0 +1,123 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+import { getReturnTotals, listReturns } from '@portal/contract/returns'
+import { PagedList } from '@/components/data/paged-list'
+import { usePagedRead, useRead } from '@/lib/api'
+import { toast } from '@/lib/feedback'
+import { today } from '@/lib/i18n'
+import { useApi } from '@/lib/session'
+import { CellSheet } from '../cell/cell-sheet'
+import { readAllPages } from '../read-all-pages'
+import { GridHeading } from './grid-heading'
+import { GridRow } from './grid-row'
+import { useTableText } from './table-text'
+import { useGridActions } from './use-grid-actions'
+import { monthsFitting, useGridTable } from './use-grid-table'
+import type { ReactNode } from 'react'
+import type { TableFilters } from '@portal/contract/returns'
+import type { Period } from '@portal/domain/days'
+import type { OpenedCell } from '../cell/cell-sheet'
+import type { CellSelection } from '../cell/use-cell-selection'
+import type { TableView } from './use-table-view'
+
+interface ReturnGridProps {
+  view: TableView
+  filters: TableFilters
+  selection: CellSelection
+  empty: ReactNode
+}
+
+const PAGE = 100
+const CELL_WIDTH = { least: 44, most: 64 }
+
+function Grid({
+  view,
+  filters,
+  selection,
+  empty,
+  width,
+}: ReturnGridProps & { width: number }): ReactNode {
+  const t = useTableText()
+  const api = useApi()
+  const [opened, setOpened] = useState<OpenedCell>()
+  const rows = usePagedRead(listReturns, { query: { ...filters, limit: PAGE } })
+  const totals = useRead(getReturnTotals, { query: filters })
+  const span = monthsFitting(width)
+  const table = useGridTable(rows.items, view.period, span)
+  const periods = table.getVisibleLeafColumns().map((column) => column.id)
+  const cellWidth = Math.min(
+    Math.max(Math.floor(width / (span + 4)), CELL_WIDTH.least),
+    CELL_WIDTH.most,
+  )
+  const { actions, cursor } = useGridActions({
+    last: { row: rows.items.length - 1, column: span - 1 },
+    firstColumn: periods.indexOf(view.period),
+    selection,
+    onOpen: setOpened,
+  })
+
+  async function togglePending(period: Period): Promise<void> {
+    const all = await readAllPages((page) =>
+      api.call(listReturns, { query: { ...filters, ...page } }),
+    )
+    const pending = all
+      .flatMap((row) => row.cells)
+      .filter((cell) => cell.period === period && cell.status === 'pending')
+    if (pending.length === 0) toast.show(t('nonePending'))
+    selection.set(
+      pending,
+      pending.some((cell) => !selection.cells.has(cell.id)),
+    )
+  }
+
+  return (
+    <>
+      <View className="px-4">
+        <GridHeading
+          view={view}
+          periods={periods}
+          totals={totals.data?.items ?? []}
+          width={cellWidth}
+          onPress={(period) => void togglePending(period).catch(toast.error)}
+        />
+      </View>
+      <PagedList
+        flush
+        query={rows}
+        items={table.getRowModel().rows}
+        empty={empty}
+        renderItem={(row) => (
+          <GridRow
+            row={row}
+            cells={row.getVisibleCells()}
+            today={today()}
+            width={cellWidth}
+            actions={actions}
+            selection={selection.cells}
+            cursor={cursor.row === row.index ? cursor.column : undefined}
+          />
+        )}
+      />
+      {opened && (
+        <CellSheet cell={opened} onClose={() => setOpened(undefined)} />
+      )}
+    </>
+  )
+}
+
+/** Clients by months. The headings stand above the list, of which only the visible rows are drawn. */
+export function ReturnGrid(props: ReturnGridProps): ReactNode {
+  const [width, setWidth] = useState<number>()
+  // Another type or year starts afresh: the last one's cells must not stand in for it.
+  const sheet = `${props.filters.type} ${props.filters.year}`
+  return (
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent }) =>
+        setWidth(nativeEvent.layout.width || width)
+      }
+    >
+      {width !== undefined && <Grid key={sheet} {...props} width={width} />}
+    </View>
+  )
+}

@@ -1,0 +1,64 @@
+import { defineText } from '@/lib/i18n'
+
+export const useWorklistText = defineText('return-worklist', {
+  en: {
+    title: 'Worklist',
+    month: 'Month of the due dates',
+    show: 'Show',
+    allTypes: 'All returns',
+    view: {
+      pending: 'To file',
+      ready: 'Ready to file',
+      waiting: 'Waiting for papers',
+      overdue: 'Overdue',
+      filed: 'Filed',
+    },
+    empty: {
+      pending: 'Nothing is left to file in this month.',
+      ready: 'No return has all its papers in yet.',
+      waiting: 'No return is waiting for papers.',
+      overdue: 'No return is overdue.',
+      filed: 'Nothing has been filed for this month yet.',
+    },
+    noMatch: 'No return matches the search and filters.',
+    papers: {
+      in: 'Papers in',
+      waiting: 'Waiting for papers',
+      not_asked: 'Papers not asked for',
+    },
+    selectAll: 'Select all',
+    remind: 'Remind',
+    remindSelected: 'Remind the selected',
+    open: 'Open {{name}}',
+  },
+  tr: {
+    title: 'İş listesi',
+    month: 'Son günlerin ayı',
+    show: 'Göster',
+    allTypes: 'Tüm beyannameler',
+    view: {
+      pending: 'Verilecek',
+      ready: 'Vermeye hazır',
+      waiting: 'Evrak bekleyen',
+      overdue: 'Geciken',
+      filed: 'Verilen',
+    },
+    empty: {
+      pending: 'Bu ay verilecek beyanname kalmadı.',
+      ready: 'Henüz evrakı tamamlanan beyanname yok.',
+      waiting: 'Evrak bekleyen beyanname yok.',
+      overdue: 'Geciken beyanname yok.',
+      filed: 'Bu ay için henüz verilen beyanname yok.',
+    },
+    noMatch: 'Aramaya ve filtrelere uyan beyanname yok.',
+    papers: {
+      in: 'Evrak tamam',
+      waiting: 'Evrak bekleniyor',
+      not_asked: 'Evrak istenmedi',
+    },
+    selectAll: 'Tümünü seç',
+    remind: 'Hatırlat',
+    remindSelected: 'Seçilenlere hatırlat',
+    open: 'Aç: {{name}}',
+  },
+})
