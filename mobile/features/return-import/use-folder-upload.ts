@@ -3,9 +3,10 @@ import { ApiError } from '@portal/api-client'
 import {
   MAX_FILES_IN_DROP,
   dropReturnFiles,
+  isSystemFile,
 } from '@portal/contract/return-import'
 import { tooManyFiles } from '@portal/contract/upload-refusals'
-import { isSystemFile } from '@portal/domain/file-names'
+
 import { useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { useLanguage } from '@/lib/i18n'

@@ -9,6 +9,13 @@ export const MAX_DROP_BYTES = 500 * 1024 * 1024
 /** Unconfirmed files that one person can have at a time. */
 export const MAX_FILES_IN_REVIEW = 5000
 
+/** What Windows and macOS leave in a folder or a ZIP, unseen by the user. */
+export function isSystemFile(path: string): boolean {
+  return /(^|[/\\])(__MACOSX[/\\].*|\.[^/\\]*|thumbs\.db|desktop\.ini)$/i.test(
+    path,
+  )
+}
+
 export const reviewFull = refusal(413, 'review_full', {
   en: 'Up to 5,000 files can wait for review. Confirm or clear those first.',
   tr: 'En çok 5.000 dosya onay bekleyebilir. Önce bekleyenleri onaylayın ya da temizleyin.',

@@ -15,11 +15,15 @@ import {
 } from './review-service'
 import type { Feature } from '#/integrations/feature'
 
+/** Enough for the largest folder sent one file at a time. */
+const DROPS = { name: 'return-drops', times: 2500, minutes: 10 }
+
 export const returnImportFeature: Feature = {
   name: 'return-import',
   routes({ serve, serveOpen }, services) {
     const store = services.files
-    serveOpen(api.dropReturnFiles, ({ request, caller, inScope }) => {
+    serveOpen(api.dropReturnFiles, async ({ request, caller, inScope }) => {
+      await services.limits.spend([[DROPS, caller.user_id]])
       const rules = {
         store,
         form: api.dropReturnFiles.form,

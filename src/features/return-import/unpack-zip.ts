@@ -2,6 +2,7 @@ import { fileTypeFromFile } from 'file-type'
 import yauzl from 'yauzl'
 import {
   MAX_FILES_IN_DROP,
+  isSystemFile,
   unreadableZip,
   zipTooLarge,
 } from '@portal/contract/return-import'
@@ -15,8 +16,6 @@ export type NamedFile = StagedFile & { name: string }
 const MAX_UNPACKED_BYTES = 1024 ** 3
 /** Folders and the system's own files count here, though not against the drop. */
 const MAX_ENTRIES = 10 * MAX_FILES_IN_DROP
-const NOT_THE_USERS =
-  /[/\\]$|(^|[/\\])(__MACOSX[/\\].*|\.[^/\\]*|thumbs\.db|desktop\.ini)$/i
 
 export async function isZip(file: NamedFile): Promise<boolean> {
   return (await fileTypeFromFile(file.path))?.ext === 'zip'
@@ -64,7 +63,7 @@ export async function* unpackZip(
         entry.extraFields,
         false,
       )
-      if (!NOT_THE_USERS.test(path))
+      if (!path.endsWith('/') && !isSystemFile(path))
         entries.push({ entry, name: cleanFileName(path) })
     }
     if (entries.length > room) throw tooManyFiles(MAX_FILES_IN_DROP)

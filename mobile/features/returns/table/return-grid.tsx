@@ -14,7 +14,8 @@ import { useTableText } from './table-text'
 import { useGridActions } from './use-grid-actions'
 import { monthsFitting, useGridTable } from './use-grid-table'
 import type { ReactNode } from 'react'
-import type { TableFilters } from '@portal/contract/returns'
+import type { Row } from '@tanstack/react-table'
+import type { TableFilters, TableRow } from '@portal/contract/returns'
 import type { Period } from '@portal/domain/days'
 import type { OpenedCell } from '../cell/cell-sheet'
 import type { CellSelection } from '../cell/use-cell-selection'
@@ -81,7 +82,7 @@ function Grid({
           onPress={(period) => void togglePending(period).catch(toast.error)}
         />
       </View>
-      <PagedList
+      <PagedList<Row<TableRow>>
         flush
         query={rows}
         items={table.getRowModel().rows}

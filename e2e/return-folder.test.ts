@@ -1,0 +1,116 @@
+import { and, eq } from 'drizzle-orm'
+import { beforeEach, expect, test } from 'vitest'
+import { notifications } from '#/db/schema/notifications'
+import { paperPdf } from '#/demo/papers/paper-pdf'
+import { createOffice } from '#/testing/builders'
+import { cellOf, slipOf } from '#/testing/returns'
+import { useServer } from '#/testing/use-server'
+import { useBrowser } from './support/use-browser'
+
+const server = await useServer()
+const browser = await useBrowser(server)
+const now = '2027-01-26T09:00:00Z'
+let office, owner
+
+beforeEach(async () => {
+  server.setNow(now)
+  office = await createOffice(server)
+  owner = office.owner
+})
+
+const asUpload = ([name, buffer]) => ({
+  name,
+  buffer,
+  mimeType: 'application/pdf',
+})
+const addClient = (name) => office.addClient({ name, track_from: '2026-12' })
+
+test(
+  '300 slips become 300 filed cells and 300 notified clients in at most six taps',
+  { timeout: 300_000 },
+  async () => {
+    const slips = []
+    for (let index = 0; index < 300; index++) {
+      const client = await addClient(`Mükellef ${index}`)
+      await office.addLogin(client)
+      slips.push(asUpload(await slipOf(client, { amount: `${index}.50` })))
+    }
+    const app = await browser.open({
+      as: owner,
+      path: '/office/returns',
+      width: 1280,
+      now,
+    })
+    const taps = await app.countTaps(async () => {
+      await app.tap('Drop a folder')
+      await app.chooseFiles('Choose files', slips)
+      await app.see(/^\d+ of 300 read$/)
+      await app.button('Confirm 300 files').click({ timeout: 120_000 })
+      await app.see('300 returns are filed')
+      await app.tap('See the table')
+      await app.button(/^December 2026: 300 of 300 filed/).waitFor()
+    })
+    expect(taps).toBeLessThanOrEqual(6)
+    const told = await server.db
+      .selectDistinct({ user: notifications.user_id })
+      .from(notifications)
+      .where(
+        and(
+          eq(notifications.office_id, office.id),
+          eq(notifications.kind, 'return_filed'),
+        ),
+      )
+    expect(told).toHaveLength(300)
+  },
+)
+
+test('a doubtful file is matched beside its preview, and the confirmation can be undone', async () => {
+  const kaya = await addClient('Kaya')
+  const files = [
+    await slipOf(kaya, { taxId: '1234567890' }),
+    ['tarama.pdf', await paperPdf([[]])],
+  ]
+  const app = await browser.open({
+    as: owner,
+    path: '/office/returns/import',
+    now,
+  })
+  await app.see(/^Choose the month/)
+  await app.expectAccessible()
+  await app.chooseFiles('Choose files', files.map(asUpload))
+  await app.tap(/^Set aside/)
+  await app.see('Unread: a scan, with no text')
+  await app.expectAccessible()
+  await app.tap(/^Doubtful/)
+  await app.tap(/No client of yours has this tax number/)
+  await app.page.locator('canvas').first().waitFor()
+  await app.expectAccessible()
+  await app.tap(/^Client: /)
+  await app.tap(/Kaya/)
+  await app.tap('Save the match')
+  await app.tap('Confirm 1 file')
+  await app.see('1 return is filed')
+  expect((await cellOf(owner, kaya, '2026-12')).amount).toBe('1250.75')
+  await app.tap('Undo')
+  await app.see('Undone')
+  expect((await cellOf(owner, kaya, '2026-12')).status).toBe('pending')
+})
+
+test('files that did not get through are kept for a retry', async () => {
+  const slip = asUpload(await slipOf(await addClient('Kaya')))
+  const app = await browser.open({
+    as: owner,
+    path: '/office/returns/import',
+    now,
+  })
+  await app.button('Choose files').waitFor()
+  await app.page.route(
+    (url) => url.pathname === '/returns/import',
+    (route) => route.abort(),
+    { times: 1 },
+  )
+  await app.chooseFiles('Choose files', [slip])
+  await app.see('1 file was not read')
+  await app.tap('Retry')
+  await app.see('₺1,250.75')
+})
