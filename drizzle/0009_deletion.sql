@@ -27,7 +27,7 @@ FOR EACH ROW WHEN (OLD.role <> NEW.role) EXECUTE FUNCTION end_deletion_on_new_ro
 CREATE FUNCTION forget_codes() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  DELETE FROM verifications WHERE identifier = 'sign-in-otp-' || OLD.email;
+  DELETE FROM verifications WHERE identifier = 'email-verification-otp-' || OLD.email;
   RETURN NULL;
 END $$;
 --> statement-breakpoint
