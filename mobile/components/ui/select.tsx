@@ -5,6 +5,7 @@ import { useCommonText } from '@/lib/i18n'
 import { colors, fonts, typeScale } from '@/lib/theme/tokens'
 import { Button } from './button'
 import { Field, PickerField, boxClass } from './field'
+import { Icon } from './icon'
 import { Sheet } from './sheet'
 import type { ReactNode } from 'react'
 import type { Option } from './chips'
@@ -28,6 +29,14 @@ const inlineStyle = {
   fontFamily: fonts.regular,
   fontSize: typeScale.input[0],
   outlineWidth: 0,
+  ...Platform.select({
+    web: {
+      appearance: 'none',
+      marginHorizontal: 0,
+      paddingLeft: 12,
+      paddingRight: 36,
+    },
+  }),
 }
 
 /** The system's own list. An option whose value is null can stand for "none". */
@@ -70,7 +79,14 @@ export function Select<T>({
   if (!isWheel) {
     return (
       <Field {...field}>
-        <View className={boxClass(field)}>{picker}</View>
+        <View className={boxClass(field)}>
+          {picker}
+          {Platform.OS === 'web' && (
+            <View pointerEvents="none" className="absolute right-3">
+              <Icon name="chevron-down" size={18} tone="quiet" />
+            </View>
+          )}
+        </View>
       </Field>
     )
   }

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { ChromeContext } from '@/components/layout/chrome'
 import { SideRail } from '@/components/layout/side-rail'
+import { ProfileRefresher } from '@/features/account/profile-refresher'
 import { NotificationBell } from '@/features/notifications/notification-bell'
 import { PushListener } from '@/features/notifications/push-listener'
 import { UploadStatusBar } from '@/features/uploads/upload-status'
@@ -13,14 +14,13 @@ import { accountKey } from '@/lib/session/session-store'
 import { useIsWide } from '@/lib/theme/use-is-wide'
 import { wantedAddress } from './landing'
 import { useMenus } from './menus'
-import { useFreshProfile } from './use-fresh-profile'
+
 import type { ReactNode } from 'react'
 
 /** A day at the desk is hundreds of visits. Older screens are drawn afresh when Back reaches them. */
 const SCREENS_KEPT = 8
 
 function Shell(): ReactNode {
-  useFreshProfile()
   const profile = useProfile()
   const home = useHome()
   const isWide = useIsWide()
@@ -88,6 +88,7 @@ export function SignedInLayout({
       <UploadsProvider>
         <Shell />
         <PushListener />
+        <ProfileRefresher />
       </UploadsProvider>
     </AccountProvider>
   )

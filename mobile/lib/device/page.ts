@@ -4,6 +4,8 @@ export interface Page {
   origin: string | null
   setLanguage: (language: string) => void
   setTitle: (title: string) => void
+  /** Scrolls to the first error message, once it is drawn. */
+  revealError: () => void
   /** Stores the app's own files, so that it can start without a connection. */
   keepForOffline: () => void
   /**
@@ -17,6 +19,7 @@ export const page: Page = {
   origin: null,
   setLanguage: () => undefined,
   setTitle: () => undefined,
+  revealError: () => undefined,
   keepForOffline: () => undefined,
   hold: () => () => undefined,
 }

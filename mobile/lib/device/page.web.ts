@@ -30,6 +30,13 @@ export const page: Page = {
   setTitle(title) {
     document.title = `${title} · ${appName}`
   },
+  revealError() {
+    requestAnimationFrame(() => {
+      const errors = document.querySelectorAll<HTMLElement>('[role="alert"]')
+      const shown = [...errors].find((error) => error.offsetParent)
+      shown?.parentElement?.scrollIntoView({ block: 'nearest' })
+    })
+  },
   keepForOffline() {
     if (__DEV__ || !('serviceWorker' in navigator)) return
     // Offline, or in a private window, this fails and the app works as before.

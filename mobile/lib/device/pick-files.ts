@@ -6,6 +6,8 @@ export interface PickOptions {
   /** Media types. A browser also takes extensions, such as `.csv`. */
   types?: ReadonlyArray<string>
   multiple?: boolean
+  /** Every file under one folder. A phone offers several files instead. */
+  folder?: boolean
   /** Asks a phone's browser for its camera. */
   capture?: boolean
 }
@@ -14,11 +16,12 @@ export interface PickOptions {
 export async function pickFiles({
   types = [],
   multiple = false,
+  folder = false,
 }: PickOptions = {}): Promise<Array<LocalFile>> {
   const mediaTypes = types.filter((type) => type.includes('/'))
   const { assets } = await getDocumentAsync({
     type: mediaTypes.length > 0 ? mediaTypes : '*/*',
-    multiple,
+    multiple: multiple || folder,
   })
   return (assets ?? []).map(({ name, mimeType, size, uri }) => ({
     name,

@@ -6,12 +6,14 @@ export function pickFiles({
   types = [],
   multiple = false,
   capture = false,
+  folder = false,
 }: PickOptions = {}): Promise<Array<LocalFile>> {
   const input = document.createElement('input')
   Object.assign(input, {
     type: 'file',
     accept: types.join(),
     multiple,
+    webkitdirectory: folder,
     hidden: true,
   })
   if (capture) input.setAttribute('capture', 'environment')

@@ -1,4 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react'
+import { toast } from '@/lib/feedback'
+import { droppedFiles } from './dropped-files'
 import { fromBlob } from './local-file'
 import type { LocalFile } from './local-file'
 
@@ -16,8 +18,9 @@ export function useDroppedFiles(
       event.preventDefault()
       setHovering(event.type === 'dragover' || event.relatedTarget !== null)
       if (event.type !== 'drop') return
-      deliver(
-        [...event.dataTransfer.files].map((file) => fromBlob(file, file.name)),
+      droppedFiles(event.dataTransfer).then(
+        (files) => deliver(files.map((file) => fromBlob(file, file.name))),
+        toast.error,
       )
     }
     const listening = new AbortController()

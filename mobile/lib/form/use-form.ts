@@ -3,6 +3,7 @@ import { useRef, useState } from 'react'
 import { ApiError } from '@portal/api-client'
 import { check } from '@portal/contract/issues'
 import { inLanguage } from '@portal/contract/refusal'
+import { page } from '@/lib/device/page'
 import { errorMessage, useCommonText, useLanguage } from '@/lib/i18n'
 import type { DeepKeys, DeepValue } from '@tanstack/react-form'
 import type { z } from 'zod'
@@ -136,6 +137,7 @@ export function useForm<TValues extends object, TSchema extends z.ZodType>({
     },
     validate(names) {
       setRevealed((known) => [...known, ...names])
+      page.revealError()
       return !Object.keys(faults).some((path) =>
         names.some((name) => isWithin(path, name)),
       )
@@ -145,6 +147,7 @@ export function useForm<TValues extends object, TSchema extends z.ZodType>({
       setAttempted(true)
       setFailure(undefined)
       await api.handleSubmit().catch(setFailure)
+      page.revealError()
     },
     reset() {
       api.reset()
