@@ -1,0 +1,1 @@
+export { OwnRequestsScreen as default } from '@/features/requests/own-requests-screen'

@@ -1,0 +1,1 @@
+export { EditStandingScreen as default } from '@/features/standing-requests/standing-form-screens'

@@ -1,0 +1,1 @@
+export { NewStandingScreen as default } from '@/features/standing-requests/standing-form-screens'
