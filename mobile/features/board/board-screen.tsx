@@ -50,7 +50,9 @@ export function BoardScreen(): ReactNode {
   const { period, rows, totals } = board
   const columns = columnsOf(totals)
   const opened = rows.items.find((row) => row.client_id === openId)
-  const hasHead = rows.items.length > 0
+  const isEmpty = rows.items.length === 0
+  // A chosen column stays in view over no rows, to be switched off again.
+  const hasHead = !isEmpty || Boolean(rows.data && board.category)
 
   function toggleFilters(): void {
     if (filtering) board.narrow({ search: '', staff_id: undefined })
@@ -83,6 +85,7 @@ export function BoardScreen(): ReactNode {
         keyOf={(row) => (row === HEAD ? HEAD : row.client_id)}
         getItemType={(row) => (row === HEAD ? HEAD : 'line')}
         empty={<NoRows board={board} />}
+        footer={hasHead && isEmpty && <NoRows board={board} />}
         header={
           <>
             <BoardScope board={board} open={isWide || filtering} />

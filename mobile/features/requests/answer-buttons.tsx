@@ -4,7 +4,11 @@ import { isCollecting } from '@portal/domain/collection'
 import { Button } from '@/components/ui'
 import { useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
-import { RequestUploadStatus, openUploadSheet } from '../uploads'
+import {
+  RequestUploadStatus,
+  openUploadSheet,
+  useUnsentCount,
+} from '../uploads'
 import { useSubject } from './request-looks'
 import { useRequestsText } from './requests-text'
 import type { ReactNode } from 'react'
@@ -19,7 +23,8 @@ export function AnswerButtons({
   const t = useRequestsText()
   const subject = useSubject()(request.category, request.period)
   const write = useWrite(answerRequest)
-  const hasFiles = request.file_count > 0
+  const unsent = useUnsentCount(request.id)
+  const hasFiles = request.file_count + unsent > 0
 
   const say = (answer: RequestAnswer, onDone?: () => void): Promise<void> =>
     write.fire({ params: { id: request.id }, body: { answer } }, onDone)
@@ -53,6 +58,8 @@ export function AnswerButtons({
             size="small"
             variant={request.stage === 'waiting' ? 'secondary' : 'primary'}
             {...named(t(hasFiles ? 'action.allSent' : none))}
+            // The office would be told of files that it does not have yet.
+            disabled={unsent > 0}
             onPress={finish}
           />
         </View>

@@ -7,7 +7,7 @@ import { found } from '#/db/queries'
 import { audit } from '../audit/audit-log'
 import { requireClients } from '../clients/client-access'
 import { notify } from '../notifications/notify'
-import { readBatch } from '../requests/batch-store'
+import { requireBatch } from '../requests/batch-store'
 import { reminderMessage } from './reminder-message'
 import * as store from './reminder-store'
 import type { Phrase } from '@portal/contract/phrase'
@@ -84,7 +84,7 @@ export async function sendReminders(
   target: ReminderTarget,
 ): Promise<ReminderResult> {
   if (target.client_ids) await requireClients(scope, target.client_ids)
-  if (target.batch_id) await readBatch(scope, target.batch_id)
+  if (target.batch_id) await requireBatch(scope, target.batch_id)
   const waiting = clientsOf(await store.outstandingRequests(scope, target))
   return {
     ...(await remind(scope, post, waiting)),

@@ -110,6 +110,20 @@ export async function readBatch(
   return found(await selectBatches(scope, eq(batches.id, batchId), 1))
 }
 
+/** A batch is the caller's if one of its requests is. */
+export async function requireBatch(
+  { db }: Scope,
+  batchId: string,
+): Promise<void> {
+  found(
+    await db
+      .select({ id: requests.id })
+      .from(requests)
+      .where(eq(requests.batch_id, batchId))
+      .limit(1),
+  )
+}
+
 const subject = { id: requests.id, client_id: requests.client_id }
 
 export function moveDueDates(

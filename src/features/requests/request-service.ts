@@ -8,6 +8,7 @@ import { found } from '#/db/queries'
 import { audit } from '../audit/audit-log'
 import { requireClients } from '../clients/client-access'
 import { notify, withdraw } from '../notifications/notify'
+import { requireBatch } from './batch-store'
 import { changeRequest, lockRequests, tallyFiles } from './progress-store'
 import { countWaiting, pageRequests, readRequest } from './request-store'
 import type { RequestStatus } from '@portal/contract/enums'
@@ -28,6 +29,7 @@ export async function listRequests(
   const [page] = await Promise.all([
     pageRequests(scope, filter),
     filter.client_id && requireClients(scope, [filter.client_id]),
+    filter.batch_id && requireBatch(scope, filter.batch_id),
   ])
   return page
 }

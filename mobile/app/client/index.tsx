@@ -1,0 +1,1 @@
+export { ClientHomeScreen as default } from '@/features/client-home/client-home-screen'
