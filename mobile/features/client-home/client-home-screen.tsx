@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { Section, ShortcutGrid } from '@/components/data'
 import { TabScreen } from '@/components/layout'
 import { useProfile } from '@/lib/session'
+import { RecentDocuments } from '../documents/recent-documents'
 import { openUploadSheet } from '../uploads'
 import { useClientHomeText } from './client-home-text'
 import { WantedPapers } from './wanted-papers'
@@ -25,7 +26,7 @@ export function ClientHomeScreen(): ReactNode {
             {
               icon: 'camera-outline',
               label: t('send'),
-              onPress: () => openUploadSheet({}),
+              onPress: () => openUploadSheet(),
             },
             ...links.map(([name, icon, href]) => ({
               icon,
@@ -35,6 +36,7 @@ export function ClientHomeScreen(): ReactNode {
           ]}
         />
       </Section>
+      <RecentDocuments />
     </TabScreen>
   )
 }
