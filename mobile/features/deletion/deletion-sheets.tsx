@@ -10,6 +10,7 @@ import { shiftDay } from '@portal/domain/days'
 import { Row, Section } from '@/components/data'
 import { FormSheet } from '@/components/layout'
 import { Notice, Sheet, Text, TextField } from '@/components/ui'
+import { OfficeExportRow } from '@/features/office-export/office-export-row'
 import { useWrite } from '@/lib/api'
 import { useForm } from '@/lib/form'
 import { today, useFormat } from '@/lib/i18n'
@@ -77,6 +78,7 @@ function ClosingSheet({ onClose }: Closes): ReactNode {
       onClose={onClose}
     >
       <Notice tone="waiting" message={t('owner.warning')} />
+      <OfficeExportRow />
       <TextField
         kind="name"
         label={t('owner.name')}

@@ -35,6 +35,11 @@ describe('readInvoiceQr', () => {
     expect(problems).toContainEqual({ field: 'net', code: 'foreign_currency' })
   })
 
+  it('passes on no character that cannot be stored', () => {
+    const { lines } = readInvoiceQr('{"vkntckn":"1","no":"A\0"}')
+    expect(lines).toMatchObject([{ number: 'A' }])
+  })
+
   it.skipIf(!existsSync(SAMPLES))('reads the sample payloads', () => {
     const samples = JSON.parse(readFileSync(SAMPLES, 'utf8'))
     for (const { raw } of samples.not_invoices) {

@@ -37,7 +37,8 @@ function totalsOf(shares: Array<RateShare>, total: string): Array<string> {
 export function readInvoiceQr(payload: string): ScannedInvoice | null {
   const members = new Map<string, string>()
   const byRate = new Map<string, RateShare>()
-  for (const [, name = '', rateText, text = ''] of payload.matchAll(PAIR)) {
+  const pairs = payload.replace(/[\p{Cc}\p{Surrogate}]/gu, ' ').matchAll(PAIR)
+  for (const [, name = '', rateText, text = ''] of pairs) {
     const key = name.toLowerCase()
     members.set(key, text.trim())
     if (key !== 'kdvmatrah' && key !== 'hesaplanankdv') continue

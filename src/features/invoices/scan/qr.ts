@@ -28,7 +28,7 @@ export async function invoicesIn(
       .raw()
       .toBuffer({ resolveWithObject: true })
     const pixels = { data, width: info.width, height: info.height }
-    const codes = await readBarcodes(pixels as never, { formats: ['QRCode'] })
+    const codes = await readBarcodes(pixels, { formats: ['QRCode'] })
     const invoices = codes.flatMap(({ text }) => readInvoiceQr(text) ?? [])
     if (invoices.length > 0) return invoices
   }
