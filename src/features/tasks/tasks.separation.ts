@@ -10,15 +10,13 @@ export default separationCases({
     await ok(owner.post(`/tasks/${task.id}/done`))
     return { task: task.id }
   },
-  routes: (id) => [
-    `GET /tasks?client_id=${id.client}`,
-    `GET /tasks/${id.task}`,
-    [
-      'POST /tasks',
-      { ...monthly, title: 'Bordro', client_id: id.client, assignee: id.staff },
-    ],
-    [`PATCH /tasks/${id.task}`, { client_id: id.client, assignee: id.staff }],
-    `POST /tasks/${id.task}/done`,
+  routes: ({ task, client }) => [
+    `GET /tasks?client_id=${client}`,
+    'GET /tasks',
+    `GET /tasks/${task}`,
+    ['POST /tasks', { ...monthly, title: 'Bordro', client_id: client }],
+    [`PATCH /tasks/${task}`, { day: 6, client_id: client }],
+    `POST /tasks/${task}/done`,
   ],
   tables: { recurring_tasks: 'staff', task_occurrences: 'staff' },
 })

@@ -1,0 +1,3 @@
+import { separationCases } from '#/testing/separation/cases'
+
+export default separationCases({ routes: () => ['GET /home'] })
