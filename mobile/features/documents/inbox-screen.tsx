@@ -5,8 +5,13 @@ import { listInbox } from '@portal/contract/documents'
 import { periodOf, shiftPeriod } from '@portal/domain/days'
 import { EmptyState, Row, Section, ShortcutGrid } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'
-import { ListDetail, TabScreen, useSelection } from '@/components/layout'
-import { Badge, IconButton } from '@/components/ui'
+import {
+  ListDetail,
+  TabScreen,
+  useIsWide,
+  useSelection,
+} from '@/components/layout'
+import { Badge, Button, IconButton } from '@/components/ui'
 import { usePagedRead } from '@/lib/api'
 import { today, useFormat } from '@/lib/i18n'
 import { ArchiveSheet } from './archive-sheet'
@@ -16,8 +21,52 @@ import { Thumbnail } from './thumbnail'
 import { WaitingFiles } from './waiting-files-screen'
 import type { ReactNode } from 'react'
 import type { InboxEntry } from '@portal/contract/documents'
+import type { Shortcut } from '@/components/data'
 
 const POLL_MS = 30_000
+
+const go = (href: string) => (): void => router.push(href)
+
+function Shortcuts({ onExport }: { onExport: () => void }): ReactNode {
+  const t = useDocumentsText()
+  const own: Array<Shortcut> = [
+    { icon: 'download-outline', label: t('archive.action'), onPress: onExport },
+    {
+      icon: 'trash-outline',
+      label: t('trash.title'),
+      onPress: go('/office/documents/trash'),
+    },
+  ]
+  // At a desk the board and the requests are in the rail.
+  return useIsWide() ? (
+    <View className="flex-row gap-2">
+      {own.map((shortcut) => (
+        <Button
+          key={shortcut.label}
+          variant="secondary"
+          size="small"
+          {...shortcut}
+        />
+      ))}
+    </View>
+  ) : (
+    <ShortcutGrid
+      items={[
+        {
+          icon: 'clipboard-outline',
+          label: t('inbox.board'),
+          onPress: go('/office/board'),
+        },
+        {
+          icon: 'paper-plane-outline',
+          label: t('inbox.requests'),
+          onPress: go('/office/requests'),
+        },
+        ...own,
+      ]}
+    />
+  )
+}
 
 function SenderRow({
   entry,
@@ -59,7 +108,6 @@ export function InboxScreen(): ReactNode {
     (id) => `/office/documents/inbox/${id}`,
   )
   const [exporting, setExporting] = useState(false)
-  const go = (href: string) => (): void => router.push(href)
 
   return (
     <ListDetail
@@ -87,30 +135,7 @@ export function InboxScreen(): ReactNode {
           extraData={selectedId}
           header={
             <View className="gap-5">
-              <ShortcutGrid
-                items={[
-                  {
-                    icon: 'grid-outline',
-                    label: t('inbox.board'),
-                    onPress: go('/office/board'),
-                  },
-                  {
-                    icon: 'paper-plane-outline',
-                    label: t('inbox.requests'),
-                    onPress: go('/office/requests'),
-                  },
-                  {
-                    icon: 'download-outline',
-                    label: t('archive.action'),
-                    onPress: () => setExporting(true),
-                  },
-                  {
-                    icon: 'trash-outline',
-                    label: t('trash.title'),
-                    onPress: go('/office/documents/trash'),
-                  },
-                ]}
-              />
+              <Shortcuts onExport={() => setExporting(true)} />
               <Section icon="file-tray-outline" title={t('inbox.heading')} />
             </View>
           }

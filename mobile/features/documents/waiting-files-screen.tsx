@@ -37,10 +37,17 @@ function DocumentTile({
       onPress={onPress}
       className="overflow-hidden rounded-control border border-line bg-paper web:hover:border-brand"
     >
-      <Thumbnail
-        document={document}
-        className="h-44 w-full rounded-none border-0 border-b"
-      />
+      <View>
+        <Thumbnail
+          document={document}
+          className="h-44 w-full rounded-none border-0 border-b"
+        />
+        <View className="absolute inset-x-2 bottom-2 flex-row flex-wrap gap-1">
+          {words.marks(document).map((mark) => (
+            <Badge key={mark.label} className="border" {...mark} />
+          ))}
+        </View>
+      </View>
       <View className="gap-0.5 px-3 py-2">
         <Text variant="label" numberOfLines={1}>
           {document.file_name}
@@ -48,11 +55,6 @@ function DocumentTile({
         <Text variant="small" tone="quiet" numberOfLines={1}>
           {words.filing(document)}
         </Text>
-      </View>
-      <View className="absolute inset-x-2 top-2 flex-row flex-wrap gap-1">
-        {words.marks(document).map((mark) => (
-          <Badge key={mark.label} className="border" {...mark} />
-        ))}
       </View>
     </Touchable>
   )

@@ -70,6 +70,9 @@ export const documents = pgTable(
     index('documents_not_accepted')
       .on(t.office_id, t.review, t.uploaded_at, t.id)
       .where(sql`review <> 'accepted'`),
+    index('documents_of_returns')
+      .on(t.office_id, t.uploaded_at, t.id)
+      .where(sql`origin = 'return'`),
     index('documents_unseen')
       .on(t.office_id, t.client_id)
       .where(sql`not seen_by_office and deleted_at is null`),

@@ -38,9 +38,8 @@ export async function matching(
     period ? eq(documents.period, period) : undefined,
     request_id ? eq(documents.request_id, request_id) : undefined,
     review && inReview[review],
-    of_returns === undefined
-      ? undefined
-      : sql`(origin = 'return') = ${of_returns}`,
+    of_returns === true ? sql`origin = 'return'` : undefined,
+    of_returns === false ? sql`origin <> 'return'` : undefined,
     filter.only_new ? notExportedBy(scope) : undefined,
     q ? await containsWords(scope, q, Boolean(clientId)) : undefined,
   )

@@ -118,13 +118,13 @@ test('a file that cannot be previewed is stored, and says why', async () => {
 })
 
 test('a thumbnail is there before the job has run', async () => {
-  const create = { width: 900, height: 1200, channels: 3, background: 'white' }
+  const create = { width: 900, height: 4000, channels: 3, background: 'white' }
   const bytes = await sharp({ create }).png().toBuffer()
   const { body } = await upload(login, { name: 'ekran.jpg', bytes })
   expect(body).toMatchObject({ file_name: 'ekran.png', preview: 'pending' })
   const thumbnail = await login.get(`/documents/${body.id}/thumbnail`)
   expect(await sharp(thumbnail.bytes).metadata()).toMatchObject({
-    width: 240,
-    height: 320,
+    width: 320,
+    height: 480,
   })
 })

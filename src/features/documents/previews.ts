@@ -55,12 +55,18 @@ function savePreview(
   })
 }
 
+function unlessLost(error: unknown): undefined {
+  if (!(error instanceof FileMissingError)) throw error
+}
+
 export const previewDocuments: Job<{ ids: Array<string> }> = {
   name: 'preview-documents',
   async run({ inScope, services }, { ids }) {
     for (const row of await inScope((scope) => findDocuments(scope, ids))) {
       if (row.preview !== 'pending') continue
-      await savePreview(inScope, row.id, await makePreview(services.files, row))
+      // A file that was withdrawn meanwhile must not hold up the others.
+      const preview = await makePreview(services.files, row).catch(unlessLost)
+      if (preview) await savePreview(inScope, row.id, preview)
     }
   },
 }
@@ -73,11 +79,8 @@ export async function thumbnailOf(
   if (row.preview === 'locked' || row.preview === 'damaged') {
     throw noPreview(row.preview)
   }
-  try {
-    return await files.read(thumbnailKey(row.file_key))
-  } catch (error) {
-    if (!(error instanceof FileMissingError)) throw error
-  }
+  const stored = await files.read(thumbnailKey(row.file_key)).catch(unlessLost)
+  if (stored) return stored
   const preview = await makePreview(files, row)
   if (preview.state !== 'read') throw noPreview(preview.state)
   return preview.thumbnail

@@ -39,7 +39,7 @@ async function storable(
   if (!kind) throw wrongFileKind(file.name).at('file')
   if (kind === 'pdf') return { staged: file, mime: 'application/pdf' }
   if (kind === 'heic') {
-    const jpeg = await heicToJpeg(file.path, file.name)
+    const jpeg = await heicToJpeg(file.path, file.name, file.checkAwaited)
     return { staged: await files.stage(jpeg), mime: 'image/jpeg' }
   }
   await refuseHugeImage(file.path, file)

@@ -23,6 +23,8 @@ export interface ReceivedFile extends StagedFile {
   name: string
   /** The first bytes, for `detectKind`. */
   head: Buffer
+  /** Throws if the sender has given up. They will send again, so slow work can be skipped. */
+  checkAwaited: () => void
 }
 
 interface FileRules<TForm> {
@@ -82,6 +84,10 @@ async function readParts(
   const fields = new Map<string, unknown>()
   let total = 0
 
+  function checkAwaited(): void {
+    if (request.socket.destroyed) throw unreadableRequest()
+  }
+
   async function stage(part: MultipartFile): Promise<ReceivedFile> {
     const name = cleanFileName((part.filename as string | undefined) ?? '')
     const tooMuch = (): Error =>
@@ -110,7 +116,7 @@ async function readParts(
       }
     }
     const staged = await store.stage(chunks())
-    return { ...staged, name, head }
+    return { ...staged, name, head, checkAwaited }
   }
 
   const parts = request.parts({

@@ -20,8 +20,9 @@ const inPreviewWorker = defineWorker<typeof preview>({
 export function heicToJpeg(
   source: Source,
   fileName: string,
+  atTurn?: () => void,
 ): Promise<Uint8Array> {
-  return inHeicWorker('convert', { source, fileName })
+  return inHeicWorker('convert', { source, fileName }, atTurn)
 }
 
 /** A thumbnail, with a PDF's page count and text, or the reason why there is none. */

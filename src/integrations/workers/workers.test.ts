@@ -54,6 +54,14 @@ test('a crash fails one call and not those that wait', async () => {
   expect(next.status).toBe('fulfilled')
 }, 60_000)
 
+test('a call that is no longer wanted at its turn is not run', async () => {
+  const run = worker('sample', 'caller.ts')
+  const giveUp = () => {
+    throw new Error('gone')
+  }
+  await expect(run('crash', undefined, giveUp)).rejects.toThrow('gone')
+})
+
 test('a built worker that hangs is killed and replaced', async () => {
   const run = worker('stuck', 'caller.js')
   await run('answer')

@@ -36,6 +36,8 @@ type Output<T> = T extends (input: never) => infer TOutput
 export type RunInWorker<TModule> = <TName extends keyof TModule & string>(
   name: TName,
   input: Input<TModule[TName]>,
+  /** Called when the wait is over. It throws if the result is no longer wanted. */
+  atTurn?: () => void,
 ) => Promise<Output<TModule[TName]>>
 
 function startPool(settings: WorkerSettings, processes: number): Tinypool {
@@ -88,8 +90,9 @@ export function defineWorker<TModule>(
   const inTurn = pLimit(processes)
   let pool: Tinypool | undefined
 
-  return (name, input) =>
+  return (name, input, atTurn) =>
     inTurn(async () => {
+      atTurn?.()
       pool ??= startPool(settings, processes)
       const deadline = new AbortController()
       const timer = setTimeout(() => deadline.abort(), timeoutMs)

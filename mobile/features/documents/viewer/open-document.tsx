@@ -7,6 +7,7 @@ import { printFile } from '@/lib/device/print-file'
 import { saveFile, shareFile } from '@/lib/device/share'
 import { useCommonText } from '@/lib/i18n'
 import { useHome, useRefresh } from '@/lib/session'
+import { cn } from '@/lib/theme/cn'
 import { dotted, useDocumentWords } from '../document-words'
 import { DetailsSheet } from './details-sheet'
 import { FilePreview } from './file-preview'
@@ -65,7 +66,7 @@ export function OpenDocument({
 
   const { id, file_name: name, mime, review, seen_by_office } = document
   const input = { params: { id } }
-  const bytes = useFile(getDocumentFile, input).data
+  const { data: bytes, isFetching } = useFile(getDocumentFile, input)
   const file = bytes && { name, mime, bytes }
   const print = file && (() => printFile(file))
 
@@ -78,6 +79,7 @@ export function OpenDocument({
   const footer = atOffice
     ? (review !== 'accepted' || document.deleted_at) && (
         <OfficeFooter
+          isOpening={isFetching}
           document={document}
           onDone={onDone}
           onReject={() => setSheet('reject')}
@@ -125,14 +127,16 @@ export function OpenDocument({
       }
     >
       <Remark document={document} />
-      <FilePreview
-        route={getDocumentFile}
-        input={input}
-        name={name}
-        mime={mime}
-        before={previous}
-        after={next}
-      />
+      <View className={cn('flex-1', isWide && '-mx-2')}>
+        <FilePreview
+          route={getDocumentFile}
+          input={input}
+          name={name}
+          mime={mime}
+          before={previous}
+          after={next}
+        />
+      </View>
       {sheet === 'details' && (
         <DetailsSheet
           document={document}

@@ -7,6 +7,7 @@ export interface Space {
   height: number
 }
 
+/** Also the room for a scroll bar. */
 const MARGIN = 12
 
 const desk: CSSProperties = {
@@ -14,13 +15,12 @@ const desk: CSSProperties = {
   inset: 0,
   display: 'flex',
   overflow: 'auto',
-  scrollbarGutter: 'stable',
   background: colors.quiet.tint,
 }
 
 const pile: CSSProperties = {
   margin: 'auto',
-  padding: MARGIN,
+  paddingBlock: MARGIN,
   display: 'grid',
   justifyItems: 'center',
   gap: MARGIN,
@@ -52,7 +52,7 @@ export function PaperDesk({
       // A screen under another one has no size.
       if (scroller.clientWidth === 0) return
       setSpace({
-        width: scroller.clientWidth - 2 * MARGIN,
+        width: scroller.offsetWidth - 2 * MARGIN,
         height: scroller.offsetHeight - 2 * MARGIN,
       })
     })

@@ -20,7 +20,12 @@ export function OfficeFooter({
   document: { id, review, deleted_at },
   onDone,
   onReject,
-}: FooterProps & { onReject: () => void }): ReactNode {
+  isOpening,
+}: FooterProps & {
+  onReject: () => void
+  /** So that a double tap does not accept the next file unseen. */
+  isOpening: boolean
+}): ReactNode {
   const t = useViewerText()
   const words = useDocumentsText()
   const accept = useAccept()
@@ -43,6 +48,7 @@ export function OfficeFooter({
       primary={{
         variant: isPending ? 'primary' : 'secondary',
         icon: 'checkmark',
+        disabled: isOpening,
         label: t('accept'),
         onPress: () => accept({ ids: [id] }, onDone),
       }}
