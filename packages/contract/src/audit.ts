@@ -13,7 +13,9 @@ const auditEvent = z.object({
   subject_name: z
     .string()
     .nullable()
-    .meta({ description: 'Of a document or a person that still exists' }),
+    .meta({
+      description: 'Of a file, person, task or invoice that still exists',
+    }),
   actor_id: z
     .string()
     .nullable()

@@ -18,7 +18,21 @@ const subjectName = sql<string | null>`case
     then (select d.file_name from documents d where d.id = audit_events.subject_id)
   when audit_events.subject in ('staff', 'login')
     then (select p.display_name from profiles p where p.id = audit_events.subject_id)
+  when audit_events.subject = 'task'
+    then (select t.title from recurring_tasks t where t.id = audit_events.subject_id)
+  when audit_events.subject = 'invoice'
+    then (select i.number from invoices i where i.id = audit_events.subject_id)
   end`
+
+/** Returns and requests have no name: they are told apart by kind and period. */
+const detail = sql<
+  AuditEvent['detail']
+>`nullif(coalesce(case audit_events.subject
+  when 'return' then (select jsonb_build_object('type', r.type, 'period', r.period)
+    from returns r where r.id = audit_events.subject_id)
+  when 'request' then (select jsonb_build_object('category', r.category, 'period', r.period)
+    from document_requests r where r.id = audit_events.subject_id)
+  end, '{}') || coalesce(audit_events.detail, '{}'), '{}')`
 
 const actorName = sql<string | null>`
   (select p.display_name from profiles p where p.id = audit_events.actor_id)`
@@ -39,6 +53,7 @@ export async function pageEvents(
   const rows = await db
     .select({
       ...getTableColumns(events),
+      detail,
       subject_name: subjectName,
       actor_name: actorName,
       client_name: clientName,

@@ -1,0 +1,4 @@
+import { ownerOnly } from '@/features/account/owner-only'
+import { AuditScreen } from '@/features/audit/audit-screen'
+
+export default ownerOnly(AuditScreen)

@@ -1,0 +1,68 @@
+import { taxTypeNames } from '@portal/contract/returns'
+import { Row } from '@/components/data'
+import { Badge, IconButton } from '@/components/ui'
+import { useCommonText, useFormat, useLanguage } from '@/lib/i18n'
+import { useAuditText } from './audit-text'
+import { factsOf } from './event-facts'
+import type { ReactNode } from 'react'
+import type { AuditEvent } from '@portal/contract/audit'
+import type { AuditAction } from '@portal/contract/enums'
+import type { IconName, Tone } from '@/components/ui'
+
+const looks: Record<AuditAction, [IconName, Tone]> = {
+  view: ['eye-outline', 'quiet'],
+  download: ['download-outline', 'quiet'],
+  export: ['share-outline', 'waiting'],
+  import: ['enter-outline', 'brand'],
+  create: ['add', 'good'],
+  update: ['create-outline', 'brand'],
+  delete: ['trash-outline', 'bad'],
+}
+
+const line = (...parts: Array<string | null | undefined>): string =>
+  parts.filter(Boolean).join(' · ')
+
+export function EventRow({
+  event,
+  onPerson,
+}: {
+  event: AuditEvent
+  /** Narrows the trail to this event's actor. */
+  onPerson?: () => void
+}): ReactNode {
+  const t = useAuditText()
+  const common = useCommonText()
+  const format = useFormat()
+  const language = useLanguage()
+  const { type, category, period, file_name, outcome } = factsOf(event)
+  const [icon, tone] = looks[event.action]
+  const name = event.actor_name
+  const who = line(name ?? t('nobody'), format.relativeInstant(event.at))
+  const what = line(
+    event.client_name,
+    event.subject_name ?? file_name,
+    type && taxTypeNames[type][language],
+    category && common(`category.${category}`),
+    period && format.period(period),
+  )
+  return (
+    <Row
+      icon={icon}
+      tone={tone}
+      title={`${t(`subject.${event.subject}`)} ${t(`action.${event.action}`)}`}
+      subtitle={`${who}\n${what}`.trim()}
+      badges={outcome && <Badge label={t(`outcome.${outcome}`)} />}
+      trailing={
+        name &&
+        onPerson && (
+          <IconButton
+            icon="funnel-outline"
+            tone="quiet"
+            label={t('onlyPerson', { name })}
+            onPress={onPerson}
+          />
+        )
+      }
+    />
+  )
+}
