@@ -27,10 +27,11 @@ export function AssignScreen(): ReactNode {
   const kept = new Set(client_ids)
   const lost = assigned.filter((each) => !kept.has(each)).length
   const changed = lost > 0 || client_ids.length !== assigned.length
-  useUnsavedChanges(changed && !assign.isPending)
+  useUnsavedChanges(changed)
 
   const save = (): Promise<void> =>
     assign.fire({ params: { id }, body: { client_ids } }, () => {
+      setPicked(undefined)
       goBack()
       toast.show(common('saved'))
     })
