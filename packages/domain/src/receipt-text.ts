@@ -68,7 +68,7 @@ export function readReceiptText(text: string): Array<InvoiceCells> {
     ...blankCells,
     number: number.toUpperCase(),
     date,
-    counterparty: printed[nameAt]?.trim() ?? '',
+    counterparty: printed[nameAt]?.replace(/[|_—~]/g, '').trim() ?? '',
   }
   const shares = grossByRate(lines)
   const itemsAddUp =
