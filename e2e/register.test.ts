@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises'
 import { expect, test } from 'vitest'
+import { sheetMediaTypes } from '@portal/contract/sheets'
 import { makeTaxNo } from '@portal/domain/tax-numbers'
 import { readSheets } from '#/integrations/sheets/read-sheets'
+import { writeSheet } from '#/integrations/sheets/write-sheet'
 import { createOffice } from '#/testing/builders'
 import { useServer } from '#/testing/use-server'
 import { useBrowser } from './support/use-browser'
@@ -57,7 +59,9 @@ test('acceptance check 1: an invalid tax number is rejected', async () => {
 
   await app.field('Tax number').fill('123 456 7890')
   await app.tap('Save')
-  await app.role('tab', 'Info').waitFor()
+  await app.tap('Send an invite')
+  await app.tap('Create the invite')
+  await app.see('The invite is ready')
   expect((await owner.get('/clients')).body.items).toMatchObject([
     { name: 'Kaya Gıda', tax_no: '1234567890' },
   ])
@@ -209,4 +213,56 @@ test('a list with unknown titles is matched by hand, previewed and imported', as
   await app.tap('Go to the register')
   await app.see(/Simplified$/)
   await app.see('Ada Yapı')
+})
+
+test('a 300-row list goes from file to invited clients in at most 12 taps', async () => {
+  const { owner } = await createOffice(server)
+  const addresses = Array.from(
+    { length: 300 },
+    (_, n) => `mukellef${n}@example.com`,
+  )
+  const buffer = await writeSheet('xlsx', {
+    name: 'Liste',
+    header: ['Uzun Ad', 'Vergi No', 'E-posta'],
+    rows: addresses.map((email, n) => [
+      `Mükellef ${n} Ltd. Şti.`,
+      makeTaxNo(n),
+      email,
+    ]),
+  })
+  const app = await browser.open({ as: owner, path: '/office' })
+  const taps = await app.countTaps(async () => {
+    await app.role('link', 'Clients').or(app.role('tab', 'Clients')).click()
+    await app.tap('Import')
+    await app.chooseFiles('Choose a file', {
+      name: 'liste.xlsx',
+      mimeType: sheetMediaTypes.xlsx,
+      buffer,
+    })
+    await app.tap('Import 300 clients')
+    await app.tap('Invite the clients')
+    await app.tap('Invite 300 clients')
+    await app.see('300 invites are ready')
+  })
+  expect(taps).toBeLessThanOrEqual(12)
+  const mail = await server.takeMail()
+  expect(mail.map(({ to }) => to).sort()).toEqual(addresses.sort())
+})
+
+test('the picker selects all that match, loaded or not, and keeps them across searches', async () => {
+  const office = await createOffice(server)
+  for (let n = 0; n < 60; n++) await office.addClient({ name: `Market ${n}` })
+  await office.addClient({ name: 'Zeytin Ltd.', book_type: 'simplified' })
+  const app = await browser.open({ as: office.owner, path: `${path}/invite` })
+  await app.tap('Select all (61)')
+  await app.see('0 selected')
+  await app.field(SEARCH).fill('market')
+  await app.tap('Select all (60)')
+  await app.tap(/^Market 0 /)
+  await app.see('59 selected')
+  await app.field(SEARCH).fill('')
+  await app.tap('Simplified')
+  await app.tap(/^Zeytin/)
+  await app.see('60 selected')
+  await app.expectAccessible()
 })

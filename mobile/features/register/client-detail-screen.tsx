@@ -1,15 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router'
-import { useState } from 'react'
 import { getClient } from '@portal/contract/clients'
-import { QueryState, ShortcutGrid } from '@/components/data'
+import { QueryState, Row, ShortcutGrid } from '@/components/data'
 import { StackScreen } from '@/components/layout'
 import { Tabs } from '@/components/ui'
 import { ClientAppointmentsPane } from '@/features/appointments/client-appointments-pane'
 import { useClientsText } from '@/features/clients/clients-text'
 import { ClientDocumentsPane } from '@/features/documents/client-documents-pane'
+import { ClientLoginsPane } from '@/features/invites/client-logins-pane'
+import { ClientReturnsPane } from '@/features/returns/client-returns-pane'
 import { openUploadSheet } from '@/features/uploads'
 import { useRead } from '@/lib/api'
 import { useCommonText } from '@/lib/i18n'
+import { AddedNotice } from './added-notice'
 import { ArchiveButton, ArchivedNotice } from './archive-controls'
 import { ClientInfo } from './client-info'
 import { useRegisterText } from './register-text'
@@ -56,16 +58,31 @@ function Actions({ client }: { client: Client }): ReactNode {
 }
 
 function Pane({ tab, client }: { tab: Tab; client: Client }): ReactNode {
+  const t = useRegisterText()
   switch (tab) {
     case 'info':
       return (
         <>
           <ClientInfo client={client} />
+          <ClientLoginsPane client={client} />
           {!client.archived && <ArchiveButton client={client} />}
         </>
       )
     case 'documents':
-      return <ClientDocumentsPane clientId={client.id} />
+      return (
+        <>
+          <Row
+            icon="paper-plane-outline"
+            title={t('requests')}
+            onPress={() =>
+              router.push(`/office/requests?client_id=${client.id}&state=all`)
+            }
+          />
+          <ClientDocumentsPane clientId={client.id} />
+        </>
+      )
+    case 'returns':
+      return <ClientReturnsPane clientId={client.id} />
     case 'appointments':
       return <ClientAppointmentsPane clientId={client.id} />
   }
@@ -77,8 +94,9 @@ export function ClientDetail({ id }: { id: string }): ReactNode {
   const common = useCommonText()
   const query = useRead(getClient, { params: { id } })
   const { data } = query
-  const asked = useLocalSearchParams<{ tab?: string }>().tab
-  const [tab, setTab] = useState(tabs.find((name) => name === asked) ?? 'info')
+  // In the address, so that it stays open from one client to the next.
+  const params = useLocalSearchParams<{ tab?: string; added?: string }>()
+  const tab = tabs.find((name) => name === params.tab) ?? 'info'
 
   return (
     <StackScreen
@@ -91,7 +109,16 @@ export function ClientDetail({ id }: { id: string }): ReactNode {
       <QueryState query={query}>
         {(client) => (
           <>
-            {client.archived && <ArchivedNotice client={client} />}
+            {client.archived ? (
+              <ArchivedNotice client={client} />
+            ) : (
+              params.added === id && (
+                <AddedNotice
+                  client={client}
+                  onDone={() => router.setParams({ added: undefined })}
+                />
+              )
+            )}
             <Actions client={client} />
             <Tabs
               label={t('tabs.label')}
@@ -100,7 +127,7 @@ export function ClientDetail({ id }: { id: string }): ReactNode {
                 label: t(`tabs.${value}`),
               }))}
               value={tab}
-              onChange={setTab}
+              onChange={(name) => router.setParams({ tab: name })}
               className="-mt-2"
             />
             <Pane tab={tab} client={client} />

@@ -98,6 +98,7 @@ export function RegisterScreen(): ReactNode {
                   {...shortcut}
                   icon="mail-outline"
                   label={t('invite')}
+                  accessibilityLabel={t('inviteMany')}
                   disabled={isEmpty}
                   onPress={() => router.push('/office/clients/invite')}
                 />

@@ -8,6 +8,11 @@ export const useRegisterText = defineText('register', {
     add: 'Add client',
     import: 'Import',
     invite: 'Invite',
+    inviteMany: 'Invite clients',
+    added: 'Client added',
+    addedHint: 'Once invited, they can send their documents from the app.',
+    sendInvite: 'Send an invite',
+    requests: 'Document requests',
     export: 'Export',
     choose: 'Choose a client to see their details.',
     empty:
@@ -66,6 +71,11 @@ export const useRegisterText = defineText('register', {
     add: 'Mükellef ekle',
     import: 'İçe aktar',
     invite: 'Davet et',
+    inviteMany: 'Toplu davet et',
+    added: 'Mükellef eklendi',
+    addedHint: 'Davet ederseniz evraklarını uygulamadan gönderebilir.',
+    sendInvite: 'Davet gönder',
+    requests: 'Evrak talepleri',
     export: 'Dışa aktar',
     choose: 'Bilgilerini görmek için bir mükellef seçin.',
     empty:

@@ -4,7 +4,6 @@ export const useFormText = defineText('clientForm', {
   en: {
     newTitle: 'New client',
     editTitle: 'Edit client',
-    added: 'Client added',
     identity: 'Identity',
     personName: 'Full name',
     digits: '{{count}} digits',
@@ -30,7 +29,6 @@ export const useFormText = defineText('clientForm', {
   tr: {
     newTitle: 'Yeni mükellef',
     editTitle: 'Mükellefi düzenle',
-    added: 'Mükellef eklendi',
     identity: 'Kimlik',
     personName: 'Ad soyad',
     digits: '{{count}} hane',

@@ -5,7 +5,6 @@ import { createClient } from '@portal/contract/clients'
 import { periodOf } from '@portal/domain/days'
 import { FormScreen, useIsWide } from '@/components/layout'
 import { useWrite } from '@/lib/api'
-import { toast } from '@/lib/feedback'
 import { useForm } from '@/lib/form'
 import { today } from '@/lib/i18n'
 import { ClientFormFields } from './client-form-fields'
@@ -25,9 +24,8 @@ export function NewClientScreen(): ReactNode {
     toInput,
     async onSubmit(body) {
       const { id } = await create.run({ body })
-      toast.show(t('added'))
-      if (isWide) router.dismissTo(`/office/clients?selected=${id}`)
-      else router.replace(`/office/clients/${id}`)
+      if (isWide) router.dismissTo(`/office/clients?selected=${id}&added=${id}`)
+      else router.replace(`/office/clients/${id}?added=${id}`)
     },
   })
 
