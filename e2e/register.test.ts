@@ -265,4 +265,6 @@ test('the picker selects all that match, loaded or not, and keeps them across se
   await app.tap(/^Zeytin/)
   await app.see('60 selected')
   await app.expectAccessible()
+  await app.tap('Clear the selection')
+  await app.see('0 selected')
 })

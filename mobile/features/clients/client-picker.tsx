@@ -2,7 +2,7 @@ import { useMemo } from 'react'
 import { View } from 'react-native'
 import { listClientIds, listClients } from '@portal/contract/clients'
 import { PagedList } from '@/components/data/paged-list'
-import { Checkbox, Text } from '@/components/ui'
+import { Checkbox, IconButton, Text } from '@/components/ui'
 import { usePagedRead, useRead } from '@/lib/api'
 import { ClientRow } from './client-row'
 import { ClientSearchBar } from './client-search-bar'
@@ -52,7 +52,7 @@ export function ClientPicker({
       header={
         <>
           {header}
-          <ClientSearchBar search={search} />
+          <ClientSearchBar search={search} withArchive />
           <View className="-my-1 flex-row items-center justify-between gap-3 px-[17px]">
             <Checkbox
               label={
@@ -68,7 +68,7 @@ export function ClientPicker({
                 matching.isPlaceholderData
               }
               onChange={(on) => choose(ids, on)}
-              className="shrink"
+              className="flex-1"
             />
             <Text
               aria-live="polite"
@@ -77,6 +77,15 @@ export function ClientPicker({
             >
               {t('selected', { count: chosen.size })}
             </Text>
+            {chosen.size > chosenHere && (
+              <IconButton
+                icon="close"
+                tone="quiet"
+                label={t('clearSelection')}
+                className="-mx-3"
+                onPress={() => onChange([])}
+              />
+            )}
           </View>
         </>
       }

@@ -24,6 +24,7 @@ export const useClientsText = defineText('clients', {
     selectAll: 'Select all',
     selectAllOf: 'Select all ({{count}})',
     selected: '{{count}} selected',
+    clearSelection: 'Clear the selection',
     chooseClient: 'Choose a client',
   },
   tr: {
@@ -49,6 +50,7 @@ export const useClientsText = defineText('clients', {
     selectAll: 'Tümünü seç',
     selectAllOf: 'Tümünü seç ({{count}})',
     selected: '{{count}} seçili',
+    clearSelection: 'Seçimi temizle',
     chooseClient: 'Mükellef seçin',
   },
 })

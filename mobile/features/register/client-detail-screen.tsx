@@ -11,6 +11,7 @@ import { ClientReturnsPane } from '@/features/returns/client-returns-pane'
 import { openUploadSheet } from '@/features/uploads'
 import { useRead } from '@/lib/api'
 import { useCommonText } from '@/lib/i18n'
+import { useProfile } from '@/lib/session'
 import { AddedNotice } from './added-notice'
 import { ArchiveButton, ArchivedNotice } from './archive-controls'
 import { ClientInfo } from './client-info'
@@ -59,12 +60,22 @@ function Actions({ client }: { client: Client }): ReactNode {
 
 function Pane({ tab, client }: { tab: Tab; client: Client }): ReactNode {
   const t = useRegisterText()
+  const isOwner = useProfile().role === 'owner'
   switch (tab) {
     case 'info':
       return (
         <>
           <ClientInfo client={client} />
           <ClientLoginsPane client={client} />
+          {isOwner && (
+            <Row
+              icon="shield-checkmark-outline"
+              title={t('history')}
+              onPress={() =>
+                router.push(`/office/audit?client_id=${client.id}`)
+              }
+            />
+          )}
           {!client.archived && <ArchiveButton client={client} />}
         </>
       )

@@ -90,7 +90,10 @@ export function ClientInfo({ client }: { client: Client }): ReactNode {
     <>
       <Section icon="document-text-outline" title={t('taxDetails')}>
         <Card className="gap-6">
-          {lineOf('name')}
+          <LabelValue
+            label={t(client.kind === 'person' ? 'personName' : 'field.name')}
+            value={client.name}
+          />
           {client.national_id && lineOf('national_id')}
           {client.tax_no && lineOf('tax_no')}
           {lineOf('tax_office')}

@@ -17,11 +17,6 @@ export type OfficerRole = (typeof officerRoles)[number]
 export const MAX_OFFICERS = 100
 const SHARE_STEPS = 10_000
 
-export const taxNoInvalid: Phrase = {
-  en: 'tax number invalid',
-  tr: 'vergi numarası geçersiz',
-}
-
 const line = (max: number): z.ZodString =>
   text(max).overwrite((value) =>
     value.replace(/[\s\p{Control}]+/gu, ' ').trim(),
@@ -74,7 +69,12 @@ export const clientFields = z.object({
   name: line(300).min(1),
   kind: z.enum(clientKinds),
   tax_office: clearable(line(100)),
-  tax_no: clearable(code.refine(isTaxNo, says(taxNoInvalid))),
+  tax_no: clearable(
+    code.refine(
+      isTaxNo,
+      says({ en: 'tax number invalid', tr: 'vergi numarası geçersiz' }),
+    ),
+  ),
   national_id: clearable(
     code.refine(
       isNationalId,

@@ -26,7 +26,7 @@ export const importFields = [
 ] as const
 export type ImportField = (typeof importFields)[number]
 
-export const importForm = z.object({
+const importForm = z.object({
   columns: z
     .string()
     .transform((list) => list.split(',').map((field) => field.trim() || null))
@@ -83,6 +83,9 @@ const importResult = z.object({
   unchanged: z.number(),
   errors: z.array(z.object({ row: z.number(), message: z.string() })),
   columns: z.array(importColumn),
+  unread_sheets: z
+    .number()
+    .meta({ description: "The workbook's other tabs that have rows" }),
   rows: z.array(importRow),
 })
 export type ImportResult = z.infer<typeof importResult>

@@ -7,7 +7,7 @@ import { refusal } from './refusal'
 import { OFFICE, SIGNED_IN, route } from './route'
 import { sheetFormat, sheetMediaTypes } from './sheets'
 
-export const clientSummary = z.object({
+const clientSummary = z.object({
   id: z.string(),
   office_id: z.string(),
   name: z.string(),

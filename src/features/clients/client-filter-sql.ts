@@ -27,7 +27,7 @@ const conditions = {
   patterns: (value) => sql`${names} like all (${value}::text[])`,
 } satisfies Record<string, (value: SQLWrapper) => SQL>
 
-export type ConditionName = keyof typeof conditions
+type ConditionName = keyof typeof conditions
 type ConditionValues = Partial<Record<ConditionName, unknown>>
 
 const containing = (word: string): string =>

@@ -44,7 +44,7 @@ export function ClientFormFields({
         <TextField
           {...form.field('name')}
           kind="name"
-          label={isPerson ? t('personName') : register('field.name')}
+          label={register(isPerson ? 'personName' : 'field.name')}
         />
         <Grid columns={1} wideColumns={2}>
           {isPerson && <TaxNumberField form={form} name="national_id" />}

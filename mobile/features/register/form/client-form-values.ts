@@ -4,7 +4,7 @@ import type { Client } from '@portal/contract/clients'
 import type { BookType, ClientKind } from '@portal/contract/enums'
 import type { Period } from '@portal/domain/days'
 
-export interface OfficerFormValues {
+interface OfficerFormValues {
   full_name: string
   role: OfficerRole
   share_pct: string

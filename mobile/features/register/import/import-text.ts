@@ -26,6 +26,8 @@ export const useImportText = defineText('clientImport', {
     example: 'For example: {{sample}}',
     skip: 'Do not import',
     skipped: 'Columns left out: {{titles}}',
+    otherSheets:
+      'Only one tab of this workbook is read. If the others hold clients too, save each as a file of its own.',
     changeColumns: 'Change',
     changeColumnsLabel: 'Change the columns',
     defaults: 'For new clients, where the file does not say',
@@ -88,6 +90,8 @@ export const useImportText = defineText('clientImport', {
     example: 'Örnek: {{sample}}',
     skip: 'Aktarılmasın',
     skipped: 'Aktarılmayan sütunlar: {{titles}}',
+    otherSheets:
+      'Bu çalışma kitabının yalnızca bir sayfası okunuyor. Diğer sayfalarda da mükellef varsa her birini ayrı dosya olarak kaydedin.',
     changeColumns: 'Değiştir',
     changeColumnsLabel: 'Sütunları değiştir',
     defaults: 'Yeni mükellefler için, dosyada yazmıyorsa',

@@ -3,7 +3,14 @@ import { View } from 'react-native'
 import { importStatuses } from '@portal/contract/client-import'
 import { bookTypes } from '@portal/contract/enums'
 import { Card, Grid } from '@/components/data'
-import { Button, Chips, PeriodField, Select, Text } from '@/components/ui'
+import {
+  Button,
+  Chips,
+  Notice,
+  PeriodField,
+  Select,
+  Text,
+} from '@/components/ui'
 import { useCommonText } from '@/lib/i18n'
 import { useFormText } from '../form/form-text'
 import { useRegisterText } from '../register-text'
@@ -79,6 +86,9 @@ export function PreviewStep({ flow, result }: PreviewStepProps): ReactNode {
       rows={rowsThatAre(shown)}
       header={
         <>
+          {result.unread_sheets > 0 && (
+            <Notice tone="waiting" message={t('otherSheets')} />
+          )}
           {result.created > 0 && <Defaults flow={flow} result={result} />}
           {skipped.length > 0 && (
             <View className="flex-row items-center gap-2">

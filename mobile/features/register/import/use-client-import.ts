@@ -14,7 +14,7 @@ import type {
 } from '@portal/contract/client-import'
 import type { LocalFile } from '@/lib/device/local-file'
 
-export type ImportDefaults = Required<Omit<ImportOptions, 'columns'>>
+type ImportDefaults = Required<Omit<ImportOptions, 'columns'>>
 
 export const importSteps = ['file', 'columns', 'preview', 'result'] as const
 export type ImportStep = (typeof importSteps)[number]

@@ -16,6 +16,7 @@ import type { ListedClient } from './read-row'
 export interface ClientList {
   columns: Array<ImportColumn>
   clients: Array<ListedClient>
+  unreadSheets: number
 }
 
 export async function readClientList(input: {
@@ -33,7 +34,11 @@ export async function readClientList(input: {
     cells.some((cell, index) => cell && columns[index]?.field),
   )
   if (filled.length === 0) throw noClientRows()
-  return { columns, clients: filled.map((row) => readRow(row, columns)) }
+  return {
+    columns,
+    clients: filled.map((row) => readRow(row, columns)),
+    unreadSheets: sheets.length - 1,
+  }
 }
 
 export function writeClientList(input: {

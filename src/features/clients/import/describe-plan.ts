@@ -1,11 +1,11 @@
 import { cellWriters } from './client-cells'
 import type {
-  ImportColumn,
   ImportResult,
   ImportRow,
   ImportStatus,
 } from '@portal/contract/client-import'
 import type { Language } from '@portal/contract/phrase'
+import type { ClientList } from './client-list.worker'
 import type { PlannedRow } from './plan-import'
 
 function describeRow(planned: PlannedRow, language: Language): ImportRow {
@@ -32,7 +32,7 @@ function describeRow(planned: PlannedRow, language: Language): ImportRow {
 
 export function describePlan(
   plan: Array<PlannedRow>,
-  columns: Array<ImportColumn>,
+  { columns, unreadSheets }: ClientList,
   language: Language,
 ): ImportResult {
   const rows = plan.map((planned) => describeRow(planned, language))
@@ -46,6 +46,7 @@ export function describePlan(
       message ? [{ row, message }] : [],
     ),
     columns,
+    unread_sheets: unreadSheets,
     rows,
   }
 }

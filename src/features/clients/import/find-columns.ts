@@ -5,13 +5,15 @@ import type { SheetRow } from '#/integrations/sheets/sheet-rows'
 
 type Fields = Array<ImportField | null>
 
-export interface Layout {
+interface Layout {
   columns: Array<ImportColumn>
   /** The rows below the header. */
   rows: Array<SheetRow>
 }
 
 const SHORT_NAME_TITLES = ['kisaad', 'kisaadi', 'kisaunvan', 'shortname']
+/** A number column and one more. A lone "Vergi No" may be a label on a cover sheet. */
+const CONVINCING_SCORE = 3
 const SHOWN_LENGTH = 80
 
 const fieldNamed = meaningIn(columnWords)
@@ -52,8 +54,9 @@ function findHeader(sheets: Array<Array<SheetRow>>): Header {
         new Set(fields.filter(Boolean)).size + Number(hasNumberColumn(fields))
       if (score > bestScore) [best, bestScore] = [{ sheet, index }, score]
     }
-    if (best) return best
+    if (bestScore >= CONVINCING_SCORE) break
   }
+  if (best) return best
   const [sheet = []] = sheets
   const top = sheet.slice(0, HEADING_ROWS)
   const above = top.slice(

@@ -53,7 +53,7 @@ export function serveClientLists(
       maxFileBytes: sheetLimits.bytes,
     }
     return withFile(request, rules, async ({ path }, options) => {
-      const { columns, clients } = await inWorker('readClientList', {
+      const list = await inWorker('readClientList', {
         path,
         columns: options.columns,
       })
@@ -61,7 +61,7 @@ export function serveClientLists(
         ? [inScope, previewImport]
         : [once, runImport]
       return transaction(async (scope) =>
-        describePlan(await work(scope, clients, options), columns, language),
+        describePlan(await work(scope, list.clients, options), list, language),
       )
     })
   })

@@ -1,9 +1,9 @@
 import { existsSync, readFileSync } from 'node:fs'
 import { describe, expect, test } from 'vitest'
+import writeExcelFile from 'write-excel-file/node'
 import { makeTaxNo } from '@portal/domain/tax-numbers'
-import { readSheets } from '#/integrations/sheets/read-sheets'
 import { createOffice } from '#/testing/builders'
-import { formOf } from '#/testing/http-caller'
+import { registerOf, sendList } from '#/testing/client-lists'
 import { useServer } from '#/testing/use-server'
 
 const server = await useServer()
@@ -11,31 +11,17 @@ const SAMPLES = '../shared/samples/register'
 const [A, B, C] = [1, 2, 3].map(makeTaxNo)
 const TCKN = '10000000146'
 
-const send = (caller, file, { dryRun = false, ...fields } = {}) =>
-  caller.post(
-    `/clients/import?dry_run=${dryRun}`,
-    formOf(fields, ['liste', Array.isArray(file) ? file.join('\r\n') : file]),
-  )
-
-async function register(caller) {
-  const { body } = await caller.get('/clients')
-  const replies = await Promise.all(
-    body.items.map(({ id }) => caller.get(`/clients/${id}`)),
-  )
-  return replies.map((reply) => reply.body)
-}
-
 describe.skipIf(!existsSync(SAMPLES))('the sample lists', () => {
   test.each(['luca-style.xlsx', 'turkish-excel.csv'])('%s', async (name) => {
     const expected = JSON.parse(
       readFileSync(`${SAMPLES}/expected.json`, 'utf8'),
     )[name]
     const { owner } = await createOffice(server)
-    const { body } = await send(owner, readFileSync(`${SAMPLES}/${name}`))
+    const { body } = await sendList(owner, readFileSync(`${SAMPLES}/${name}`))
     expect(
       Object.fromEntries(body.errors.map(({ row, message }) => [row, message])),
     ).toEqual(expected.errors)
-    const clients = await register(owner)
+    const clients = await registerOf(owner)
     expect(clients).toHaveLength(expected.clients.length)
     for (const client of expected.clients) {
       expect(clients).toContainEqual(
@@ -60,7 +46,7 @@ describe('importing', () => {
 
   test('a preview says what would happen and saves nothing', async () => {
     const { owner } = await createOffice(server)
-    const { body } = await send(owner, list, { dryRun: true })
+    const { body } = await sendList(owner, list, { dry_run: 'true' })
     expect(body).toMatchObject({ created: 2, updated: 0 })
     expect(body.rows).toMatchObject([
       {
@@ -82,41 +68,44 @@ describe('importing', () => {
       { row: 8, message: 'same number as row 4' },
       { row: 9, message: 'no name' },
     ])
-    expect(await register(owner)).toEqual([])
+    expect(await registerOf(owner)).toEqual([])
   })
 
   test('defaults fill new clients, and a second run changes nothing', async () => {
     const { owner } = await createOffice(server)
-    await send(owner, list, {
+    await sendList(owner, list, {
       person_book_type: 'simplified',
       track_from: '2026-06',
     })
-    const clients = await register(owner)
+    const clients = await registerOf(owner)
     expect(clients).toMatchObject([
       { name: 'Ada', book_type: 'balance_sheet', track_from: '2026-06' },
       { name: 'Gül', book_type: 'simplified' },
     ])
-    const again = await send(owner, list, {
+    const again = await sendList(owner, list, {
       company_book_type: 'none',
       track_from: '2025-01',
     })
     expect(again.body).toMatchObject({ created: 0, updated: 0, unchanged: 2 })
-    expect(await register(owner)).toEqual(clients)
+    expect(await registerOf(owner)).toEqual(clients)
   })
 
   test('the same list twice at once adds its clients once', async () => {
     const { owner } = await createOffice(server)
-    const replies = await Promise.all([send(owner, list), send(owner, list)])
+    const replies = await Promise.all([
+      sendList(owner, list),
+      sendList(owner, list),
+    ])
     expect(replies.map(({ body }) => body.created).sort()).toEqual([0, 2])
   })
 
   test('a filled cell updates and a blank one erases nothing', async () => {
     const { owner } = await createOffice(server)
-    await send(owner, [
+    await sendList(owner, [
       'Ünvan;VKN;Telefon;E-posta;Ortaklar;Yöneticiler;Not',
       `Ada;${A};0212 000 00 00;a@example.com;Can %100;Ece;Eski`,
     ])
-    const { body } = await send(owner, [
+    const { body } = await sendList(owner, [
       'VKN;Telefon;E-posta;Ortaklar',
       `${A};;b@example.com;Efe %50`,
     ])
@@ -124,7 +113,7 @@ describe('importing', () => {
       { field: 'email', from: 'a@example.com', to: 'b@example.com' },
       { field: 'partners', from: 'Can %100', to: 'Efe %50' },
     ])
-    expect(await register(owner)).toMatchObject([
+    expect(await registerOf(owner)).toMatchObject([
       {
         name: 'Ada',
         phone: '0212 000 00 00',
@@ -145,7 +134,7 @@ describe('importing', () => {
       national_id: TCKN,
     })
     await office.addClient({ name: 'Can', kind: 'person', tax_no: B })
-    const { body } = await send(office.owner, [
+    const { body } = await sendList(office.owner, [
       'Ad;VKN;TCKN',
       `X;${C};${TCKN}`,
       `Y;${B};${TCKN}`,
@@ -171,7 +160,7 @@ describe('importing', () => {
       phone: '0212 999 99 99',
     })
     const staff = await office.addStaff()
-    const { body } = await send(staff, [
+    const { body } = await sendList(staff, [
       'Ünvan;VKN;Ortaklar',
       `Deneme;${A};`,
       `Yeni;${B};Can`,
@@ -182,7 +171,7 @@ describe('importing', () => {
     expect(JSON.stringify(body)).not.toMatch(
       new RegExp(`Gizli|999 99|${hidden.id}`),
     )
-    expect(await register(staff)).toMatchObject([
+    expect(await registerOf(staff)).toMatchObject([
       { name: 'Yeni', officers: [{ full_name: 'Can' }] },
     ])
     expect((await office.owner.get(`/clients/${hidden.id}`)).body.name).toBe(
@@ -193,16 +182,16 @@ describe('importing', () => {
   test('unknown columns are offered for matching by hand', async () => {
     const { owner } = await createOffice(server)
     const file = ['Sıra;Kim;Kod', `1;Ada\0;${A}`, '2;;']
-    const refused = await send(owner, file)
+    const refused = await sendList(owner, file)
     expect(refused.status).toBe(422)
     expect(refused.body.columns[2]).toEqual({
       title: 'Kod',
       sample: A,
       field: null,
     })
-    const matched = await send(owner, file, { columns: ',name,tax_no' })
+    const matched = await sendList(owner, file, { columns: ',name,tax_no' })
     expect(matched.body).toMatchObject({ created: 1, errors: [] })
-    expect((await send(owner, file, { columns: 'role' })).status).toBe(422)
+    expect((await sendList(owner, file, { columns: 'role' })).status).toBe(422)
   })
 
   test(
@@ -215,15 +204,34 @@ describe('importing', () => {
         ...Array.from({ length: count }, (_, n) => `M ${n};${makeTaxNo(n)}`),
       ]
       expect(
-        (await send(owner, rows(20_000), { dryRun: true })).body.created,
+        (await sendList(owner, rows(20_000), { dry_run: 'true' })).body.created,
       ).toBe(20_000)
-      expect((await send(owner, rows(20_001))).status).toBe(413)
+      expect((await sendList(owner, rows(20_001))).status).toBe(413)
     },
   )
 
+  test('says when a workbook has further tabs', async () => {
+    const { owner } = await createOffice(server)
+    const tab = (sheet, number) => ({
+      sheet,
+      data: [
+        ['Ünvan', 'VKN'],
+        [sheet, number],
+      ],
+    })
+    const file = await writeExcelFile([
+      tab('Şirketler', A),
+      tab('Şahıslar', B),
+    ]).toBuffer()
+    expect((await sendList(owner, file)).body).toMatchObject({
+      created: 1,
+      unread_sheets: 1,
+    })
+  })
+
   test('an old workbook is told to be saved as xlsx', async () => {
     const { owner } = await createOffice(server)
-    const { status, body } = await send(
+    const { status, body } = await sendList(
       owner,
       Buffer.from('d0cf11e0a1b11ae1', 'hex'),
     )
@@ -231,79 +239,5 @@ describe('importing', () => {
       415,
       expect.stringContaining('.xlsx'),
     ])
-  })
-})
-
-describe.each(['csv', 'xlsx'])('exporting as %s', (format) => {
-  const awkward = [
-    {
-      name: '=HYPERLINK("x"); Işık',
-      tax_no: '0012345672',
-      tax_office: 'Şişli',
-      nace_code: '10.11.01',
-      book_type: 'none',
-      phone: '+90 532 000 00 01',
-      email: 'a@example.com',
-      notes: '- ilk satır\n- ikinci, "son"',
-      track_from: '2026-03',
-      officers: [
-        { full_name: 'Ali Ak', role: 'partner', share_pct: 33.3333 },
-        { full_name: 'Gül Ak', role: 'partner' },
-        { full_name: 'Ali Ak', role: 'manager' },
-      ],
-    },
-    { name: 'Çağrı', national_id: TCKN, tax_no: A, book_type: 'simplified' },
-  ]
-  const withoutIds = (clients) =>
-    JSON.stringify(clients, (key, value) =>
-      ['id', 'office_id'].includes(key) ? undefined : value,
-    )
-
-  test.each(['tr', 'en'])(
-    'in %s imports back unchanged, also into another office',
-    async (language) => {
-      const { owner } = await createOffice(server)
-      for (const client of awkward) await owner.post('/clients', client)
-      const { bytes } = await owner.get(`/clients/export?format=${format}`, {
-        'accept-language': language,
-      })
-      expect((await send(owner, bytes)).body).toMatchObject({
-        created: 0,
-        updated: 0,
-        unchanged: 2,
-        errors: [],
-      })
-
-      const other = await createOffice(server)
-      await send(other.owner, bytes)
-      expect(withoutIds(await register(other.owner))).toBe(
-        withoutIds(await register(owner)),
-      )
-    },
-  )
-
-  test("holds only the caller's clients that match the filter", async () => {
-    const office = await createOffice(server)
-    const [ada, can] = [
-      await office.addClient({ name: 'Ada' }),
-      await office.addClient({ name: 'Can' }),
-    ]
-    await office.addClient({ name: 'Ada Gizli' })
-    const staff = await office.addStaff([ada, can])
-    const [rows] = await readSheets(
-      (await staff.get(`/clients/export?format=${format}&q=ada`)).bytes,
-    )
-    expect(rows.map(({ cells }) => cells[0])).toEqual(['Name', 'Ada'])
-  })
-
-  test('the template is a header that the import knows', async () => {
-    const { owner } = await createOffice(server)
-    const [[header, ...rest]] = await readSheets(
-      (await owner.get(`/clients/import/template?format=${format}`)).bytes,
-    )
-    expect(rest).toEqual([])
-    const { body } = await send(owner, [header.cells.join(';'), `Ada;;;${A}`])
-    expect(body.created).toBe(1)
-    expect(body.columns.filter(({ field }) => !field)).toEqual([])
   })
 })

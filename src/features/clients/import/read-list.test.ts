@@ -39,10 +39,9 @@ describe('finding the columns', () => {
   })
 
   it('takes the tab that has a header', () => {
-    expect(fieldsOf(sheet('Rapor', '2027'), sheet('Ünvan|Vergi No'))).toEqual([
-      'name',
-      'tax_no',
-    ])
+    expect(
+      fieldsOf(sheet('Rapor', 'Vergi No|1234567890'), sheet('Ünvan|Vergi No')),
+    ).toEqual(['name', 'tax_no'])
   })
 
   it('skips a header that is repeated', () => {
