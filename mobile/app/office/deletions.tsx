@@ -1,1 +1,4 @@
-export { DeletionsScreen as default } from '@/features/deletion/deletions-screen'
+import { ownerOnly } from '@/features/account/owner-only'
+import { DeletionsScreen } from '@/features/deletion/deletions-screen'
+
+export default ownerOnly(DeletionsScreen)

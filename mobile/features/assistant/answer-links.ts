@@ -18,9 +18,9 @@ export function addressOf(
   const isClient = home === '/client'
   switch (opens) {
     case 'request':
-      return isClient ? home : `${home}/requests/${id}`
+      return `${home}/requests/${id}`
     case 'requests':
-      return isClient ? home : withQuery(`${home}/requests`, { client_id })
+      return withQuery(`${home}/requests`, { client_id })
     case 'returns':
       return isClient || !client_id
         ? withQuery(`${home}/returns`, { id })

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { ApiError } from '@portal/api-client'
 import { MAX_SCANNED_FILES } from '@portal/contract/invoices'
 import { tooManyFiles } from '@portal/contract/upload-refusals'
 import { StackScreen } from '@/components/layout'
@@ -15,6 +16,7 @@ import { Thread } from './thread'
 import { useChat } from './use-chat'
 import type { ReactNode } from 'react'
 import type { LocalFile } from '@/lib/device/local-file'
+import type { Outgoing } from './use-chat'
 
 export function AssistantScreen(): ReactNode {
   const t = useAssistantText()
@@ -46,6 +48,11 @@ export function AssistantScreen(): ReactNode {
     }
   }
 
+  function retry(message: Outgoing): void {
+    if (message.text === text) void sendTyped()
+    else ask(message.text, message.files)
+  }
+
   const isDropping = useDroppedFiles(scan, isOffice)
   useUnsavedChanges(text.trim().includes('\n'))
 
@@ -58,12 +65,12 @@ export function AssistantScreen(): ReactNode {
         <>
           {failed && (
             <Notice tone="bad" message={errorMessage(failed.error)}>
-              {failed.message.text !== text && (
+              {failed.error instanceof ApiError && failed.error.retryable && (
                 <Button
                   variant="secondary"
                   size="small"
                   label={common('retry')}
-                  onPress={() => ask(failed.message.text, failed.message.files)}
+                  onPress={() => retry(failed.message)}
                 />
               )}
             </Notice>

@@ -9,6 +9,9 @@ import type { TextInputKeyPressEvent } from 'react-native'
 
 const MAX_ROWS = 5
 const PADDING = 24
+const MAX_HEIGHT = MAX_ROWS * typeScale.input[1] + PADDING
+/** A browser's text area does not grow by itself, so its wrapping is estimated. */
+const ROW_LENGTH = { phone: 26, desk: 64 }
 
 interface ComposerProps {
   text: string
@@ -30,8 +33,11 @@ export function Composer({
   const common = useCommonText()
   const atDesk = useIsWide() && Platform.OS === 'web'
   const canSend = text.trim() !== '' && !busy
-  const rows = text.split('\n', MAX_ROWS).length
-  const height = rows * typeScale.input[1] + PADDING
+  const rowLength = ROW_LENGTH[atDesk ? 'desk' : 'phone']
+  const rows = text
+    .split('\n', MAX_ROWS)
+    .reduce((sum, line) => sum + (Math.ceil(line.length / rowLength) || 1), 0)
+  const height = Math.min(rows * typeScale.input[1] + PADDING, MAX_HEIGHT)
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
     const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent
@@ -55,7 +61,11 @@ export function Composer({
         hideLabel
         multiline
         className="flex-1"
-        style={{ minHeight: height, height }}
+        style={
+          Platform.OS === 'web'
+            ? { minHeight: 0, height }
+            : { minHeight: 0, maxHeight: MAX_HEIGHT }
+        }
         label={t('message')}
         placeholder={t(onAttach ? 'placeholder.office' : 'placeholder.client')}
         value={text}

@@ -7,7 +7,7 @@ import type { LocalFile } from '@/lib/device/local-file'
 
 const PAGE = 20
 
-interface Outgoing {
+export interface Outgoing {
   text: string
   files?: Array<LocalFile>
 }

@@ -8,15 +8,15 @@ import type { Findings, Question } from './answer'
 const howTo = {
   anyClient: {
     en: 'Open the client, choose Documents, then Certificates. Open the tax certificate and press Download. Name a client and I will find it for you.',
-    tr: 'Mükellefi açıp Belgeler’dan Resmî belgeler’i seçin. Vergi levhasını açıp İndir’e basın. Mükellefin adını yazarsanız levhayı ben bulurum.',
+    tr: 'Mükellefi açıp Evraklar’dan Resmî belgeler’i seçin. Vergi levhasını açıp İndir’e basın. Mükellefin adını yazarsanız levhayı ben bulurum.',
   },
   found: {
     en: 'Here is the newest certificate. Open it and press Download. It is also in Documents, under Certificates.',
-    tr: 'En yeni resmî belge aşağıda. Açıp İndir’e basın. Vergi levhası Belgeler’da, Resmî belgeler altında da durur.',
+    tr: 'En yeni resmî belge aşağıda. Açıp İndir’e basın. Vergi levhası Evraklar’da, Resmî belgeler altında da durur.',
   },
   none: {
     en: 'No tax certificate has been uploaded yet. Once the office adds it, open Documents, then Certificates, and press Download.',
-    tr: 'Vergi levhası henüz yüklenmemiş. Ofis ekleyince Belgeler’da Resmî belgeler’i açıp İndir’e basın.',
+    tr: 'Vergi levhası henüz yüklenmemiş. Ofis ekleyince Evraklar’da Resmî belgeler’i açıp İndir’e basın.',
   },
 } satisfies Record<string, Phrase>
 
@@ -25,7 +25,7 @@ export async function certificate(question: Question): Promise<Findings> {
   const screen = {
     opens: 'documents',
     client_id: client?.id,
-    title: say({ en: 'Documents', tr: 'Belgeler' }),
+    title: say({ en: 'Documents', tr: 'Evraklar' }),
   } as const
   if (!client) return { lead: say(howTo.anyClient), items: [], screen }
   const newest = await newestCertificate(scope, client.id)
