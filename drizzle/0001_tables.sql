@@ -698,8 +698,8 @@ CREATE UNIQUE INDEX "one_owner" ON "profiles" USING btree ("office_id") WHERE ro
 CREATE UNIQUE INDEX "one_colleague_per_address" ON "profiles" USING btree ("office_id","email") WHERE role <> 'client';--> statement-breakpoint
 CREATE INDEX "staff_access_client_id_index" ON "staff_access" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "document_requests_client_id_period_index" ON "document_requests" USING btree ("client_id","period");--> statement-breakpoint
-CREATE INDEX "document_requests_batch_id_index" ON "document_requests" USING btree ("batch_id");--> statement-breakpoint
-CREATE INDEX "document_requests_office_id_period_index" ON "document_requests" USING btree ("office_id","period");--> statement-breakpoint
+CREATE INDEX "document_requests_batch_id_created_at_id_index" ON "document_requests" USING btree ("batch_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "document_requests_office_id_period_created_at_id_index" ON "document_requests" USING btree ("office_id","period","created_at","id");--> statement-breakpoint
 CREATE INDEX "document_requests_office_id_created_at_id_index" ON "document_requests" USING btree ("office_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "document_requests_by_stage" ON "document_requests" USING btree ("office_id","stage","created_at","id");--> statement-breakpoint
 CREATE INDEX "request_batches_office_id_created_at_id_index" ON "request_batches" USING btree ("office_id","created_at","id");--> statement-breakpoint

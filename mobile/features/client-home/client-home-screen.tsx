@@ -1,8 +1,11 @@
 import { router } from 'expo-router'
 import { Section, ShortcutGrid } from '@/components/data'
 import { TabScreen } from '@/components/layout'
+import { Heading, Text } from '@/components/ui'
 import { useProfile } from '@/lib/session'
+import { CompanySwitcher } from '../account/company-switcher'
 import { RecentDocuments } from '../documents/recent-documents'
+import { LatestReturns } from '../returns/latest-returns'
 import { openUploadSheet } from '../uploads'
 import { useClientHomeText } from './client-home-text'
 import { WantedPapers } from './wanted-papers'
@@ -17,8 +20,22 @@ const links = [
 export function ClientHomeScreen(): ReactNode {
   const t = useClientHomeText()
   const { client_name, office_name } = useProfile()
+  const title = client_name ?? office_name
   return (
-    <TabScreen title={client_name ?? office_name} subtitle={office_name}>
+    <TabScreen
+      title={title}
+      heading={
+        <>
+          <Heading level={1} variant="heading" numberOfLines={1}>
+            {title}
+          </Heading>
+          <Text variant="small" tone="quiet" numberOfLines={1}>
+            {office_name}
+          </Text>
+        </>
+      }
+      actions={<CompanySwitcher />}
+    >
       <WantedPapers />
       <Section icon="flash-outline" title={t('shortcuts')}>
         <ShortcutGrid
@@ -36,6 +53,7 @@ export function ClientHomeScreen(): ReactNode {
           ]}
         />
       </Section>
+      <LatestReturns />
       <RecentDocuments />
     </TabScreen>
   )

@@ -1,3 +1,4 @@
+import { deedOf } from '@portal/contract/notification-headline'
 import {
   listNotifications,
   markNotificationsRead,
@@ -7,11 +8,13 @@ import { PagedList } from '@/components/data/paged-list'
 import { StackScreen } from '@/components/layout'
 import { Badge, Button } from '@/components/ui'
 import { usePagedRead, useWrite } from '@/lib/api'
-import { useFormat } from '@/lib/i18n'
+import { useFormat, useLanguage } from '@/lib/i18n'
+import { useProfile } from '@/lib/session'
 import { useHeadline, useOpenNotification } from './notification-queries'
 import { useNotificationsText } from './notifications-text'
 import type { ReactNode } from 'react'
 import type { NotificationKind } from '@portal/contract/enums'
+import type { Notification } from '@portal/contract/notifications'
 import type { IconName, Tone } from '@/components/ui'
 
 const looks: Record<NotificationKind, [IconName, Tone]> = {
@@ -30,11 +33,32 @@ const looks: Record<NotificationKind, [IconName, Tone]> = {
   deletion_request: ['trash-outline', 'bad'],
 }
 
-export function NotificationsScreen(): ReactNode {
+/** A client's name gets the title to itself, since a long one would push the news out. */
+function NotificationRow({ item }: { item: Notification }): ReactNode {
   const t = useNotificationsText()
   const format = useFormat()
+  const language = useLanguage()
+  const { role } = useProfile()
   const headline = useHeadline()
   const open = useOpenNotification()
+  const [icon, tone] = looks[item.kind]
+  const when = format.relativeInstant(item.created_at)
+  const deed = deedOf(item, role)?.[language]
+  return (
+    <Row
+      icon={icon}
+      tone={item.read ? 'quiet' : tone}
+      {...(deed && item.client_name
+        ? { title: item.client_name, subtitle: `${deed} · ${when}` }
+        : { title: headline(item), subtitle: when })}
+      value={!item.read && <Badge tone="brand" label={t('unread')} />}
+      onPress={() => open(item)}
+    />
+  )
+}
+
+export function NotificationsScreen(): ReactNode {
+  const t = useNotificationsText()
   const list = usePagedRead(listNotifications, { query: { grouped: true } })
   const markRead = useWrite(markNotificationsRead)
 
@@ -57,16 +81,7 @@ export function NotificationsScreen(): ReactNode {
       <PagedList
         query={list}
         empty={<EmptyState icon="notifications-outline" message={t('empty')} />}
-        renderItem={(item) => (
-          <Row
-            icon={looks[item.kind][0]}
-            tone={item.read ? 'quiet' : looks[item.kind][1]}
-            title={headline(item)}
-            subtitle={format.relativeInstant(item.created_at)}
-            value={!item.read && <Badge tone="brand" label={t('unread')} />}
-            onPress={() => open(item)}
-          />
-        )}
+        renderItem={(item) => <NotificationRow item={item} />}
       />
     </StackScreen>
   )

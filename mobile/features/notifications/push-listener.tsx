@@ -28,15 +28,14 @@ export function PushListener(): null {
     void refresh()
     // An Undo or an error on screen matters more; the bell has the news.
     if (shownToast.get()?.action || shownToast.get()?.failed) return
-    const [newest] = arrived
-    const several = arrived.length > 1
+    const only = arrived.length === 1 ? arrived[0] : undefined
     toast.show(
-      several ? t('several', { count: arrived.length }) : headline(newest),
+      only ? headline(only) : t('several', { count: arrived.length }),
       {
         action: {
           label: t('open'),
           onPress: () =>
-            several ? router.navigate(`${home}/notifications`) : open(newest),
+            only ? open(only) : router.navigate(`${home}/notifications`),
         },
       },
     )

@@ -25,7 +25,7 @@ export function RequestsScreen(): ReactNode {
 
   return (
     <ListDetail
-      placeholder={t('choose')}
+      placeholder={t(`choose.${tab}`)}
       detail={selectedId && <Detail key={selectedId} id={selectedId} />}
     >
       <StackScreen
@@ -62,7 +62,7 @@ export function RequestsScreen(): ReactNode {
                 size="small"
                 icon="repeat"
                 label={t('batch.standing')}
-                accessibilityLabel={t('shortcut.standing')}
+                accessibilityLabel={t('standing')}
                 onPress={() => router.push('/office/requests/standing')}
               />
             </View>

@@ -5,37 +5,50 @@ export interface Headlined {
   kind: NotificationKind
   client_name: string | null
   count: number
+  detail?: Record<string, string> | null
 }
 
-type Wording = (client: Phrase, count: number, role: Role) => Phrase
+type Wording = (count: number, detail: Headlined['detail']) => Phrase
 
 const some = (count: number, one: string, many: string): string =>
   count === 1 ? one : `${count} ${many}`
 
-const wordings: Record<NotificationKind, Wording> = {
-  upload: (client, count, role) =>
-    role === 'client'
-      ? {
-          en: `Your advisor added ${some(count, 'a document', 'documents')}`,
-          tr: `Mali müşaviriniz ${count} evrak ekledi`,
-        }
-      : {
-          en: `${client.en} sent ${some(count, 'a document', 'documents')}`,
-          tr: `${client.tr} ${count} evrak gönderdi`,
-        },
-  request_answer: (client, count) => ({
-    en: `${client.en} has no more to send for ${some(count, 'a request', 'requests')}`,
-    tr: `${client.tr} ${count} talep için başka evrakı olmadığını bildirdi`,
+/** What the office is told that a client did. Each follows the client's name. */
+const deeds = {
+  upload: (count) => ({
+    en: `sent ${some(count, 'a document', 'documents')}`,
+    tr: `${count} evrak gönderdi`,
   }),
-  document_request: (_, count) => ({
+  request_answer: (count) => ({
+    en: `has no more to send for ${some(count, 'a request', 'requests')}`,
+    tr: `${count} talep için başka evrakı olmadığını bildirdi`,
+  }),
+  appointment_request: (count) => ({
+    en: `asked for ${some(count, 'an appointment', 'appointments')}`,
+    tr: `${some(count, 'randevu', 'randevu')} istedi`,
+  }),
+  appointment_withdrawal: (count) => ({
+    en: `cancelled ${some(count, 'an appointment', 'appointments')}`,
+    tr: `${some(count, 'randevusunu', 'randevusunu')} iptal etti`,
+  }),
+  client_joined: () => ({ en: 'joined the app', tr: 'uygulamaya katıldı' }),
+  login_review: () => ({
+    en: 'has a login that needs your review',
+    tr: 'giriş hesabı incelemenizi bekliyor',
+  }),
+} satisfies Partial<Record<NotificationKind, Wording>>
+type Deed = keyof typeof deeds
+
+const sentences: Record<Exclude<NotificationKind, Deed>, Wording> = {
+  document_request: (count) => ({
     en: `Your advisor sent ${some(count, 'a document request', 'document requests')}`,
     tr: `Mali müşaviriniz ${count} evrak talebi gönderdi`,
   }),
-  request_reopened: (_, count) => ({
+  request_reopened: (count) => ({
     en: `Your advisor reopened ${some(count, 'a document request', 'document requests')}`,
     tr: `Mali müşaviriniz ${count} evrak talebini yeniden açtı`,
   }),
-  rejection: (_, count) => ({
+  rejection: (count) => ({
     en: `Please send ${some(count, 'a document', 'documents')} again`,
     tr: `${count} evrakı yeniden göndermeniz gerekiyor`,
   }),
@@ -43,43 +56,50 @@ const wordings: Record<NotificationKind, Wording> = {
     en: 'Reminder: your advisor is waiting for your papers',
     tr: 'Hatırlatma: mali müşaviriniz evrakınızı bekliyor',
   }),
-  return_filed: (_, count) => ({
+  return_filed: (count) => ({
     en: `Your advisor filed ${some(count, 'a tax return', 'tax returns')}`,
-    tr: count === 1 ? 'Beyannameniz verildi' : `${count} beyannameniz verildi`,
+    tr: `${some(count, 'Beyannameniz', 'beyannameniz')} verildi`,
   }),
-  appointment_request: (client, count) => ({
-    en: `${client.en} asked for ${some(count, 'an appointment', 'appointments')}`,
-    tr: `${client.tr} ${count === 1 ? '' : `${count} `}randevu istedi`,
-  }),
-  appointment_decision: () => ({
-    en: 'The office has answered your appointment request',
-    tr: 'Randevu talebiniz yanıtlandı',
-  }),
-  appointment_withdrawal: (client) => ({
-    en: `${client.en} cancelled an appointment`,
-    tr: `${client.tr} randevusunu iptal etti`,
-  }),
-  client_joined: (client) => ({
-    en: `${client.en} joined the app`,
-    tr: `${client.tr} uygulamaya katıldı`,
-  }),
-  login_review: (client) => ({
-    en: `A login of ${client.en} needs your review`,
-    tr: `${client.tr} için bir giriş hesabı incelemenizi bekliyor`,
-  }),
-  deletion_request: (_, count) => ({
+  appointment_decision(count, detail) {
+    if (count > 1 || !detail) {
+      return {
+        en: 'There is news about your appointments',
+        tr: 'Randevularınızla ilgili gelişme var',
+      }
+    }
+    return detail.status === 'approved'
+      ? { en: 'Your appointment is approved', tr: 'Randevunuz onaylandı' }
+      : { en: 'Your appointment is cancelled', tr: 'Randevunuz iptal edildi' }
+  },
+  deletion_request: (count) => ({
     en: `You have ${some(count, 'an account deletion request', 'account deletion requests')}`,
     tr: `${count} hesap silme talebi var`,
   }),
 }
 
-const unnamed: Phrase = { en: 'A client', tr: 'Bir mükellef' }
+const isDeed = (kind: NotificationKind): kind is Deed => kind in deeds
+
+/** What a client did, without their name. Undefined for other news. */
+export function deedOf(
+  { kind, count }: Headlined,
+  reader: Role,
+): Phrase | undefined {
+  return reader !== 'client' && isDeed(kind) ? deeds[kind](count) : undefined
+}
 
 /** The one line for list, toast and mail. It names no document or amount. */
-export function headlineOf(
-  { kind, client_name, count }: Headlined,
-  reader: Role,
-): Phrase {
-  const client = client_name ? { en: client_name, tr: client_name } : unnamed
-  return wordings[kind](client, count, reader)
+export function headlineOf(news: Headlined, reader: Role): Phrase {
+  const { kind, client_name, count, detail } = news
+  if (!isDeed(kind)) return sentences[kind](count, detail)
+  if (reader === 'client') {
+    return {
+      en: `Your advisor added ${some(count, 'a document', 'documents')}`,
+      tr: `Mali müşaviriniz ${count} evrak ekledi`,
+    }
+  }
+  const { en, tr } = deeds[kind](count)
+  return {
+    en: `${client_name ?? 'A client'} ${en}`,
+    tr: `${client_name ?? 'Bir mükellef'} ${tr}`,
+  }
 }

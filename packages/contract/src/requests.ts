@@ -84,7 +84,7 @@ export type RequestFilter = z.output<typeof requestFilter>
 export const listRequests = route({
   method: 'GET',
   path: '/requests',
-  summary: 'List requests, newest first; those of one batch by client',
+  summary: 'List requests, newest first',
   access: SIGNED_IN,
   query: requestFilter,
   reply: pageOf(documentRequest),

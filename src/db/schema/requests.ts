@@ -122,8 +122,8 @@ export const documentRequests = pgTable(
   (t) => [
     unique().on(t.office_id, t.id),
     index().on(t.client_id, t.period),
-    index().on(t.batch_id),
-    index().on(t.office_id, t.period),
+    index().on(t.batch_id, t.created_at, t.id),
+    index().on(t.office_id, t.period, t.created_at, t.id),
     index().on(t.office_id, t.created_at, t.id),
     index('document_requests_by_stage').on(
       t.office_id,

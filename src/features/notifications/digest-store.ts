@@ -48,13 +48,13 @@ export async function claimDigests(
     ), claimed as (
       update notifications n set mailed_at = ${now}
       where n.mailed_at is null and n.id in (select id from unread join due using (user_id))
-      returning n.user_id, n.kind, n.client_id, n.created_at
+      returning n.user_id, n.kind, n.client_id, n.created_at, n.detail
     ), lines as (
-      select user_id, kind, client_id, count(*) as count, min(created_at) as first_at
+      select user_id, kind, client_id, count(*) as count, min(created_at) as first_at, (array_agg(detail))[1] as detail
       from claimed group by user_id, kind, client_id
     )
     select p.email, p.display_name, p.role, p.language, o.name as office_name,
-      json_agg(json_build_object('kind', l.kind, 'count', l.count, 'client_name', c.name) order by l.first_at) as lines
+      json_agg(json_build_object('kind', l.kind, 'count', l.count, 'client_name', c.name, 'detail', l.detail) order by l.first_at) as lines
     from lines l
     join profiles p on p.id = l.user_id
     join offices o on o.id = p.office_id

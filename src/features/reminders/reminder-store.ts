@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm'
+import { and, desc, eq, inArray, sql } from 'drizzle-orm'
 import { collectingStages } from '@portal/domain/collection'
 import { instantOf } from '@portal/domain/days'
 import { arrayOf, found, isAnyId } from '#/db/queries'
@@ -56,7 +56,7 @@ export function outstandingRequests(
         period ? eq(requests.period, period) : undefined,
       ),
     )
-    .orderBy(requests.due_date, requests.period, requests.category)
+    .orderBy(requests.due_date, requests.period, desc(requests.id))
 }
 
 export function readRecipients(

@@ -38,7 +38,9 @@ export async function sendBatch<T extends Ask>(
     created_at: scope.now.toISOString(),
   }
   if (!(await store.insertBatch(scope, batch))) return { batch, sent: [] }
-  const sent = asks.map((ask) => ({ ...ask, id: randomUUID() }))
+  // Lists break ties by falling id, so a batch shows in the order in which it was asked.
+  const ids = asks.map(() => randomUUID()).sort()
+  const sent = asks.map((ask) => ({ ...ask, id: ids.pop() ?? '' }))
   await Promise.all([
     store.insertRequests(scope, batch, due_date, sent),
     notify(scope, 'client', 'document_request', sent),

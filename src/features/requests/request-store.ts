@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import { z } from 'zod'
-import { id, instant, text } from '@portal/contract/fields'
+import { id, instant } from '@portal/contract/fields'
 import { collectingStages } from '@portal/domain/collection'
 import { readCursor, toPage } from '#/db/paging'
 import { found } from '#/db/queries'
@@ -11,6 +11,7 @@ import { documentRequests } from '#/db/schema/requests'
 import { clientMatches } from '../clients/client-filter-sql'
 import { COUNTS_AS_SENT, requestState } from './papers-sql'
 import type { SQL } from 'drizzle-orm'
+import type { RequestStatus } from '@portal/contract/enums'
 import type { Page } from '@portal/contract/paging'
 import type { DocumentRequest, RequestFilter } from '@portal/contract/requests'
 import type { Scope } from '#/db/scope'
@@ -18,33 +19,13 @@ import type { Scope } from '#/db/scope'
 const r = alias(documentRequests, 'r')
 const { reopened: _, ...shownColumns } = getTableColumns(r)
 
-type Row = DocumentRequest & { sort_key: string }
+const cursorKey = z.tuple([instant, id])
 
-interface Order {
-  by: Array<SQL>
-  after: (cursor: string | undefined) => SQL | undefined
-  keyOf: (row: Row) => Array<string>
-}
-
-const newestFirst: Order = {
-  by: [desc(r.created_at), desc(r.id)],
-  after(cursor) {
-    const key = readCursor(cursor, z.tuple([instant, id]))
-    return key && sql`(r.created_at, r.id) < (${key[0]}, ${key[1]})`
-  },
-  keyOf: (row) => [row.created_at, row.id],
-}
-
-const byClientName: Order = {
-  by: [sql`${clients.sort_key}`, sql`r.client_id`, sql`r.category`],
-  after(cursor) {
-    const key = readCursor(cursor, z.tuple([text(1000), id, text(20)]))
-    return (
-      key &&
-      sql`(${clients.sort_key}, r.client_id, r.category) > (${key[0]}, ${key[1]}, ${key[2]})`
-    )
-  },
-  keyOf: (row) => [row.sort_key, row.client_id, row.category],
+/** By stage where that is the same, since the stage is what the index holds. */
+const byStatus: Record<RequestStatus, SQL> = {
+  open: eq(r.stage, 'waiting'),
+  cancelled: eq(r.stage, 'cancelled'),
+  fulfilled: eq(r.status, 'fulfilled'),
 }
 
 function matching(scope: Scope, filter: RequestFilter): SQL | undefined {
@@ -57,8 +38,7 @@ function matching(scope: Scope, filter: RequestFilter): SQL | undefined {
     batch_id ? eq(r.batch_id, batch_id) : undefined,
     category && eq(r.category, category),
     period ? eq(r.period, period) : undefined,
-    // The stage is what the index holds.
-    status === 'open' ? eq(r.stage, 'waiting') : status && eq(r.status, status),
+    status && byStatus[status],
     stage && and(eq(r.stage, stage), eq(requestState(scope.today), state)),
     collecting === undefined
       ? undefined
@@ -72,14 +52,12 @@ function matching(scope: Scope, filter: RequestFilter): SQL | undefined {
 function selectRequests(
   { db, today }: Scope,
   where: SQL | undefined,
-  order: Array<SQL>,
   limit: number,
-): Promise<Array<Row>> {
+): Promise<Array<DocumentRequest>> {
   return db
     .select({
       ...shownColumns,
       client_name: clients.name,
-      sort_key: clients.sort_key,
       overdue: sql<boolean>`${requestState(today)} = 'overdue'`,
       file_count: sql<number>`(select count(*)::int from documents d where d.request_id = r.id and ${COUNTS_AS_SENT})`,
       last_reminded_at: sql`(select l.reminded_at from ${lastReminders} l
@@ -90,7 +68,7 @@ function selectRequests(
     .from(r)
     .innerJoin(clients, eq(clients.id, r.client_id))
     .where(where)
-    .orderBy(...order)
+    .orderBy(desc(r.created_at), desc(r.id))
     .limit(limit)
 }
 
@@ -98,17 +76,20 @@ export async function pageRequests(
   scope: Scope,
   filter: RequestFilter,
 ): Promise<Page<DocumentRequest>> {
-  const order = filter.batch_id ? byClientName : newestFirst
-  const where = and(matching(scope, filter), order.after(filter.cursor))
-  const rows = await selectRequests(scope, where, order.by, filter.limit + 1)
-  return toPage(rows, filter.limit, order.keyOf)
+  const after = readCursor(filter.cursor, cursorKey)
+  const where = and(
+    matching(scope, filter),
+    after && sql`(r.created_at, r.id) < (${after[0]}, ${after[1]})`,
+  )
+  const rows = await selectRequests(scope, where, filter.limit + 1)
+  return toPage(rows, filter.limit, (row) => [row.created_at, row.id])
 }
 
 export async function readRequest(
   scope: Scope,
   requestId: string,
 ): Promise<DocumentRequest> {
-  return found(await selectRequests(scope, eq(r.id, requestId), [], 1))
+  return found(await selectRequests(scope, eq(r.id, requestId), 1))
 }
 
 export function countWaiting({ db }: Scope): Promise<number> {

@@ -120,11 +120,12 @@ export async function stillToAsk(
 ): Promise<Array<Ask>> {
   const { rows } = await db.execute<Pick<Ask, keyof Ask>>(sql`
     select c.id as client_id, wanted.category
-    from clients c cross join unnest(${arrayOf(row.categories, 'text')}) as wanted (category)
+    from clients c cross join unnest(${arrayOf(row.categories, 'text')}) with ordinality as wanted (category, place)
     where not c.archived
       and (${row.all_clients} or c.id in (select client_id from standing_clients where standing_id = ${row.id}))
       and not exists (
         select from document_requests r
-        where r.client_id = c.id and r.period = ${period} and r.category = wanted.category and r.stage <> 'cancelled')`)
+        where r.client_id = c.id and r.period = ${period} and r.category = wanted.category and r.stage <> 'cancelled')
+    order by c.sort_key, c.id, wanted.place`)
   return rows
 }

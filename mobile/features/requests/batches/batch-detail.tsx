@@ -7,7 +7,8 @@ import { PagedList } from '@/components/data/paged-list'
 import { StackScreen } from '@/components/layout'
 import { Chips } from '@/components/ui'
 import { usePagedRead, useRead } from '@/lib/api'
-import { useCommonText } from '@/lib/i18n'
+import { useCommonText, useFormat } from '@/lib/i18n'
+import { dotted } from '../../documents/document-words'
 import { useSubject } from '../request-looks'
 import { RequestRow } from '../request-row'
 import { useRequestsText } from '../requests-text'
@@ -18,6 +19,7 @@ import type { RequestState } from '@portal/domain/collection'
 export function BatchDetail({ id }: { id: string }): ReactNode {
   const t = useRequestsText()
   const common = useCommonText()
+  const format = useFormat()
   const subject = useSubject()
   const [state, setState] = useState<RequestState>()
   const batch = useRead(getBatch, { params: { id } }).data
@@ -27,10 +29,13 @@ export function BatchDetail({ id }: { id: string }): ReactNode {
     <StackScreen
       scroll={false}
       width="narrow"
-      title={batch ? subject(batch.categories, batch.period) : t('batch.title')}
+      title={batch ? subject(batch.categories) : t('batch.title')}
       subtitle={
         batch &&
-        (batch.client_name ?? t('clients', { count: batch.client_count }))
+        dotted(
+          batch.period && format.period(batch.period),
+          batch.client_name ?? t('clients', { count: batch.client_count }),
+        )
       }
     >
       <PagedList

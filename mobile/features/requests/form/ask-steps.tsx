@@ -121,7 +121,7 @@ export function useChosenClients(ids: Array<string>): string | undefined {
   const t = useRequestsText()
   const client = useRead(
     getClient,
-    { params: { id: ids[0] } },
+    { params: { id: ids[0] ?? '' } },
     { enabled: ids.length === 1 },
   )
   if (ids.length === 0) return undefined

@@ -29,7 +29,11 @@ export function NewRequestScreen(): ReactNode {
   const format = useFormat()
   const subject = useSubject()
   const goBack = useGoBack()
-  const given = useLocalSearchParams<Partial<Record<string, string>>>()
+  const given = useLocalSearchParams<{
+    client_id?: string
+    category?: string
+    period?: string
+  }>()
   const create = useWrite(createRequests)
   const form = useForm({
     schema: newRequests,
