@@ -17,7 +17,6 @@ export function createLog(level: string): Logger {
       timestamp: pino.stdTimeFunctions.isoTime,
       serializers: { err: describeError },
     },
-    // A log on a full disk must not stop the server.
-    process.stdout.on('error', () => undefined),
+    process.stdout,
   )
 }

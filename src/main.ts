@@ -75,6 +75,8 @@ program
 
 // Whatever is written, the database's own files included, is for this user alone.
 process.umask(0o077)
+// A log on a full disk must not stop the server.
+process.stdout.on('error', () => undefined)
 try {
   await program.parseAsync()
 } catch (error) {

@@ -29,7 +29,12 @@ async function describe({ services }: App): Promise<Array<string>> {
 /** Serves until told to stop. */
 export async function serve(settings: Settings): Promise<void> {
   const installation = await openInstallation(settings)
-  const { database } = installation
+  const { database, log } = installation
+  // pg-boss does not await its own bookkeeping, which fails while the database is
+  // full or away. Such a job times out and runs again; the server must stay up.
+  process.on('unhandledRejection', (err) =>
+    log.error({ err }, 'Background work failed.'),
+  )
   try {
     const app = await createInstalledApp(installation)
     const context = { installation, app: () => Promise.resolve(app) }

@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm'
 import { OFFICE_ZONE } from '@portal/domain/days'
 import { connectionOf } from '#/db/connection'
+import { inSystemTransaction } from '#/db/transaction'
 import { RETRIES, createBoss } from './boss'
 import type { Database } from '#/db/database'
 import type { Scopes } from '#/db/scopes'
@@ -24,10 +26,11 @@ export interface JobRunner extends Jobs {
 }
 
 const BATCH_SIZE = 20
+const DAILY = /^\d+ \d+ \* \* \*$/
+const CATCH_UP_SECONDS = 600
 
 // The application role adds jobs but cannot read them back.
 const GRANTS = `
-  select pg_advisory_xact_lock(hashtext('job grants'));
   grant usage on schema pgboss to portal_app;
   grant select on pgboss.queue to portal_app;
   grant insert, select (id) on pgboss.job to portal_app`
@@ -96,18 +99,29 @@ export function createJobRunner(
     if (ran > 0) await runQueued()
   }
 
+  async function createQueues(): Promise<void> {
+    await boss.start()
+    await database.pool.query(GRANTS)
+    const known = new Set((await boss.getQueues()).map(({ name }) => name))
+    for (const { name, cron } of jobs) {
+      if (known.has(name)) continue
+      // Runs missed during downtime collapse into one.
+      const policy = cron ? 'short' : 'standard'
+      await boss.createQueue(name, { name, policy, ...RETRIES })
+    }
+  }
+
   return {
-    async prepare() {
-      await boss.start()
-      await database.pool.query(GRANTS)
-      const known = new Set((await boss.getQueues()).map(({ name }) => name))
-      for (const { name, cron } of jobs) {
-        if (known.has(name)) continue
-        // Runs missed during downtime collapse into one.
-        const policy = cron ? 'short' : 'standard'
-        await boss.createQueue(name, { name, policy, ...RETRIES })
-      }
-    },
+    // Servers that start together would deadlock over the same new queue.
+    prepare: () =>
+      database.embedded
+        ? createQueues()
+        : inSystemTransaction(database, async (db) => {
+            await db.execute(
+              sql`select pg_advisory_xact_lock(hashtext('queues'))`,
+            )
+            await createQueues()
+          }),
 
     async startWorking() {
       // No other process has the embedded database, so a running job is one that a crash cut off.
@@ -115,6 +129,10 @@ export function createJobRunner(
       for (const job of jobs) {
         if (job.cron) {
           await boss.schedule(job.name, job.cron, {}, { tz: OFFICE_ZONE })
+        }
+        // An office's computer may be switched off at that hour every day.
+        if (DAILY.test(job.cron ?? '')) {
+          await boss.send(job.name, {}, { startAfter: CATCH_UP_SECONDS })
         }
         await work(job)
       }

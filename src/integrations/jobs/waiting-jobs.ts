@@ -31,6 +31,8 @@ export async function queueAgain(
   for (const name of new Set(jobs.map((job) => job.name))) {
     await boss.createQueue(name, { name, ...RETRIES })
   }
-  await boss.insert(jobs)
+  await boss.insert(
+    jobs.map((job) => ({ ...job, startAfter: new Date(job.startAfter) })),
+  )
   await boss.stop({ graceful: false })
 }

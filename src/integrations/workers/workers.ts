@@ -40,6 +40,10 @@ export type RunInWorker<TModule> = <TName extends keyof TModule & string>(
   atTurn?: () => void,
 ) => Promise<Output<TModule[TName]>>
 
+/** A worker with threads of its own would outlive the server. */
+const END_WITH_SERVER =
+  'data:text/javascript,process.on("disconnect", () => process.exit())'
+
 function startPool(settings: WorkerSettings, processes: number): Tinypool {
   const extension = extname(new URL(settings.beside).pathname)
   const fromSource = extension === '.ts'
@@ -48,7 +52,10 @@ function startPool(settings: WorkerSettings, processes: number): Tinypool {
     // A process, unlike a thread, gives its memory back and can crash alone.
     runtime: 'child_process',
     serialization: 'advanced',
-    execArgv: fromSource ? ['--import', typeScriptLoader()] : [],
+    execArgv: [
+      ...['--import', END_WITH_SERVER],
+      ...(fromSource ? ['--import', typeScriptLoader()] : []),
+    ],
     env: process.env as Record<string, string>,
     minThreads: 0,
     maxThreads: processes,
