@@ -7,7 +7,7 @@ import { refusal } from './refusal'
 import { OFFICE, SIGNED_IN, route } from './route'
 import type { Phrase } from './phrase'
 
-export const MAX_MESSAGE_LENGTH = 600_000
+const MAX_MESSAGE_LENGTH = 600_000
 
 export const chatRoles = ['user', 'assistant'] as const
 
@@ -56,7 +56,7 @@ const answerLink = z.object({
 })
 export type AnswerLink = z.infer<typeof answerLink>
 
-export const answerPayload = z.object({
+const answerPayload = z.object({
   intent: z.enum(intents),
   lead: z.string().describe('The answer without its list'),
   items: z.array(answerLink).describe('What was found'),
@@ -66,7 +66,7 @@ export const answerPayload = z.object({
 })
 export type AnswerPayload = z.infer<typeof answerPayload>
 
-export const chatMessage = z.object({
+const chatMessage = z.object({
   id: z.string(),
   user_id: z.string(),
   role: z.enum(chatRoles),

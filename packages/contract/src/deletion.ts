@@ -10,7 +10,7 @@ export const DAYS_TO_DELETION = 30
 
 export const deletionStatuses = ['received', 'done'] as const
 
-export const deletionRequest = z.object({
+const deletionRequest = z.object({
   id: z.string(),
   user_id: z.string().nullable().describe('Null once the person is erased'),
   display_name: z.string().nullable(),
@@ -28,7 +28,6 @@ export const officeClosing = z.object({
   office_name: text(200).min(1),
   password: knownPassword,
 })
-export type OfficeClosing = z.output<typeof officeClosing>
 
 export const requestDeletion = route({
   method: 'POST',
