@@ -11,6 +11,7 @@ import { TabScreen } from '@/components/layout'
 import { useRead } from '@/lib/api'
 import { today, useFormat } from '@/lib/i18n'
 import { useProfile } from '@/lib/session'
+import { ReturnsOutlook } from '../returns/returns-outlook'
 import { OverdueTasks } from '../tasks/overdue-tasks'
 import { FirstSteps } from './first-steps'
 import { useOfficeHomeText } from './office-home-text'
@@ -75,6 +76,7 @@ export function OfficeHomeScreen(): ReactNode {
         />
       </Section>
       <OverdueTasks />
+      {home.data?.started.clients !== false && <ReturnsOutlook />}
     </TabScreen>
   )
 }
