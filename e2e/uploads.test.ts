@@ -56,7 +56,7 @@ test('acceptance check 3: a PDF from Files fulfils the request, is filed under I
   await app.see('Your file was received.')
 
   await app.tap('Documents')
-  await app.tap(/^Invoices/)
+  await app.role('heading', 'Invoices').waitFor()
   await app.see(file.name)
   const [document] = await received()
   expect(document).toMatchObject({
@@ -99,7 +99,7 @@ test('acceptance check 4: a photo taken offline is queued, survives a reload, an
 
   await app.goto('/client')
   await app.see(/^Offline\./)
-  await app.button(UPLOAD).waitFor()
+  await app.see('Receipts · December 2026')
   await app.see('Waiting for connection')
   await app.screenshot('uploads-offline-home')
   await app.expectAccessible()
@@ -206,6 +206,7 @@ test('photos outlast a reload before they are sent, and can become one PDF', asy
   await app.tap(UPLOAD)
   await app.chooseFiles('Gallery', await photos(4))
   await app.tap('Preview IMG_2.jpg')
+  await app.expectAccessible()
   await app.tap('Remove')
   await app.button('Send 3 files').waitFor()
 
@@ -295,7 +296,7 @@ test('the sheet and the list read well in Turkish', async () => {
     language: 'tr',
     width: 360,
   })
-  await app.tap('Belge yükle')
+  await app.tap('Evrak yükle')
   await app.screenshot('uploads-sheet-empty-tr')
   await app.chooseFiles('Galeri', await photos(12))
   await app.tap('Fiş')

@@ -36,6 +36,7 @@ export const toast = {
   },
   /** Takes a sentence, or anything that was thrown. */
   error(error: unknown): void {
+    if (error instanceof Error && !('code' in error)) console.error(error)
     const message = typeof error === 'string' ? error : errorMessage(error)
     shownToast.set({ message, failed: true })
   },

@@ -57,8 +57,13 @@ export function PagedList<T>({
     <FlashList
       data={items ?? (query.data as ReadonlyArray<T> | undefined)}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => (
-        <View className={cn('px-1', !flush && 'pb-2')}>
+      renderItem={({ item, index, target }) => (
+        <View
+          className={cn(
+            target === 'StickyHeader' ? 'px-4' : 'px-1',
+            !flush && 'pb-2',
+          )}
+        >
           {renderItem(item, index)}
         </View>
       )}

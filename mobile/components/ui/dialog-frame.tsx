@@ -8,11 +8,15 @@ import {
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useCommonText } from '@/lib/i18n'
+import { createStore } from '@/lib/store'
 import { cn } from '@/lib/theme/cn'
 import { useIsWide } from '@/lib/theme/use-is-wide'
 import { IconButton } from './button'
 import { Heading, Text } from './text'
+import { useIsCovered } from './use-is-covered'
 import type { ReactNode } from 'react'
+
+const dialogs = createStore<ReadonlyArray<string>>([])
 
 export interface DialogProps {
   title: string
@@ -38,6 +42,7 @@ export function DialogFrame({
 }: DialogProps & { overlay?: ReactNode }): ReactNode {
   const t = useCommonText()
   const isWide = useIsWide()
+  const isCovered = useIsCovered(dialogs)
   const insets = useSafeAreaInsets()
   return (
     <Modal
@@ -45,6 +50,7 @@ export function DialogFrame({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={Platform.OS === 'web' && isCovered}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
@@ -92,7 +98,7 @@ export function DialogFrame({
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 className="shrink grow-0 web:outline-none"
-                contentContainerClassName="gap-4 px-4 pb-4"
+                contentContainerClassName="gap-4 px-4 pb-4 pt-1"
               >
                 {children}
               </ScrollView>

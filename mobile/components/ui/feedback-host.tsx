@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react'
+import { useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { askedQuestion, shownToast, toast } from '@/lib/feedback'
@@ -10,6 +10,7 @@ import { Button, IconButton } from './button'
 import { DialogFrame } from './dialog-frame'
 import { Text } from './text'
 import { Touchable } from './touchable'
+import { useIsCovered } from './use-is-covered'
 import type { ReactNode } from 'react'
 
 const TOAST_MS = 4000
@@ -112,19 +113,15 @@ function QuestionView(): ReactNode {
 }
 
 /** Draws toasts and questions. A sheet covers the app, so each has a host and the newest one draws. */
-export function FeedbackHost(): ReactNode {
-  const id = useId()
-  const mounted = useStore(hosts)
-
-  useEffect(() => {
-    hosts.set([...hosts.get(), id])
-    return () => hosts.set(hosts.get().filter((other) => other !== id))
-  }, [id])
-
-  if (mounted.at(-1) !== id) return null
+export function FeedbackHost({
+  inSheet = false,
+}: {
+  inSheet?: boolean
+}): ReactNode {
+  if (useIsCovered(hosts)) return null
   return (
     <>
-      <ToastView atTop={mounted.length > 1} />
+      <ToastView atTop={inSheet} />
       <QuestionView />
     </>
   )

@@ -10,5 +10,5 @@ export interface SheetProps extends DialogProps {
 
 /** Rises over a scrim on a phone, and is a centred dialog at a desk. */
 export function Sheet({ open = true, ...dialog }: SheetProps): ReactNode {
-  return open && <DialogFrame {...dialog} overlay={<FeedbackHost />} />
+  return open && <DialogFrame {...dialog} overlay={<FeedbackHost inSheet />} />
 }

@@ -1,7 +1,8 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
 import { EmptyState } from '@/components/data'
-import { Heading } from '@/components/ui'
+import { Button, Heading } from '@/components/ui'
+import { page } from '@/lib/device/page'
 import { useCommonText } from '@/lib/i18n'
 import { useShellText } from './shell-text'
 import type { ErrorBoundaryProps } from 'expo-router'
@@ -24,6 +25,7 @@ export function NotFoundScreen(): ReactNode {
   )
 }
 
+/** A browser loads the page again, because React remembers a script that failed to arrive. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const t = useShellText()
   const common = useCommonText()
@@ -32,7 +34,12 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
       <EmptyState
         icon="alert-circle-outline"
         message={t('crashed')}
-        action={{ label: common('retry'), onPress: retry }}
+        action={{ label: common('retry'), onPress: page.reload ?? retry }}
+      />
+      <Button
+        variant="ghost"
+        label={t('goHome')}
+        onPress={() => router.replace('/')}
       />
     </View>
   )

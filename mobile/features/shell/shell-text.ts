@@ -37,7 +37,7 @@ export const useShellText = defineText('shell', {
   tr: {
     home: 'Ana sayfa',
     clients: 'Mükellefler',
-    documents: 'Belgeler',
+    documents: 'Evraklar',
     returns: 'Beyanlar',
     more: 'Menü',
     board: 'Evrak takibi',

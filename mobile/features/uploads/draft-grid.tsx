@@ -57,7 +57,7 @@ export function DraftGrid({
         ))}
         {shown.length < drafts.length && (
           <Touchable
-            aria-label={t('showAll', { count: drafts.length })}
+            aria-label={t('showRest', { count: drafts.length - shown.length })}
             onPress={() => setShowsAll(true)}
           >
             <View className="aspect-square items-center justify-center rounded-control bg-brand-tint">

@@ -54,7 +54,9 @@ export function SourcePicker({
               onPress={() => pick(source)}
               className={cn(
                 'flex-1 items-center justify-center gap-1.5 rounded-tile border border-brand-edge bg-brand-tint',
-                compact ? 'min-h-11 flex-row flex-wrap' : 'min-h-24',
+                compact
+                  ? 'min-h-11 flex-row flex-wrap content-center'
+                  : 'min-h-24',
               )}
             >
               <Icon name={icon} size={compact ? 18 : 28} tone="brand" />

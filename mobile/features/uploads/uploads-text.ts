@@ -17,7 +17,7 @@ export const useUploadsText = defineText('uploads', {
     removeAll: 'Remove all',
     removeFile: 'Remove {{name}}',
     previewFile: 'Preview {{name}}',
-    showAll: 'Show all {{count}}',
+    showRest: '+{{count}}: show all',
     category: 'Category',
     period: 'Period',
     chooseCategory: 'Choose what kind of documents these are.',
@@ -61,7 +61,7 @@ export const useUploadsText = defineText('uploads', {
     tryNow: 'Try now',
     retryAll: 'Retry all',
     saveCopy: 'Save a copy',
-    clearReceived: 'Clear the received',
+    clearReceived: 'Clear received files',
     empty:
       'Nothing is waiting to be sent. Files that you upload are listed here until they are received.',
     discard: {
@@ -84,7 +84,7 @@ export const useUploadsText = defineText('uploads', {
   },
   tr: {
     title: 'Yüklemeler',
-    sheetTitle: 'Belge yükle',
+    sheetTitle: 'Evrak yükle',
     camera: 'Kamera',
     gallery: 'Galeri',
     files: 'Dosyalar',
@@ -97,12 +97,12 @@ export const useUploadsText = defineText('uploads', {
     removeAll: 'Tümünü kaldır',
     removeFile: 'Kaldır: {{name}}',
     previewFile: 'Önizle: {{name}}',
-    showAll: 'Tümünü göster ({{count}})',
-    category: 'Belge türü',
+    showRest: '+{{count}}: tümünü göster',
+    category: 'Evrak türü',
     period: 'Dönem',
-    chooseCategory: 'Belgelerin türünü seçin.',
+    chooseCategory: 'Evrakın türünü seçin.',
     onePdf: 'Tek PDF olarak birleştir',
-    onePdfHint: 'Aynı belgenin sayfaları için.',
+    onePdfHint: 'Aynı evrakın sayfaları için.',
     send_zero: 'Gönder',
     send_other: '{{count}} dosyayı gönder',
     sendPdf: 'Tek PDF olarak gönder',
@@ -111,7 +111,7 @@ export const useUploadsText = defineText('uploads', {
     notAdded_other: '{{count}} dosya eklenemedi',
     denied: {
       camera:
-        'Belgelerinizin fotoğrafını çekmek için kamera izni gerekiyor. Ayarlardan izin verin ya da dosyalarınızdan seçin.',
+        'Evraklarınızın fotoğrafını çekmek için kamera izni gerekiyor. Ayarlardan izin verin ya da dosyalarınızdan seçin.',
       gallery:
         'Seçtiğiniz fotoğrafları göndermek için galeri izni gerekiyor. Ayarlardan izin verin ya da dosyalarınızdan seçin.',
     },

@@ -4,6 +4,7 @@ export interface Page {
   origin: string | null
   setLanguage: (language: string) => void
   setTitle: (title: string) => void
+  reload: (() => void) | null
   /** Scrolls to the first error message, once it is drawn. */
   revealError: () => void
   /** Stores the app's own files, so that it can start without a connection. */
@@ -19,6 +20,7 @@ export const page: Page = {
   origin: null,
   setLanguage: () => undefined,
   setTitle: () => undefined,
+  reload: null,
   revealError: () => undefined,
   keepForOffline: () => undefined,
   hold: () => () => undefined,

@@ -30,6 +30,7 @@ export const page: Page = {
   setTitle(title) {
     document.title = `${title} · ${appName}`
   },
+  reload: () => location.reload(),
   revealError() {
     requestAnimationFrame(() => {
       const errors = document.querySelectorAll<HTMLElement>('[role="alert"]')
