@@ -539,6 +539,7 @@ CREATE TABLE "returns" (
 	"filed_at" date,
 	"amount" numeric(14, 2),
 	"pay_by" date,
+	"off_cycle" boolean DEFAULT false NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"updated_by" uuid,
 	CONSTRAINT "returns_id_office_id_unique" UNIQUE("id","office_id"),
@@ -707,6 +708,7 @@ CREATE INDEX "standing_clients_client_id_index" ON "standing_clients" USING btre
 CREATE INDEX "return_changes_change_id_index" ON "return_changes" USING btree ("change_id");--> statement-breakpoint
 CREATE INDEX "return_files_return_id_index" ON "return_files" USING btree ("return_id");--> statement-breakpoint
 CREATE INDEX "return_obligations_client_id_type_index" ON "return_obligations" USING btree ("client_id","type");--> statement-breakpoint
+CREATE INDEX "returns_exceptions" ON "returns" USING btree ("office_id") WHERE status = 'pending' or off_cycle;--> statement-breakpoint
 CREATE INDEX "stored_replies_office_id_created_at_index" ON "stored_replies" USING btree ("office_id","created_at");--> statement-breakpoint
 CREATE INDEX "recurring_tasks_office_id_active_next_due_id_index" ON "recurring_tasks" USING btree ("office_id","active","next_due","id");--> statement-breakpoint
 CREATE POLICY "allow_select" ON "appointments" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint

@@ -48,7 +48,7 @@ test(
       await app.button('Confirm 300 files').click({ timeout: 120_000 })
       await app.see('300 returns are filed')
       await app.tap('See the table')
-      await app.button(/^December 2026: 300 of 300 filed/).waitFor()
+      await app.button(/^Dec 300 \/ 300 filed/).waitFor()
     })
     expect(taps).toBeLessThanOrEqual(6)
     const told = await server.db

@@ -45,11 +45,11 @@ test('acceptance check 10: March VAT set to Filed turns green and stays so', asy
 
 test('a whole month is marked with one date, and undone', async () => {
   const app = await open('/office/returns')
-  await app.tap(/^December 2026: 0 of 2 filed/)
+  await app.tap(/^Dec 0 \/ 2 filed/)
   await app.tap('Mark')
   await app.field('Filing date').fill('2027-01-22')
   await app.tap('Mark as filed')
-  await app.button(/^December 2026: 2 of 2 filed/).waitFor()
+  await app.button(/^Dec 2 \/ 2 filed/).waitFor()
   expect((await december(isik)).filed_at).toBe('2027-01-22')
   await app.tap('Undo')
   await app.button('Işık, December 2026: Due soon').waitFor()
@@ -113,7 +113,7 @@ test('only the visible rows of a long table are drawn', async () => {
     )
     .toBe(1)
   expect(await app.button(/December 2026: Due soon/).count()).toBeLessThan(60)
-  await app.tap(/^December 2026: 0 of 152 filed/)
+  await app.tap(/^Dec 0 \/ 152 filed/)
   await app.see('152 selected')
 })
 

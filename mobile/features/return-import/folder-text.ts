@@ -76,7 +76,7 @@ export const useFolderText = defineText('return-folder', {
     },
   },
   tr: {
-    title: 'Klasör bırak',
+    title: 'Klasör yükle',
     lead: 'Ayın beyannamelerini ve tahakkuk fişlerini buraya bırakın',
     leadOnPhone: 'Ayın beyannamelerini ve tahakkuk fişlerini seçin',
     explain:

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { View } from 'react-native'
 import {
   discardReviewFiles,
   reviewStates,
@@ -34,7 +35,7 @@ function ReviewRow({
     type && period && names.title({ type, period }),
     kind && shared(`kind.${kind}`),
     item.corrected && shared('corrected'),
-    client ? item.filed_at && format.shortDay(item.filed_at) : item.tax_id,
+    !client && item.tax_id,
   ]
   const hasPreview = reason !== 'not_pdf' && reason !== 'too_large'
   return (
@@ -50,13 +51,19 @@ function ReviewRow({
         )
       }
       value={
-        state === 'sure' &&
-        kind === 'slip' &&
-        (amount ? (
-          format.money(amount)
-        ) : (
-          <Badge tone="waiting" label={t('noAmount')} />
-        ))
+        state === 'sure' && (
+          <View className="items-end gap-0.5">
+            {kind === 'slip' &&
+              (amount ? (
+                <Text variant="strong">{format.money(amount)}</Text>
+              ) : (
+                <Badge tone="waiting" label={t('noAmount')} />
+              ))}
+            <Text variant="small" tone="quiet">
+              {item.filed_at && format.shortDay(item.filed_at)}
+            </Text>
+          </View>
+        )
       }
       onPress={hasPreview ? onOpen : undefined}
       trailing={

@@ -4,7 +4,7 @@ import { Row } from '@/components/data'
 import { useFormat } from '@/lib/i18n'
 import { CellSheet } from './cell/cell-sheet'
 import { ReturnsByYear } from './returns-by-year'
-import { useReturnsText } from './returns-text'
+
 import { ObligationsSection } from './rules/obligations-section'
 import { StandingBadge, useDateLine } from './standing'
 import { useReturnNames } from './use-return-names'
@@ -17,7 +17,6 @@ export function ClientReturnsPane({
 }: {
   clientId: string
 }): ReactNode {
-  const t = useReturnsText()
   const format = useFormat()
   const names = useReturnNames()
   const dateLine = useDateLine()
@@ -27,7 +26,7 @@ export function ClientReturnsPane({
       <ObligationsSection clientId={clientId} />
       <ReturnsByYear
         clientId={clientId}
-        title={t('title')}
+
         renderCell={(cell) => (
           <Row
             title={names.title(cell)}

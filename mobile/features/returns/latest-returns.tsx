@@ -11,42 +11,47 @@ import { useReturnsText } from './returns-text'
 import type { ReactNode } from 'react'
 
 /** The signed-in client's latest return of each type, with what is to pay. */
-export function LatestReturns({
-  withLink = true,
-}: {
-  withLink?: boolean
-}): ReactNode {
+export function LatestReturnCards({ except }: { except?: string }): ReactNode {
   const t = useReturnsText()
-  const common = useCommonText()
   const latest = useRead(listClientReturns, {
     params: { id: useProfile().client_id ?? '' },
   })
+  return (
+    <QueryState query={latest}>
+      {({ items }) => (
+        <View className="gap-2">
+          {items.length === 0 && !except && (
+            <EmptyState message={t('noneLatest')} />
+          )}
+          {items.map(
+            (cell) =>
+              cell.id !== except && <ReturnCard key={cell.id} cell={cell} />,
+          )}
+        </View>
+      )}
+    </QueryState>
+  )
+}
+
+/** For the client's home. */
+export function LatestReturns(): ReactNode {
+  const t = useReturnsText()
+  const common = useCommonText()
   return (
     <Section
       title={t('latest')}
       icon="checkmark-done-circle-outline"
       action={
-        withLink && (
-          <Button
-            variant="ghost"
-            size="small"
-            label={common('seeAll')}
-            accessibilityLabel={`${common('seeAll')}: ${t('title')}`}
-            onPress={() => router.navigate('/client/returns')}
-          />
-        )
+        <Button
+          variant="ghost"
+          size="small"
+          label={common('seeAll')}
+          accessibilityLabel={`${common('seeAll')}: ${t('title')}`}
+          onPress={() => router.navigate('/client/returns')}
+        />
       }
     >
-      <QueryState query={latest}>
-        {({ items }) => (
-          <View className="gap-2">
-            {items.length === 0 && <EmptyState message={t('noneLatest')} />}
-            {items.map((cell) => (
-              <ReturnCard key={cell.id} cell={cell} />
-            ))}
-          </View>
-        )}
-      </QueryState>
+      <LatestReturnCards />
     </Section>
   )
 }

@@ -38,7 +38,13 @@ function Payment({
 }
 
 /** A return as its client sees it: what was filed, what to pay and by when. */
-export function ReturnCard({ cell }: { cell: CellWithFiles }): ReactNode {
+export function ReturnCard({
+  cell,
+  highlighted,
+}: {
+  cell: CellWithFiles
+  highlighted?: boolean
+}): ReactNode {
   const t = useReturnsText()
   const format = useFormat()
   const title = useReturnNames().title(cell)
@@ -51,12 +57,13 @@ export function ReturnCard({ cell }: { cell: CellWithFiles }): ReactNode {
   ]
   return (
     <Row
+      className={highlighted ? 'border-brand' : undefined}
       title={title}
       subtitle={dateLine(cell)}
       value={<StandingBadge cell={cell} />}
     >
       {cell.status === 'filed' && (
-        <View className="flex-row flex-wrap items-end justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Payment {...cell} />
           <View className="max-w-full flex-row flex-wrap gap-2">
             {files.map(({ document_id, kind, corrected, filed_at }, index) => {

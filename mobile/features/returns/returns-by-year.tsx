@@ -13,14 +13,13 @@ import type { CellWithFiles } from '@portal/contract/returns'
 
 interface ReturnsByYearProps {
   clientId: string
-  title: string
+
   renderCell: (cell: CellWithFiles) => ReactNode
 }
 
 /** A client's returns of every type, newest first. Periods that have not begun show only once filed. */
 export function ReturnsByYear({
   clientId,
-  title,
   renderCell,
 }: ReturnsByYearProps): ReactNode {
   const t = useReturnsText()
@@ -36,7 +35,7 @@ export function ReturnsByYear({
   const returns = useRead(listClientReturns, { params, query: { year } })
   return (
     <Section
-      title={title}
+      title={t('title')}
       icon="calendar-outline"
       action={<YearStepper value={year} onChange={setChosen} />}
       className="gap-5"

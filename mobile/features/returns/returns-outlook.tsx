@@ -7,6 +7,7 @@ import { Card, EmptyState, QueryState, Row, Section } from '@/components/data'
 import { Badge, Button, Progress, Text } from '@/components/ui'
 import { useRead } from '@/lib/api'
 import { today, useFormat } from '@/lib/i18n'
+import { OverdueRow } from './overdue-row'
 import { useReturnsText } from './returns-text'
 import { STANDING_LOOK } from './standing'
 import { useReturnNames } from './use-return-names'
@@ -17,7 +18,7 @@ const WORKLIST = '/office/returns/worklist'
 const DEADLINES_SHOWN = 3
 
 const sum = (deadlines: Array<Deadline>, of: 'filed' | 'pending'): number =>
-  deadlines.reduce((total, deadline) => total + deadline[of], 0)
+  deadlines.reduce((total, deadline) => total + (deadline[of] ?? 0), 0)
 
 function MonthProgress({
   deadlines,
@@ -51,46 +52,34 @@ function Deadlines({ deadlines }: { deadlines: Array<Deadline> }): ReactNode {
   const format = useFormat()
   const names = useReturnNames()
   const open = deadlines.filter((deadline) => deadline.pending > 0)
-  const late = open.filter((deadline) => deadline.due_date < today())
+  const coming = open.filter((deadline) => deadline.due_date >= today())
   return (
     <View className="gap-2">
-      {late[0] && (
-        <Row
-          {...STANDING_LOOK.overdue}
-          className="border-bad-edge bg-bad-tint web:hover:bg-bad-tint"
-          title={t('outlook.overdue', { count: sum(late, 'pending') })}
-          subtitle={t('outlook.overdueSince', {
-            day: format.day(late[0].due_date),
-          })}
-          onPress={() => router.push(`${WORKLIST}?show=overdue`)}
-        />
-      )}
+      <OverdueRow
+        deadlines={deadlines}
+        onPress={() => router.push(`${WORKLIST}?show=overdue`)}
+      />
       <MonthProgress deadlines={deadlines} />
-      {open
-        .slice(late.length, late.length + DEADLINES_SHOWN)
-        .map((deadline) => {
-          const { type, period, due_date, pending } = deadline
-          const look =
-            STANDING_LOOK[standingOf({ status: 'pending', due_date }, today())]
-          return (
-            <Row
-              key={due_date + type + period}
-              title={names.title(deadline)}
-              subtitle={format.longDay(due_date)}
-              value={
-                <Badge
-                  label={t('outlook.left', { count: pending })}
-                  {...look}
-                />
-              }
-              onPress={() =>
-                router.push(
-                  `${WORKLIST}?month=${periodOf(due_date)}&type=${type}`,
-                )
-              }
-            />
-          )
-        })}
+      {coming.slice(0, DEADLINES_SHOWN).map((deadline) => {
+        const { type, period, due_date, pending } = deadline
+        const look =
+          STANDING_LOOK[standingOf({ status: 'pending', due_date }, today())]
+        return (
+          <Row
+            key={due_date + type + period}
+            title={names.title(deadline)}
+            subtitle={format.longDay(due_date)}
+            value={
+              <Badge label={t('outlook.left', { count: pending })} {...look} />
+            }
+            onPress={() =>
+              router.push(
+                `${WORKLIST}?month=${periodOf(due_date)}&type=${type}`,
+              )
+            }
+          />
+        )
+      })}
       {open.length === 0 && <EmptyState message={t('outlook.none')} />}
     </View>
   )

@@ -27,7 +27,7 @@ export const useReturnsText = defineText('returns', {
     openCorrected: 'Open the corrected return',
     latest: 'Latest returns',
     noneLatest: 'No return is being tracked for you right now.',
-    fromNotification: 'The return you opened',
+
     byYear: 'By year',
     noneInYear: 'No returns for {{year}} so far.',
     outlook: {
@@ -67,7 +67,7 @@ export const useReturnsText = defineText('returns', {
     openCorrected: 'Düzeltme beyannamesini aç',
     latest: 'Son beyannameler',
     noneLatest: 'Şu anda adınıza takip edilen bir beyanname yok.',
-    fromNotification: 'Açtığınız beyanname',
+
     byYear: 'Yıla göre',
     noneInYear: '{{year}} için henüz beyanname yok.',
     outlook: {

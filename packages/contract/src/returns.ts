@@ -195,7 +195,15 @@ export const listWorklist = route({
   reply: pageOf(worklistRow),
 })
 
-const deadline = z.object({ type: taxType, due_date: z.string(), ...tally })
+const deadline = z.object({
+  type: taxType,
+  due_date: z.string(),
+  ...tally,
+  filed: z
+    .number()
+    .nullable()
+    .meta({ description: 'Not counted for earlier months.' }),
+})
 export type Deadline = z.infer<typeof deadline>
 
 export const getReturnOutlook = route({

@@ -72,12 +72,17 @@ export const returns = pgTable(
     filed_at: date(),
     amount: numeric({ precision: 14, scale: 2 }),
     pay_by: date(),
+    /** In a month in which no period of its type ends. */
+    off_cycle: boolean().notNull().default(false),
     version: integer().notNull().default(1),
     updated_by: uuid(),
   },
   (t) => [
     unique().on(t.id, t.office_id),
     unique().on(t.client_id, t.type, t.period),
+    index('returns_exceptions')
+      .on(t.office_id)
+      .where(sql`status = 'pending' or off_cycle`),
     refersTo(t, t.client_id, clients),
     refersTo(t, t.updated_by, profiles, 'unlink'),
     oneOf(t.type, taxTypes),

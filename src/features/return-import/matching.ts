@@ -85,9 +85,14 @@ interface Surroundings {
 /** Checks a proposal against its cell. A person's choice settles whatever is only unusual. */
 export function judge(
   file: DroppedFile,
-  item: ReviewItem,
+  proposal: ReviewItem,
   { cell, attached, proposed, today }: Surroundings,
 ): ReviewItem {
+  const follows = attached.some(
+    ({ kind, filed_at }) =>
+      kind === proposal.kind && (filed_at ?? '') < (proposal.filed_at ?? ''),
+  )
+  const item = { ...proposal, corrected: proposal.corrected || follows }
   const doubt = (reason: Doubt): ReviewItem => ({
     ...item,
     state: 'doubtful',

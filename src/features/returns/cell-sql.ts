@@ -53,7 +53,7 @@ export const cellOfClientAndTerm = sql`lateral (
     r.filed_at, r.amount, r.pay_by, coalesce(r.version, 0) as version,
     case when k.extensions is null then k.due_date else greatest(k.due_date, ${extendedDueDate}) end as due_date,
     coalesce(duty.months, case when k.type in ('vat', 'withholding') then 1 else greatest(k.longest, 1) end) as months,
-    r.status as stored_status,
+    r.status as stored_status, k.longest = 0 as off_cycle,
     duty.months is not null as obliged,
     k.period >= c.track_from collate "C" or r.status is not distinct from 'filed' as tracked
   from (select) as always
@@ -73,6 +73,7 @@ export const cellOfClientAndTerm = sql`lateral (
 export type StoredCell = NamedCell & {
   stored_status: NamedCell['status'] | null
   obliged: boolean
+  off_cycle: boolean
   /** False before the client's tracking starts, where there is no cell to show. */
   tracked: boolean
 }

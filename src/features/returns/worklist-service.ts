@@ -4,12 +4,13 @@ import {
   shiftDay,
   shiftPeriod,
 } from '@portal/domain/days'
-import { loadOfficeCalendar } from './office-calendar'
 import {
+  findClientsBehind,
   firstTrackedPeriod,
-  pageWorklist,
-  readDeadlines,
-} from './worklist-store'
+  readExceptions,
+} from './narrowing-store'
+import { loadOfficeCalendar } from './office-calendar'
+import { pageWorklist, readDeadlines } from './worklist-store'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type {
   Deadline,
@@ -18,11 +19,23 @@ import type {
 } from '@portal/contract/returns'
 import type { Day, Period } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
+import type { Exception } from './narrowing-store'
 import type { DueSpan } from './worklist-store'
 
-async function spanOf(scope: Scope, from: Day, to: Day): Promise<DueSpan> {
-  const { termsDue } = await loadOfficeCalendar(scope)
-  return { from, to, terms: termsDue(from, to) }
+async function spanOf(
+  scope: Scope,
+  from: Day,
+  to: Day,
+): Promise<DueSpan & { exceptions: Array<Exception> }> {
+  const [{ termsDue }, exceptions] = await Promise.all([
+    loadOfficeCalendar(scope),
+    readExceptions(scope),
+  ])
+  const excepted = new Set(exceptions.map(({ type, period }) => type + period))
+  const terms = termsDue(from, to).filter(
+    ({ type, period, longest }) => longest > 0 || excepted.has(type + period),
+  )
+  return { from, to, terms, exceptions }
 }
 
 function monthsSpan(
@@ -33,10 +46,21 @@ function monthsSpan(
   return spanOf(scope, dayInPeriod(first, 1), dayInPeriod(last, 31))
 }
 
-/** Everything that fell due before a day, since tracking began. */
-async function spanBefore(scope: Scope, day: Day): Promise<DueSpan> {
+/** What fell due before a day, since tracking began, for the clients who may still have some of it pending. */
+async function backlogBefore(scope: Scope, day: Day): Promise<DueSpan> {
   const first = (await firstTrackedPeriod(scope)) ?? periodOf(day)
-  return spanOf(scope, dayInPeriod(first, 1), shiftDay(day, -1))
+  const { exceptions, ...span } = await spanOf(
+    scope,
+    dayInPeriod(first, 1),
+    shiftDay(day, -1),
+  )
+  const behind = await findClientsBehind(scope, span.terms)
+  return {
+    ...span,
+    clientIds: [
+      ...new Set([...behind, ...exceptions.map((each) => each.client_id)]),
+    ],
+  }
 }
 
 export async function listWorklist(
@@ -45,7 +69,7 @@ export async function listWorklist(
 ): Promise<Page<WorklistRow>> {
   const { today } = scope
   const span = await (query.show === 'overdue'
-    ? spanBefore(scope, today)
+    ? backlogBefore(scope, today)
     : monthsSpan(scope, query.month ?? periodOf(today)))
   const terms = span.terms.filter(
     (term) => term.type === (query.type ?? term.type),
@@ -59,15 +83,17 @@ export async function readOutlook(
   const month = periodOf(scope.today)
   const earlier = await readDeadlines(
     scope,
-    await spanBefore(scope, dayInPeriod(month, 1)),
+    await backlogBefore(scope, dayInPeriod(month, 1)),
   )
   const coming = await readDeadlines(
     scope,
     await monthsSpan(scope, month, shiftPeriod(month, 1)),
   )
-  return {
-    items: [...earlier.filter((deadline) => deadline.pending > 0), ...coming],
-  }
+  // The backlog leaves out clients who are up to date, so its count of filed returns would mislead.
+  const overdue = earlier.flatMap((deadline) =>
+    deadline.pending > 0 ? { ...deadline, filed: null } : [],
+  )
+  return { items: [...overdue, ...coming] }
 }
 
 /** Pending cells whose due date falls in this month. */

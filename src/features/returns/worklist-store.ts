@@ -1,15 +1,16 @@
-import { min, sql } from 'drizzle-orm'
+import { and, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { day, id, period } from '@portal/contract/fields'
 import { taxType } from '@portal/contract/returns'
 import { readCursor, toPage } from '#/db/paging'
-import { arrayOf } from '#/db/queries'
+import { arrayOf, isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
 import { papersState } from '../requests/papers-sql'
 import { cellOfClientAndTerm, termsTable, toCell } from './cell-sql'
 import { dueDatesOf } from './office-calendar'
 import type { SQL } from 'drizzle-orm'
+import type { ClientFilter } from '@portal/contract/clients'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type {
   Deadline,
@@ -17,7 +18,7 @@ import type {
   WorklistRow,
   WorklistView,
 } from '@portal/contract/returns'
-import type { Day, Period } from '@portal/domain/days'
+import type { Day } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
 import type { CellRow } from './cell-sql'
 import type { Term } from './office-calendar'
@@ -27,6 +28,8 @@ export interface DueSpan {
   from: Day
   to: Day
   terms: Array<Term>
+  /** Where known, the only clients worth looking at. */
+  clientIds?: Array<string>
 }
 
 const cursorKey = z.tuple([
@@ -37,6 +40,13 @@ const cursorKey = z.tuple([
   id,
 ])
 const BEFORE_EVERY_CLIENT = ['', '00000000-0000-0000-0000-000000000000']
+
+function clientsAmong(
+  ids: Array<string> | undefined,
+  filter: ClientFilter,
+): SQL {
+  return sql`select * from ${clients} where ${and(clientMatches(filter), ids && isAnyId(clients.id, ids))}`
+}
 
 function papersOfCell(today: Day): SQL {
   const firstMonth = sql`to_char(to_date(cell.period, 'YYYY-MM') - (cell.months - 1) * interval '1 month', 'YYYY-MM')`
@@ -55,7 +65,7 @@ function shownIn(view: WorklistView, today: Day): SQL {
 /** Each date of each term gives at most a page of clients, in index order; the first page of those is the answer. */
 export async function pageWorklist(
   { db, today }: Scope,
-  { from, to, terms }: DueSpan,
+  { from, to, terms, clientIds }: DueSpan,
   { show, cursor, limit, ...filters }: WorklistFilters & PageQuery,
 ): Promise<Page<WorklistRow>> {
   const key = readCursor(cursor, cursorKey)
@@ -97,7 +107,7 @@ export async function pageWorklist(
     select cell.*, ${papersOfCell(today)} as papers from (
       select k.place, listed.* from ${table}, lateral (
         select cell.*, c.sort_key
-        from (select * from ${clients} where ${clientMatches(filters)}) c, ${cellOfClientAndTerm}
+        from (${clientsAmong(clientIds, filters)}) c, ${cellOfClientAndTerm}
         where (c.sort_key, c.id) > (k.after_key, k.after_id)
           and cell.tracked and cell.due_date = k.due_on and ${shownIn(show, today)}
         order by c.sort_key, c.id limit ${limit + 1}
@@ -116,24 +126,14 @@ export async function pageWorklist(
 
 export async function readDeadlines(
   { db }: Scope,
-  { from, to, terms }: DueSpan,
+  { from, to, terms, clientIds }: DueSpan,
 ): Promise<Array<Deadline>> {
   const { rows } = await db.execute<Deadline>(sql`
     select cell.due_date, cell.type, cell.period,
       count(*) filter (where cell.status = 'filed')::int as filed,
       count(*) filter (where cell.status = 'pending')::int as pending
-    from (select * from ${clients} where ${clientMatches({})}) c, ${termsTable(terms)}, ${cellOfClientAndTerm}
+    from (${clientsAmong(clientIds, {})}) c, ${termsTable(terms)}, ${cellOfClientAndTerm}
     where cell.tracked and cell.status <> 'n_a' and cell.due_date between ${from} and ${to}
     group by 1, 2, 3 order by 1, 2, 3`)
   return rows
-}
-
-export async function firstTrackedPeriod({
-  db,
-}: Scope): Promise<Period | null> {
-  const [row] = await db
-    .select({ first: min(clients.track_from) })
-    .from(clients)
-    .where(clientMatches({}))
-  return row?.first ?? null
 }

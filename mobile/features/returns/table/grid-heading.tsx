@@ -59,14 +59,12 @@ export function GridHeading({
         } = totals.find((each) => each.period === period) ?? {}
         const total = filed + pending
         const isDue = period === view.due
+        const month = format.shortMonth(monthOf(period))
+        const share = total > 0 ? `${filed} / ${total}` : '–'
         return (
           <Touchable
             key={period}
-            aria-label={t('heading', {
-              month: format.period(period),
-              filed,
-              total,
-            })}
+            aria-label={t('heading', { month, share })}
             onPress={() => onPress(period)}
             style={{ width }}
             className={cn(
@@ -75,7 +73,7 @@ export function GridHeading({
             )}
           >
             <Text variant="label" tone={isDue ? 'brand' : 'ink'}>
-              {format.shortMonth(monthOf(period))}
+              {month}
             </Text>
             <Text
               variant="caption"
@@ -88,7 +86,7 @@ export function GridHeading({
               }
               className="text-center"
             >
-              {total > 0 ? `${filed}/\u200b${total}` : '–'}
+              {share}
             </Text>
           </Touchable>
         )

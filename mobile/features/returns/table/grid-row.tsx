@@ -95,6 +95,8 @@ interface GridRowProps extends Pick<
   GridCellProps,
   'today' | 'width' | 'actions'
 > {
+  /** Fixed, so that a scrollbar takes the padding and the cells stay under their headings. */
+  rowWidth: number
   row: Row<TableRow>
   /** The table's visible cells of this row. */
   cells: ReturnType<Row<TableRow>['getVisibleCells']>
@@ -104,6 +106,7 @@ interface GridRowProps extends Pick<
 }
 
 export const GridRow = memo(function GridRow({
+  rowWidth,
   row,
   cells,
   selection,
@@ -112,7 +115,10 @@ export const GridRow = memo(function GridRow({
 }: GridRowProps): ReactNode {
   const client = row.original
   return (
-    <View className="min-h-[45px] flex-row border-b border-line">
+    <View
+      style={{ width: rowWidth }}
+      className="min-h-[45px] flex-row border-b border-line"
+    >
       <Touchable
         role="link"
         tabIndex={-1}

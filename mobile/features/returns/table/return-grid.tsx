@@ -29,6 +29,7 @@ interface ReturnGridProps {
 }
 
 const PAGE = 100
+const PAGE_PADDING = 16
 const CELL_WIDTH = { least: 44, most: 64 }
 
 function Grid({
@@ -73,7 +74,7 @@ function Grid({
 
   return (
     <>
-      <View className="px-4">
+      <View className="z-10 -mb-1 bg-paper px-4">
         <GridHeading
           view={view}
           periods={periods}
@@ -92,6 +93,7 @@ function Grid({
             row={row}
             cells={row.getVisibleCells()}
             today={today()}
+            rowWidth={width - 2 * PAGE_PADDING}
             width={cellWidth}
             actions={actions}
             selection={selection.cells}

@@ -18,6 +18,19 @@ import { ReturnGrid } from './return-grid'
 import { useTableText } from './table-text'
 import { useTableView } from './use-table-view'
 import type { ReactNode } from 'react'
+import type { IconName } from '@/components/ui'
+
+function SideAction(props: {
+  icon: IconName
+  label: string
+  onPress: () => unknown
+}): ReactNode {
+  return useIsWide() ? (
+    <Button variant="ghost" size="small" {...props} />
+  ) : (
+    <IconButton {...props} />
+  )
+}
 
 function MainActions({ className }: { className?: string }): ReactNode {
   const t = useTableText()
@@ -82,12 +95,12 @@ export function TableScreen(): ReactNode {
       width="full"
       actions={
         <>
-          <IconButton
+          <SideAction
             icon="hourglass-outline"
             label={t('extensions')}
             onPress={() => router.push('/office/returns/extensions')}
           />
-          <IconButton
+          <SideAction
             icon="download-outline"
             label={t('export')}
             onPress={() =>

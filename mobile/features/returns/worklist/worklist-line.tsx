@@ -39,26 +39,24 @@ export function WorklistLine({
   const format = useFormat()
   const isWide = useIsWide()
   const title = useReturnNames().title(row)
-  const badges = (
-    <>
-      {row.status === 'pending' && (
-        <Badge label={t(`papers.${row.papers}`)} {...PAPERS_LOOK[row.papers]} />
-      )}
-      <StandingBadge cell={row} />
-    </>
+  const papers = row.status === 'pending' && (
+    <Badge label={t(`papers.${row.papers}`)} {...PAPERS_LOOK[row.papers]} />
   )
   return (
     <View className="gap-2">
       {startsDate && row.due_date ? (
-        <Heading level={2} variant="section" className="pt-2">
-          {format.longDay(row.due_date)}
-        </Heading>
+        <View className="flex-row flex-wrap items-center gap-2 pt-2">
+          <Heading level={2} variant="section">
+            {format.longDay(row.due_date)}
+          </Heading>
+          <StandingBadge cell={row} />
+        </View>
       ) : null}
       <Row
         title={row.client_name}
         subtitle={row.amount ? `${title} · ${format.money(row.amount)}` : title}
-        badges={!isWide && badges}
-        value={isWide && <View className="flex-row gap-1.5">{badges}</View>}
+        badges={!isWide && papers}
+        value={isWide && papers}
         checked={checked}
         onPress={onToggle}
         trailing={

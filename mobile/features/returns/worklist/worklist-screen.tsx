@@ -3,7 +3,12 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { z } from 'zod'
 import { period } from '@portal/contract/fields'
-import { listWorklist, taxType, worklistViews } from '@portal/contract/returns'
+import {
+  getReturnOutlook,
+  listWorklist,
+  taxType,
+  worklistViews,
+} from '@portal/contract/returns'
 import { periodOf } from '@portal/domain/days'
 import { PagedList } from '@/components/data/paged-list'
 import { StackScreen } from '@/components/layout'
@@ -11,13 +16,14 @@ import { Button, Checkbox, PeriodStepper, Select, Tabs } from '@/components/ui'
 import { ClientSearchBar } from '@/features/clients/client-search-bar'
 import { useClientSearch } from '@/features/clients/use-client-search'
 import { RemindSheet } from '@/features/reminders/remind-sheet'
-import { usePagedRead } from '@/lib/api'
+import { usePagedRead, useRead } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { today } from '@/lib/i18n'
 import { useApi } from '@/lib/session'
 import { CellSheet } from '../cell/cell-sheet'
 import { SelectionBar } from '../cell/selection-bar'
 import { useCellSelection } from '../cell/use-cell-selection'
+import { OverdueRow } from '../overdue-row'
 import { readAllPages } from '../read-all-pages'
 import { useReturnsText } from '../returns-text'
 import { useReturnNames } from '../use-return-names'
@@ -42,6 +48,7 @@ export function WorklistScreen(): ReactNode {
   const query = { ...search.query, month, show, type }
   const rows = usePagedRead(listWorklist, { query })
   const selection = useCellSelection(query)
+  const deadlines = useRead(getReturnOutlook, {}).data?.items ?? []
   const [opened, setOpened] = useState<WorklistRow>()
   const [reminded, setReminded] = useState<Array<string>>()
 
@@ -68,12 +75,18 @@ export function WorklistScreen(): ReactNode {
 
   const header = (
     <>
+      {show === 'pending' && (
+        <OverdueRow
+          deadlines={deadlines}
+          onPress={() => router.setParams({ show: 'overdue', type: undefined })}
+        />
+      )}
       <View className="flex-row flex-wrap gap-2">
         {show !== 'overdue' && (
           <PeriodStepper
             label={t('month')}
             value={month}
-            className="grow lg:grow-0"
+
             onChange={(next) => router.setParams({ month: next })}
           />
         )}
@@ -86,7 +99,7 @@ export function WorklistScreen(): ReactNode {
           ]}
           value={type}
           onChange={(next) => router.setParams({ type: next })}
-          className="min-w-48 grow lg:grow-0"
+          className="min-w-32 flex-1 lg:max-w-64"
         />
       </View>
       <ClientSearchBar search={search} />

@@ -5,7 +5,7 @@ export const useWorklistText = defineText('return-worklist', {
     title: 'Worklist',
     month: 'Month of the due dates',
     show: 'Show',
-    allTypes: 'All returns',
+    allTypes: 'All types',
     view: {
       pending: 'To file',
       ready: 'Ready to file',
@@ -35,7 +35,7 @@ export const useWorklistText = defineText('return-worklist', {
     title: 'İş listesi',
     month: 'Son günlerin ayı',
     show: 'Göster',
-    allTypes: 'Tüm beyannameler',
+    allTypes: 'Tüm türler',
     view: {
       pending: 'Verilecek',
       ready: 'Vermeye hazır',
