@@ -40,6 +40,11 @@ program
   })
 
 program
+  .command('demo')
+  .description('serve a made-up office, which is gone when it stops')
+  .action(async () => (await import('./cli/demo')).serveDemo())
+
+program
   .command('backup')
   .description('write database, files and secret into one archive')
   .argument('[path]', 'a new file, or a folder (default: BACKUP_DIR)')
