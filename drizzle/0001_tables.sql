@@ -708,6 +708,7 @@ CREATE INDEX "standing_clients_client_id_index" ON "standing_clients" USING btre
 CREATE INDEX "return_changes_change_id_index" ON "return_changes" USING btree ("change_id");--> statement-breakpoint
 CREATE INDEX "return_files_return_id_index" ON "return_files" USING btree ("return_id");--> statement-breakpoint
 CREATE INDEX "return_obligations_client_id_type_index" ON "return_obligations" USING btree ("client_id","type");--> statement-breakpoint
+CREATE INDEX "returns_statuses" ON "returns" USING btree ("client_id","type","period","status","office_id");--> statement-breakpoint
 CREATE INDEX "returns_exceptions" ON "returns" USING btree ("office_id") WHERE status = 'pending' or off_cycle;--> statement-breakpoint
 CREATE INDEX "stored_replies_office_id_created_at_index" ON "stored_replies" USING btree ("office_id","created_at");--> statement-breakpoint
 CREATE INDEX "recurring_tasks_office_id_active_next_due_id_index" ON "recurring_tasks" USING btree ("office_id","active","next_due","id");--> statement-breakpoint

@@ -80,6 +80,14 @@ export const returns = pgTable(
   (t) => [
     unique().on(t.id, t.office_id),
     unique().on(t.client_id, t.type, t.period),
+    // Counts read this index alone.
+    index('returns_statuses').on(
+      t.client_id,
+      t.type,
+      t.period,
+      t.status,
+      t.office_id,
+    ),
     index('returns_exceptions')
       .on(t.office_id)
       .where(sql`status = 'pending' or off_cycle`),

@@ -47,7 +47,7 @@ const extendedDueDate = sql`(
  * the term `k`: what was stored, or else what the obligations say. Every part is an index
  * lookup, so a cell costs the same in any office.
  */
-export const cellOfClientAndTerm = sql`lateral (
+const cellRelation = (needsDuty: SQL): SQL => sql`lateral (
   select c.id as client_id, c.name as client_name, k.type, k.period,
     coalesce(r.status, case when duty.months is null then 'n_a' else 'pending' end) as status,
     r.filed_at, r.amount, r.pay_by, coalesce(r.version, 0) as version,
@@ -62,12 +62,17 @@ export const cellOfClientAndTerm = sql`lateral (
   ) r on true
   left join lateral (
     select ${obligedMonths} as months from return_obligations o
-    where o.client_id = c.id and o.type = k.type and ${obligedMonths} <= k.longest
+    where ${needsDuty} and o.client_id = c.id and o.type = k.type and ${obligedMonths} <= k.longest
       and k.period between coalesce(o.starts, k.period) and coalesce(o.ends, k.period)
       and (not c.archived or k.period < to_char(c.archived_at at time zone ${sql.raw(`'${OFFICE_ZONE}'`)}, 'YYYY-MM'))
     limit 1
   ) duty on true
 ) cell`
+
+export const cellOfClientAndTerm = cellRelation(sql`true`)
+
+/** For counting and filtering. A stored status spares the second lookup, so `months` and `obliged` are not to be read. */
+export const statusOfClientAndTerm = cellRelation(sql`r.status is null`)
 
 /** A cell with what only the server needs. Replies leave those members out. */
 export type StoredCell = NamedCell & {

@@ -6,7 +6,7 @@ import { readCursor, toPage } from '#/db/paging'
 import { isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
-import { cellOfClientAndTerm, termsTable } from './cell-sql'
+import { statusOfClientAndTerm, termsTable } from './cell-sql'
 import { readCells } from './cell-store'
 import type { SQL } from 'drizzle-orm'
 import type { Page, PageQuery } from '@portal/contract/paging'
@@ -36,7 +36,7 @@ function tableClients(
   const matching = only ? eq(clients.id, only) : clientMatches(filters)
   const ended = terms.filter((term) => term.period < periodOf(today))
   const lacksOne = sql`exists (
-    select from ${termsTable(ended)}, ${cellOfClientAndTerm} where cell.tracked and cell.status = 'pending' offset 0)`
+    select from ${termsTable(ended)}, ${statusOfClientAndTerm} where cell.tracked and cell.status = 'pending' offset 0)`
   return sql`
     select * from (select * from ${clients} where ${and(matching, after)}) c
     where ${filters.missing ? lacksOne : sql`true`}`
@@ -80,7 +80,7 @@ export async function readTotals(
       count(*) filter (where cell.status = 'filed')::int as filed,
       count(*) filter (where cell.status = 'pending')::int as pending,
       count(*) filter (where cell.status = 'pending' and cell.due_date < ${scope.today})::int as overdue
-    from (${tableClients(scope, filters, terms)} offset 0) c, ${termsTable(terms)}, ${cellOfClientAndTerm}
+    from (${tableClients(scope, filters, terms)} offset 0) c, ${termsTable(terms)}, ${statusOfClientAndTerm}
     where cell.tracked and cell.status <> 'n_a'
     group by k.period order by k.period`)
   return rows

@@ -81,14 +81,15 @@ export async function readOutlook(
   scope: Scope,
 ): Promise<{ items: Array<Deadline> }> {
   const month = periodOf(scope.today)
-  const earlier = await readDeadlines(
-    scope,
-    await backlogBefore(scope, dayInPeriod(month, 1)),
-  )
-  const coming = await readDeadlines(
-    scope,
-    await monthsSpan(scope, month, shiftPeriod(month, 1)),
-  )
+  const spans = [
+    backlogBefore(scope, dayInPeriod(month, 1)),
+    monthsSpan(scope, month, shiftPeriod(month, 1)),
+  ] as const
+  const [backlog, ahead] = await Promise.all(spans)
+  const [earlier, coming] = await Promise.all([
+    readDeadlines(scope, backlog),
+    readDeadlines(scope, ahead),
+  ])
   // The backlog leaves out clients who are up to date, so its count of filed returns would mislead.
   const overdue = earlier.flatMap((deadline) =>
     deadline.pending > 0 ? { ...deadline, filed: null } : [],

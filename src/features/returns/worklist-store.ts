@@ -7,7 +7,12 @@ import { arrayOf, isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
 import { papersState } from '../requests/papers-sql'
-import { cellOfClientAndTerm, termsTable, toCell } from './cell-sql'
+import {
+  cellOfClientAndTerm,
+  statusOfClientAndTerm,
+  termsTable,
+  toCell,
+} from './cell-sql'
 import { dueDatesOf } from './office-calendar'
 import type { SQL } from 'drizzle-orm'
 import type { ClientFilter } from '@portal/contract/clients'
@@ -132,7 +137,7 @@ export async function readDeadlines(
     select cell.due_date, cell.type, cell.period,
       count(*) filter (where cell.status = 'filed')::int as filed,
       count(*) filter (where cell.status = 'pending')::int as pending
-    from (${clientsAmong(clientIds, {})}) c, ${termsTable(terms)}, ${cellOfClientAndTerm}
+    from (${clientsAmong(clientIds, {})}) c, ${termsTable(terms)}, ${statusOfClientAndTerm}
     where cell.tracked and cell.status <> 'n_a' and cell.due_date between ${from} and ${to}
     group by 1, 2, 3 order by 1, 2, 3`)
   return rows
