@@ -1,5 +1,5 @@
 -- A client may not read who works for them, so the recipients are found here.
-CREATE OR REPLACE FUNCTION add_notifications(
+CREATE FUNCTION add_notifications(
   new_kind text, audience text, client_ids uuid[], ref_ids uuid[], new_detail jsonb, happened_at timestamptz
 ) RETURNS void
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
@@ -44,3 +44,15 @@ BEGIN
      AND (actor_role IN ('owner', 'system') OR e.client_id = own_client
        OR e.client_id IN (SELECT a.client_id FROM staff_access a WHERE a.staff_id = actor));
 END $$;
+--> statement-breakpoint
+-- Lets the office know whom a message would reach, without showing it anyone's settings.
+CREATE FUNCTION clients_listening(new_kind text, client_ids uuid[]) RETURNS SETOF uuid
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT DISTINCT l.client_id
+    FROM client_logins l JOIN profiles p ON p.id = l.user_id AND p.active
+   WHERE l.office_id = nullif(current_setting('app.office_id', true), '')::uuid AND l.client_id = ANY (client_ids)
+     AND NOT EXISTS (SELECT FROM notification_settings s
+       WHERE s.office_id = l.office_id AND s.user_id = l.user_id AND new_kind = ANY (s.muted))
+     AND (current_setting('app.role', true) IN ('owner', 'system') OR l.client_id IN (
+       SELECT a.client_id FROM staff_access a WHERE a.staff_id = nullif(current_setting('app.user_id', true), '')::uuid));
+$$;

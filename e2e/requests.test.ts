@@ -158,17 +158,21 @@ test('the board shows who is missing, reminds the late in two taps, and opens a 
   expect(taps).toBe(2)
   await app.see('Reminded: Today 12:00')
 
+  await app.tap(/^Şen Eczanesi Reminded/)
+  await app.see('5 days late')
+  await app.expectAccessible()
+  await app.tap('Close')
+
   await app.tap('Işık İnşaat, Invoices: Some sent, 1 file')
   await app.see('aralık.pdf')
 })
 
 test('a ready-made message is edited and shared, and counts as a reminder', async () => {
   const { owner, ask, open } = await arrange()
-  await ask()
-  const app = await open(owner, '/office/board', {
+  const [request] = (await ask()).items
+  const app = await open(owner, `/office/requests/${request.id}`, {
     context: { permissions: ['clipboard-read', 'clipboard-write'] },
   })
-  await app.tap('Kaya Gıda')
   await app.tap('Ready-made message')
   const ready = await app.field('Message').inputValue()
   expect(ready).toContain('Faturalar, Aralık 2026 (son gün 10.01.2027)')

@@ -22,9 +22,9 @@ export const useRemindersText = defineText('reminders', {
       already_reminded_other:
         '{{count}} clients have already had a reminder today.',
       unreachable_one:
-        '1 client has not joined the app and cannot be e-mailed. Share a ready-made message with them.',
+        '1 client cannot be reached: they have not joined the app, or have switched reminders off. Share a ready-made message with them.',
       unreachable_other:
-        '{{count}} clients have not joined the app and cannot be e-mailed. Share a ready-made message with them.',
+        '{{count}} clients cannot be reached: they have not joined the app, or have switched reminders off. Share a ready-made message with them.',
       not_waiting_one: '1 client has no open request.',
       not_waiting_other: '{{count}} clients have no open request.',
     },
@@ -76,7 +76,7 @@ export const useRemindersText = defineText('reminders', {
       reminded_other: '{{count}} mükellefe hatırlatıldı.',
       already_reminded_other: '{{count}} mükellefe bugün zaten hatırlatılmış.',
       unreachable_other:
-        '{{count}} mükellef uygulamaya katılmamış ve e-postayla ulaşılamıyor. Hazır mesajı paylaşabilirsiniz.',
+        '{{count}} mükellefe ulaşılamadı: uygulamaya katılmamış ya da hatırlatmaları kapatmış. Hazır mesajı paylaşabilirsiniz.',
       not_waiting_other: '{{count}} mükellefin açık talebi yok.',
     },
     lastReminded: 'Son hatırlatma',

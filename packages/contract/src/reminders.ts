@@ -17,7 +17,9 @@ export type ReminderTarget = z.output<typeof reminderTarget>
 export const reminderResult = z.object({
   reminded: z.number(),
   already_reminded: z.number().describe('Had their one message today'),
-  unreachable: z.number().describe('No login to notify and no address to mail'),
+  unreachable: z
+    .number()
+    .describe('Switched reminders off, or has no login and cannot be mailed'),
   not_waiting: z.number().describe('Named, but with nothing outstanding'),
 })
 export type ReminderResult = z.infer<typeof reminderResult>

@@ -1,8 +1,8 @@
 import { z } from 'zod'
 import {
-  requestStates,
   requestOutcomes,
   requestStages,
+  requestStates,
 } from '@portal/domain/collection'
 import { categories, requestStatuses } from './enums'
 import { day, flag, id, idParams, ids, period, text } from './fields'

@@ -45,3 +45,26 @@ export async function withdraw(
     sql`select withdraw_notifications(${arrayOf([kinds].flat(), 'text')}, ${clientsAndIds(subjects)})`,
   )
 }
+
+/** Those of these clients with a login that has not switched this kind off. */
+export async function clientsListening(
+  { db }: Scope,
+  kind: NotificationKind,
+  clientIds: Array<string>,
+): Promise<Set<string>> {
+  const { rows } = await db.execute<{ id: string }>(
+    sql`select id from clients_listening(${kind}, ${arrayOf(clientIds, 'uuid')}) as id`,
+  )
+  return new Set(rows.map(({ id }) => id))
+}
+
+/** A client who has acted on a request has seen it, and needs no mail that asks or reminds. */
+export async function markAskingRead(
+  { db, caller }: Scope,
+  request: Subject,
+): Promise<void> {
+  if (caller.role !== 'client') return
+  await db.execute(sql`
+    update notifications set read = true
+    where user_id = ${caller.user_id} and not read and (ref_id = ${request.id} or kind = 'reminder')`)
+}

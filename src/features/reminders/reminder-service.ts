@@ -6,7 +6,7 @@ import {
 import { found } from '#/db/queries'
 import { audit } from '../audit/audit-log'
 import { requireClients } from '../clients/client-access'
-import { notify } from '../notifications/notify'
+import { clientsListening, notify } from '../notifications/notify'
 import { requireBatch } from '../requests/batch-store'
 import { reminderMessage } from './reminder-message'
 import * as store from './reminder-store'
@@ -56,8 +56,12 @@ async function remind(
   post: Post,
   clientIds: Array<string>,
 ): Promise<Omit<ReminderResult, 'not_waiting'>> {
-  const reachable = (await store.readRecipients(scope, clientIds)).filter(
-    (client) => client.has_login || (post.mail.enabled && client.email),
+  const [recipients, listening] = await Promise.all([
+    store.readRecipients(scope, clientIds),
+    clientsListening(scope, 'reminder', clientIds),
+  ])
+  const reachable = recipients.filter(({ id, has_login, email }) =>
+    has_login ? listening.has(id) : post.mail.enabled && email,
   )
   const claimed = await store.claimToday(
     scope,

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
 import { createOffice } from '#/testing/builders'
+import { upload } from '#/testing/papers'
 import { useServer } from '#/testing/use-server'
 import { digestJob } from '../notifications/notifications-router'
 import { reminderJob } from './reminders-router'
@@ -94,6 +95,24 @@ test('reminding the late reaches logins and addresses, once a day, and counts th
 
   on(11, '21:00')
   expect(await remind()).toMatchObject({ reminded: 2 })
+})
+
+test('a client who switched reminders off is not counted as reminded', async () => {
+  const { owner, login, asked } = await arrange()
+  await login.put('/notification-settings', { muted: ['reminder'], mail: true })
+  const { body } = await owner.post('/reminders')
+  expect(body).toMatchObject({ reminded: 0, unreachable: 1 })
+  const request = await owner.get(`/requests/${asked.items[0].id}`)
+  expect(request.body.last_reminded_at).toBeNull()
+})
+
+test('acting on a request reads its notification and the reminder, and no other', async () => {
+  const { owner, login, asked } = await arrange()
+  await owner.post('/reminders')
+  await upload(login, { request_id: asked.items[0].id })
+  expect(
+    (await login.get('/notifications?unread=true')).body.items,
+  ).toMatchObject([{ ref_id: asked.items[1].id }])
 })
 
 test('staff remind only their own clients', async () => {

@@ -4,6 +4,7 @@ import {
   afterFileChange,
 } from '@portal/domain/request-progress'
 import { found } from '#/db/queries'
+import { markAskingRead } from '../notifications/notify'
 import * as store from './progress-store'
 import type { Progress } from '@portal/domain/request-progress'
 import type { Scope } from '#/db/scope'
@@ -41,6 +42,7 @@ export async function fileArrived(
 ): Promise<FileTarget & { closed: boolean }> {
   const row = found(await store.lockRequests(scope, [id]))
   await advance(scope, [row], afterArrival)
+  if (row.stage === 'waiting') await markAskingRead(scope, row)
   const { client_id, category, period, stage } = row
   const closed = stage === 'accepted' || stage === 'cancelled'
   return { client_id, category, period, closed }

@@ -7,7 +7,7 @@ import { REOPENED, afterAnswer } from '@portal/domain/request-progress'
 import { found } from '#/db/queries'
 import { audit } from '../audit/audit-log'
 import { requireClients } from '../clients/client-access'
-import { notify, withdraw } from '../notifications/notify'
+import { markAskingRead, notify, withdraw } from '../notifications/notify'
 import { requireBatch } from './batch-store'
 import { changeRequest, lockRequests, tallyFiles } from './progress-store'
 import { countWaiting, pageRequests, readRequest } from './request-store'
@@ -93,6 +93,7 @@ export async function answerRequest(
     ...afterAnswer(outcome, tally),
     reason: null,
   })
+  await markAskingRead(scope, before)
   await withdraw(scope, 'request_answer', before)
   if (outcome) await notify(scope, 'office', 'request_answer', before)
   await audit(scope, 'update', 'request', before, { answer })
