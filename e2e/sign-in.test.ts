@@ -1,4 +1,7 @@
 import { expect, test } from 'vitest'
+import { readBarcodes } from 'zxing-wasm/reader'
+// Hands the reader its binary.
+import '#/features/invoices/scan/qr'
 import {
   PASSWORD,
   accept,
@@ -63,7 +66,7 @@ test('a mailed code signs in, and another replaces a forgotten password', async 
 
   const second = await browser.open()
   await second.tap('Forgot your password?')
-  await second.see('We will e-mail you a code.')
+  await second.see('Confirm that it is you with an e-mailed code.')
   await askForCode(second, email)
   await second.field('New password').fill('a new password')
   await second.expectAccessible()
@@ -83,13 +86,15 @@ test("a client is invited, joins by the link, and later resets with the owner's 
   await owner.tap('Invite')
   await owner.tap('Create the invite')
   const code = await owner.page.getByTestId('code').innerText()
+  const link = `${browser.origin}/app/invite?code=${code}`
+  expect(await readBarcodes(await owner.page.screenshot())).toMatchObject([
+    { text: link },
+  ])
   await owner.expectAccessible()
 
   const guest = await browser.open({ path: '/invite?code=WRONG' })
   await guest.see(/^This invite is wrong, used or expired/)
-  await guest
-    .field('Invite code')
-    .fill(`${browser.origin}/app/invite?code=${code}`)
+  await guest.field('Invite code').fill(link)
   await guest.tap('Continue')
   await guest.see('Kaya Gıda')
   await guest.field('E-mail').fill(newAddress())
@@ -166,7 +171,7 @@ test('the next user of a device sees nothing of the last, even with no answer fr
   await app.tap('Sign out')
   await expect.poll(async () => (await first.get('/me')).status).toBe(401)
 
-  await app.page.route(`${browser.origin}/clients?*`, (route) => route.abort())
+  await app.page.route(/\/clients(\?|$)/, (route) => route.abort())
   await signIn(app, second.email)
   await app.tap('Clients')
   await app.see(/could not be reached/)

@@ -80,7 +80,7 @@ test('a leaver hands over to a colleague, and the owner reviews their invitee an
 
   await app.tap('What they did')
   await app.see('Invite added')
-  await app.seeNo('Staff member changed')
+  await app.seeNo(/^Staff member changed/)
   await app.field('Person').selectOption({ label: 'Everyone' })
   await app.see('Kept after review')
   await app.expectAccessible()
@@ -99,11 +99,11 @@ test('the owner hands the office over, and goes on as staff', async () => {
   await app.field('Your password').fill(PASSWORD)
   await app.tap('Hand over')
   await app.see('Mehmet Demir is now the owner.')
-  await app.seeNo('Audit trail')
+  await app.seeNo('Audit log')
 
   // The heir's device still holds the old role, and follows by itself.
   const next = await browser.open({ as: heir, width: 1280 })
-  await next.see('Audit trail')
+  await next.see('Audit log')
 })
 
 test('clients are invited together, and those with no address get a sheet of links', async () => {

@@ -2,7 +2,7 @@ import { defineText } from '@/lib/i18n'
 
 export const useAuditText = defineText('audit', {
   en: {
-    title: 'Audit trail',
+    title: 'Audit log',
     subtitle: 'Who did what, and when. It cannot be edited.',
     person: 'Person',
     everyone: 'Everyone',

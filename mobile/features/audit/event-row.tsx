@@ -37,20 +37,21 @@ export function EventRow({
   const { type, category, period, file_name, outcome } = factsOf(event)
   const [icon, tone] = looks[event.action]
   const name = event.actor_name
-  const who = line(name ?? t('nobody'), format.relativeInstant(event.at))
+  const who = line(format.relativeInstant(event.at), name ?? t('nobody'))
   const what = line(
-    event.client_name,
     event.subject_name ?? file_name,
     type && taxTypeNames[type][language],
     category && common(`category.${category}`),
     period && format.period(period),
   )
+  const act = `${t(`subject.${event.subject}`)} ${t(`action.${event.action}`)}`
+  const client = event.client_name === name ? null : event.client_name
   return (
     <Row
       icon={icon}
       tone={tone}
-      title={`${t(`subject.${event.subject}`)} ${t(`action.${event.action}`)}`}
-      subtitle={`${who}\n${what}`.trim()}
+      title={what ? `${act}: ${what}` : act}
+      subtitle={client ? `${who}\n${client}` : who}
       badges={outcome && <Badge label={t(`outcome.${outcome}`)} />}
       trailing={
         name &&

@@ -50,7 +50,7 @@ export function LoginRow({
     <Row
       icon="person-outline"
       tone={login.needs_review ? 'waiting' : 'good'}
-      title={amongClients ? `${client} · ${name}` : name}
+      title={amongClients ? client : name}
       subtitle={[login.email, history.filter(Boolean).join(' · ')]
         .filter(Boolean)
         .join('\n')}

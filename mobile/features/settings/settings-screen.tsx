@@ -95,7 +95,7 @@ export function SettingsScreen(): ReactNode {
             title={display_name}
             subtitle={[common(`role.${role}`), email]
               .filter(Boolean)
-              .join(' · ')}
+              .join('\n')}
             sheet={NameSheet}
           />
           {role === 'client' && <CompanyRow />}

@@ -1,10 +1,10 @@
 import { useState } from 'react'
 import { MAILED_CODE_MINUTES, requestCode } from '@portal/contract/auth'
-import { Notice, TextField } from '@/components/ui'
+import { Button, Notice, TextField } from '@/components/ui'
 import { useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { useForm } from '@/lib/form'
-import { QuietAction, Submit } from './auth-frame'
+import { Submit } from './auth-frame'
 import { useSignInText } from './sign-in-text'
 import type { ReactNode } from 'react'
 import type { FieldBinding } from '@/lib/form'
@@ -47,18 +47,25 @@ export function MailedCode({
       <Notice
         icon="mail-outline"
         message={t('code.sent', { email, minutes: MAILED_CODE_MINUTES })}
-      />
+      >
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('code.resend')}
+          onPress={() =>
+            request.fire({ body: { email } }, () =>
+              toast.show(t('code.resent')),
+            )
+          }
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('code.otherAddress')}
+          onPress={() => setEmail(undefined)}
+        />
+      </Notice>
       {children(email)}
-      <QuietAction
-        label={t('code.resend')}
-        onPress={() =>
-          request.fire({ body: { email } }, () => toast.show(t('code.resent')))
-        }
-      />
-      <QuietAction
-        label={t('code.otherAddress')}
-        onPress={() => setEmail(undefined)}
-      />
     </>
   )
 }

@@ -45,7 +45,7 @@ export const useSignInText = defineText('sign-in', {
     },
     reset: {
       title: 'Set a new password',
-      byMail: 'We will e-mail you a code.',
+      byMail: 'Confirm that it is you with an e-mailed code.',
       byCode: 'Enter your reset code and choose a new password.',
       code: 'Reset code',
       codeHint:
@@ -126,7 +126,7 @@ export const useSignInText = defineText('sign-in', {
     },
     reset: {
       title: 'Yeni şifre belirleyin',
-      byMail: 'E-posta adresinize bir kod göndereceğiz.',
+      byMail: 'Kimliğinizi e-postayla gelen kodla doğrulayın.',
       byCode: 'Sıfırlama kodunuzu yazın ve yeni bir şifre seçin.',
       code: 'Sıfırlama kodu',
       codeHint:

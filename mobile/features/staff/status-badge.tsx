@@ -11,7 +11,7 @@ export function StatusBadge({ member }: { member: Colleague }): ReactNode {
   if (role === 'owner')
     return <Badge tone="brand" label={common('role.owner')} />
   if (!active) return <Badge label={t('inactive')} />
-  if (joined) return <Badge tone="good" label={common('role.staff')} />
+  if (joined) return <Badge tone="good" label={t('active')} />
   return until && new Date(until) > new Date() ? (
     <Badge tone="waiting" label={t('invited')} />
   ) : (

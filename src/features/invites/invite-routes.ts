@@ -2,7 +2,7 @@ import * as api from '@portal/contract/invites'
 import { sheetMediaTypes } from '@portal/contract/sheets'
 import { found } from '#/db/queries'
 import { sendFile } from '#/integrations/http/send-file'
-import { writeSheet } from '#/integrations/sheets/write-sheet'
+import { writeWorkbook } from '#/integrations/sheets/workbook'
 import { deliveryFor } from './delivery'
 import { inviteClients, revokeInvite } from './invite-service'
 import { sheetOfInvites } from './invite-sheet'
@@ -43,7 +43,7 @@ export function inviteRoutes(
       sheetOfInvites(scope, call.body.codes, services.origin(), call.language),
     )
     return sendFile(call.reply, {
-      body: await writeSheet('xlsx', sheet),
+      body: await writeWorkbook(sheet),
       type: sheetMediaTypes.xlsx,
       name: `${sheet.name}.xlsx`,
     })
