@@ -1,12 +1,16 @@
 import { existsSync, statSync } from 'node:fs'
 import { join, resolve } from 'node:path'
+import { sql } from 'drizzle-orm'
+import { APPLICATION_NAME } from '#/db/database'
 import { FolderLocked } from '#/db/embedded/folder-lock'
+import { inSystemTransaction } from '#/db/transaction'
 import { backupName } from '#/operations/backup/backup-folder'
 import { restoreBackup } from '#/operations/backup/restore'
 import { openInstallation } from '#/operations/installation'
 import { OperatorError, failing } from '#/operator-error'
 import { sendOrder } from './control'
 import { reportFaults, tasks } from './tasks'
+import type { Db } from '#/db/connection'
 import type { Settings } from '#/env'
 import type { Installation } from '#/operations/installation'
 import type { Order } from './control'
@@ -58,6 +62,17 @@ export function backUp(settings: Settings, target?: string): Promise<Report> {
   return runTask(settings, { task: 'backup', argument })
 }
 
+async function refuseWhileServing(db: Db): Promise<void> {
+  const others = await db.$count(
+    sql`pg_stat_activity`,
+    sql`datname = current_database() and application_name = ${APPLICATION_NAME}
+      and pid <> pg_backend_pid()`,
+  )
+  if (others > 0) {
+    throw new OperatorError('Stop every server that uses this database first.')
+  }
+}
+
 export function restore(
   settings: Settings,
   archive: string,
@@ -65,6 +80,7 @@ export function restore(
 ): Promise<Report> {
   if (!existsSync(archive)) throw new OperatorError(`There is no ${archive}.`)
   return withInstallation(settings, async (installation) => {
+    await inSystemTransaction(installation.database, refuseWhileServing)
     const result = await restoreBackup(installation, resolve(archive), {
       replace,
     })

@@ -4,6 +4,8 @@ import pg from 'pg'
 export interface Database {
   pool: pg.Pool
   embedded: boolean
+  /** Where it lives in a folder of ours: copies that, between two transactions. */
+  copyTo?: (folder: string) => Promise<void>
   close: () => Promise<void>
 }
 

@@ -13,7 +13,8 @@ async function sweepStaging(folder: string, cutoff: Date): Promise<void> {
   for (const name of (await unlessMissing(readdir(folder))) ?? []) {
     const path = join(folder, name)
     const stats = await unlessMissing(stat(path))
-    if (stats && stats.mtime < cutoff) await rm(path, { force: true })
+    if (stats && stats.mtime < cutoff)
+      await rm(path, { recursive: true, force: true })
   }
 }
 

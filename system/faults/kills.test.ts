@@ -94,5 +94,7 @@ describe.each(DATABASES)('kill -9, %s', (kind) => {
     expect(await command(moved, 'restore', archive)).toMatchObject({ code: 0 })
     const after = await ids((await serve(moved)).origin)
     expect(after).toEqual(expect.arrayContaining(before))
+    const again = await command(moved, 'restore', archive, '--replace')
+    expect(again.output).toContain('Stop every server')
   })
 })

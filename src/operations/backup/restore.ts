@@ -2,7 +2,6 @@ import { existsSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 import { sql } from 'drizzle-orm'
 import { listTables } from '#/db/catalogue'
-import { APPLICATION_NAME } from '#/db/database'
 import { readMigrations, refuseNewer } from '#/db/migrate'
 import { inSystemTransaction } from '#/db/transaction'
 import { createDiskStore } from '#/integrations/files/disk-store'
@@ -33,17 +32,6 @@ async function holdsData(db: Db): Promise<boolean> {
   const names = (await listTables(db)).map(({ name }) => name)
   if (!names.includes('offices')) return names.length > 0
   return (await db.$count(sql`offices`)) > 0
-}
-
-async function refuseWhileServing(db: Db): Promise<void> {
-  const others = await db.$count(
-    sql`pg_stat_activity`,
-    sql`datname = current_database() and application_name = ${APPLICATION_NAME}
-      and pid <> pg_backend_pid()`,
-  )
-  if (others > 0) {
-    throw new OperatorError('Stop every server that uses this database first.')
-  }
 }
 
 /** A damaged copy is passed over, so it can never replace a sound file. */
@@ -91,7 +79,6 @@ export async function restoreBackup(
   )
   refuseNewer('This backup', manifest.schema_version, migrations)
 
-  await inSystemTransaction(database, refuseWhileServing)
   const occupied = await inSystemTransaction(database, holdsData)
   if (occupied && !replace) {
     throw new OperatorError(

@@ -7,8 +7,8 @@ import { inSystemTransaction } from '#/db/transaction'
 import { moveDurably } from '#/integrations/files/durable'
 import { originalKey, unlessFileMissing } from '#/integrations/files/file-store'
 import { VERSION } from '#/paths'
-import { dumpDatabase } from './dump-database'
 import { FILES, MANIFEST, tableEntry } from './manifest'
+import { takeDump } from './take-dump'
 import { writeTar } from './tar-writer'
 import type { Installation } from '../installation'
 import type { Dump } from './dump-database'
@@ -31,13 +31,14 @@ export type CopyFile = (key: string) => Promise<void>
  * so only a deletion can come in between, and then the dump is taken again.
  */
 async function dumpWithFiles(
-  { database, files }: Installation,
+  installation: Installation,
   folder: string,
   copy: CopyFile,
 ): Promise<{ dump: Dump; missing: Array<string> }> {
+  const { database, files } = installation
   const copied = new Set<string>()
   for (;;) {
-    const dump = await dumpDatabase(database, folder)
+    const dump = await takeDump(installation, folder)
     const named = new Map(dump.files)
     for await (const { key } of files.list()) {
       if (copied.has(key) || !named.has(originalKey(key))) continue

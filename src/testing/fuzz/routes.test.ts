@@ -58,6 +58,7 @@ function changesTo({ parameters = [], requestBody }, ids) {
       fc.record({
         place: fc.constant(input.in),
         name: fc.constant(input.name),
+        at: fc.nat(),
         value: fc.oneof(
           { weight: 3, arbitrary: fitting(input.schema, ids) },
           { weight: 1, arbitrary: awkward },
@@ -74,23 +75,27 @@ const asText = (value) =>
     : JSON.stringify(value ?? '')
   ).toWellFormed()
 
+/** The file under this name, with the text written over some part, or cut off there. */
+function damaged(contents, text, at) {
+  const bytes = Buffer.from(contents)
+  const offset = at % (bytes.length + 1)
+  bytes.write(text, offset)
+  return [text, at % 4 === 0 ? bytes.subarray(0, offset) : bytes]
+}
+
 function changed(request, template, changes) {
   const [method, path, query] = request.line.split(/[ ?]/)
   const parts = path.split('/')
   const search = new URLSearchParams(query)
   const body = { ...request.body }
   let { file } = request
-  for (const { place, name, value } of changes) {
+  for (const { place, name, value, at } of changes) {
     if (place === 'path')
       parts[template.split('/').indexOf(`{${name}}`)] = encodeURIComponent(
         asText(value),
       )
     else if (place === 'query') search.set(name, asText(value))
-    else if (name === 'file')
-      file = [
-        asText(value),
-        (file?.[1] ?? '').slice(0, asText(value).length * 9),
-      ]
+    else if (name === 'file') file = damaged(file?.[1] ?? '', asText(value), at)
     else body[name] = file ? asText(value) : value
   }
   return { line: `${method} ${parts.join('/')}?${search}`, body, file }
