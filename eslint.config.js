@@ -40,6 +40,11 @@ export default [
     },
   },
   {
+    // Metro, Babel, Jest and Tailwind load these with require.
+    files: ['mobile/*.{js,ts}'],
+    rules: { 'import/no-commonjs': 'off' },
+  },
+  {
     files: ['src/features/**'],
     ignores: tests,
     rules: forbid(unscopedDatabase),

@@ -73,7 +73,7 @@ test('acceptance check 3: a PDF from Files fulfils the request, is filed under I
     as: office.owner,
     path: '/office/notifications',
   })
-  await owner.see(/Kaya Gıda.* sent/)
+  await owner.button(/Kaya Gıda.*sent a document/i).waitFor()
 })
 
 test('acceptance check 4: a photo taken offline is queued, survives a reload, and arrives after reconnecting', async () => {

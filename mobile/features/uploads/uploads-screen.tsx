@@ -86,26 +86,10 @@ function BatchHeading({ target, uploads }: Batch): ReactNode {
   )
 }
 
-function PauseNotice(): ReactNode {
-  const t = useUploadsText()
-  const { sender } = useQueue()
-  const activity = useStore(sender.activity)
-  if (activity.kind !== 'paused') return null
-  return (
-    <Notice tone="waiting" message={activity.reason ?? t('sendsLater')}>
-      <Button
-        size="small"
-        variant="secondary"
-        label={t('tryNow')}
-        onPress={sender.wake}
-      />
-    </Notice>
-  )
-}
-
 export function UploadsScreen(): ReactNode {
   const t = useUploadsText()
-  const { ledger } = useQueue()
+  const { ledger, sender } = useQueue()
+  const activity = useStore(sender.activity)
   const uploads = useUploads()
   const isClient = useProfile().role === 'client'
   const received = uploads.filter(({ state }) => state === 'received')
@@ -130,7 +114,18 @@ export function UploadsScreen(): ReactNode {
             <UploadRow upload={line} />
           )
         }
-        header={<PauseNotice />}
+        header={
+          activity.kind === 'paused' && (
+            <Notice tone="waiting" message={activity.reason ?? t('sendsLater')}>
+              <Button
+                size="small"
+                variant="secondary"
+                label={t('tryNow')}
+                onPress={sender.wake}
+              />
+            </Notice>
+          )
+        }
         empty={<EmptyState icon="cloud-done-outline" message={t('empty')} />}
         footer={
           received.length > 0 && (

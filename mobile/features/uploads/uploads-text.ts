@@ -23,7 +23,7 @@ export const useUploadsText = defineText('uploads', {
     chooseCategory: 'Choose what kind of documents these are.',
     onePdf: 'Combine into one PDF',
     onePdfHint: 'For the pages of a single document.',
-    send_zero: 'Send',
+
     send_one: 'Send 1 file',
     send_other: 'Send {{count}} files',
     sendPdf: 'Send as one PDF',
@@ -103,7 +103,7 @@ export const useUploadsText = defineText('uploads', {
     chooseCategory: 'Evrakın türünü seçin.',
     onePdf: 'Tek PDF olarak birleştir',
     onePdfHint: 'Aynı evrakın sayfaları için.',
-    send_zero: 'Gönder',
+
     send_other: '{{count}} dosyayı gönder',
     sendPdf: 'Tek PDF olarak gönder',
     sendsLater:
