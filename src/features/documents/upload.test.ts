@@ -125,6 +125,14 @@ test('an upload is stored byte for byte, fulfils its request and notifies the of
   })
 })
 
+test('a name keeps its quotation marks, and `file_name` comes before it', async () => {
+  const { login } = await arrange()
+  const name = '"Öz" Gıda %10.pdf'
+  expect((await upload(login, { name })).body.file_name).toBe(name)
+  const renamed = await upload(login, { name, file_name: '../Şubat' })
+  expect(renamed.body.file_name).toBe('Şubat.pdf')
+})
+
 test('a lost reply and three retries make one document and one notification', async () => {
   const { office, login, request_id, stored } = await arrange()
   const headers = { 'idempotency-key': randomUUID() }

@@ -89,7 +89,9 @@ async function readParts(
   }
 
   async function stage(part: MultipartFile): Promise<ReceivedFile> {
-    const name = cleanFileName((part.filename as string | undefined) ?? '')
+    const sentName = (part.filename as string | undefined) ?? ''
+    // Browsers and curl write a quotation mark in a file's name as %22.
+    const name = cleanFileName(sentName.replaceAll('%22', '"'))
     const tooMuch = (): Error =>
       maxFiles === 1
         ? fileTooLarge(name, maxFileBytes)
