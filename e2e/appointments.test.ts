@@ -1,0 +1,79 @@
+import { expect, test } from 'vitest'
+import { createOffice } from '#/testing/builders'
+import { useServer } from '#/testing/use-server'
+import { useBrowser } from './support/use-browser'
+
+const server = await useServer()
+const browser = await useBrowser(server)
+const now = '2027-03-01T05:00:00Z'
+
+async function officeWithClients() {
+  server.setNow(now)
+  const office = await createOffice(server)
+  const login = async (name) =>
+    office.addLogin(await office.addClient({ name }))
+  return {
+    owner: office.owner,
+    kaya: await login('Kaya Gıda'),
+    cinar: await login('Çınar İnşaat'),
+  }
+}
+
+test('acceptance check 7: an approved request books its slot and the client is told', async () => {
+  const { owner, kaya } = await officeWithClients()
+  const office = await browser.open({
+    as: owner,
+    path: '/office/appointments',
+    now,
+  })
+  await office.tap('Add a slot')
+  await office.field('Start time').fill('10:00')
+  await office.tap('45 min')
+  await office.expectAccessible()
+  await office.tap('Save')
+  await office.see('10:00–10:45')
+
+  const client = await browser.open({
+    as: kaya,
+    path: '/client/appointments',
+    now,
+  })
+  await client.tap('10:00–10:45')
+  await client.field(/What is it about/).fill('A new branch')
+  await client.tap('Send the request')
+  await client.see('Pending')
+  await client.expectAccessible()
+
+  await office.goto('/office/appointments')
+  await office.see('A new branch')
+  await office.expectAccessible()
+  await office.button('Approve').first().click()
+  await office.see('Approved')
+  expect((await owner.get('/slots')).body.items).toMatchObject([
+    { state: 'booked' },
+  ])
+
+  await client.goto('/client/notifications')
+  await client.button(/appointment/i).click()
+  await client.see('Approved')
+})
+
+test('acceptance check 8: the second client to ask for a slot sees "slot taken"', async () => {
+  const { owner, kaya, cinar } = await officeWithClients()
+  await owner.post('/slots', {
+    starts_at: '2027-03-02T10:00:00+03:00',
+    minutes: 30,
+  })
+  const [first, second] = await Promise.all(
+    [kaya, cinar].map(async (as) => {
+      const app = await browser.open({ as, path: '/client/appointments', now })
+      await app.tap('10:00–10:30')
+      return app
+    }),
+  )
+  await first.tap('Send the request')
+  await first.see('Pending')
+  await second.tap('Send the request')
+  await second.see(/slot taken/i)
+  expect((await cinar.get('/appointments')).body.items).toEqual([])
+})
