@@ -73,6 +73,7 @@ export const useFolderText = defineText('return-folder', {
       social_security: 'A social-security paper',
       penalty_notice: 'A penalty notice',
       other_tax: 'A tax that is not tracked here',
+      several_taxpayers: 'Holds several taxpayers’ papers: split it first',
     },
   },
   tr: {
@@ -144,6 +145,7 @@ export const useFolderText = defineText('return-folder', {
       social_security: 'SGK belgesi',
       penalty_notice: 'Ceza ihbarnamesi',
       other_tax: 'Burada takip edilmeyen bir vergi',
+      several_taxpayers: 'Birden çok mükellefin evrakı var: önce bölün',
     },
   },
 })

@@ -45,20 +45,22 @@ export const anotherReturnsPaper = refusal(
   }),
 )
 
-/** Why a file is not offered as a return. The first four could be one that we cannot read. */
-export const unreadReasons = [
+export const joinedPapers = refusal(422, 'joined_papers', (name: string) => ({
+  en: `“${name}” holds the papers of several taxpayers. Split it first.`,
+  tr: `“${name}” birden çok mükellefin evrakını içeriyor. Önce dosyayı bölün.`,
+}))
+
+const setAsideReasons = [
   'scanned',
   'locked',
   'damaged',
   'unrecognised',
-] as const
-const setAsideReasons = [
-  ...unreadReasons,
   'not_pdf',
   'too_large',
   'social_security',
   'penalty_notice',
   'other_tax',
+  'several_taxpayers',
 ] as const
 export type SetAsideReason = (typeof setAsideReasons)[number]
 

@@ -1,11 +1,11 @@
 import { Refusal } from '@portal/contract/refusal'
-import { anotherReturnsPaper, notAPdf } from '@portal/contract/return-import'
+import { anotherReturnsPaper } from '@portal/contract/return-import'
 import { notFiled } from '@portal/contract/returns'
 import { found } from '#/db/queries'
 import { holdCells } from '../returns/marking-service'
 import { readAndKeep } from './drop-service'
 import { findClients } from './dropped-store'
-import { filePapers } from './file-papers'
+import { checkAttachable, filePapers } from './file-papers'
 import type { Cell, PaperKind } from '@portal/contract/returns'
 import type { UserScope } from '#/db/scope'
 import type { Services } from '#/integrations/services'
@@ -39,8 +39,9 @@ async function attach(
 ): Promise<{ cell: Cell; kept: boolean }> {
   const cell = found(await holdCells(scope, [{ id: cellId }]))
   if (!cell.filed_at) throw notFiled()
-  if (!file.file_key) throw notAPdf(file.file_name)
+  checkAttachable(file)
   const paper = file.reading.kind ? file.reading : undefined
+
   if (paper && (await namesAnother(scope, cell, paper)))
     throw anotherReturnsPaper(file.file_name)
   const filed_at =

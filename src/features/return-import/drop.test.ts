@@ -174,6 +174,26 @@ describe('matching', () => {
     expect((await confirmDrop(owner, items.slice(1))).status).toBe(409)
   })
 
+  it('gives nobody a PDF that joins two taxpayers’ slips', async () => {
+    const rows = [x, y].flatMap((client) => [
+      ['TAHAKKUK FİŞİ'],
+      ['Ana Vergi Kodu', '0015'],
+      ['VERGİ KİMLİK NUMARASI', client.tax_no],
+    ])
+    const [item] = await drop(owner, [`${x.tax_no}.pdf`, await paperPdf(rows)])
+    expect(item).toMatchObject({ reason: 'several_taxpayers', return_id: null })
+    const choice = {
+      client_id: x.id,
+      type: 'vat',
+      period: '2026-12',
+      kind: 'slip',
+      filed_at: '2027-01-20',
+    }
+    expect(
+      (await owner.put(`/returns/import/${item.id}`, choice)).body.code,
+    ).toBe('joined_papers')
+  })
+
   it('finds a client who was added after the drop', async () => {
     const tax_no = makeTaxNo(2)
     expect(

@@ -1,3 +1,4 @@
+import { joinedPapers, notAPdf } from '@portal/contract/return-import'
 import { fileReturnPapers } from '../documents/filing'
 import { applyEdits } from '../returns/apply-edits'
 import { readAttachments } from '../returns/attachment-store'
@@ -21,6 +22,17 @@ export interface MatchedPaper {
   file: NewDroppedFile
   kind: PaperKind
   filed_at: Day
+}
+
+/** What not even a person's word can put on a return. */
+export function checkAttachable({
+  file_key,
+  file_name,
+  reading,
+}: NewDroppedFile): void {
+  if (!file_key) throw notAPdf(file_name)
+  if (!reading.kind && reading.reason === 'several_taxpayers')
+    throw joinedPapers(file_name)
 }
 
 type Dated = Pick<ReturnFile, 'kind' | 'filed_at' | 'corrected'>

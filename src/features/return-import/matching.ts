@@ -1,4 +1,5 @@
 import { cellIdOf } from '../returns/cell-id'
+import { theOnly } from './reading/tokens'
 import type { Doubt, ReviewItem } from '@portal/contract/return-import'
 import type { Day } from '@portal/domain/days'
 import type { Attachment } from '../returns/attachment-store'
@@ -16,14 +17,13 @@ export function numbersOf({ reading }: DroppedFile): Array<string> {
 }
 
 function doubtAboutClient(
-  { kind, taxpayer }: Paper,
+  { taxpayer }: Paper,
   clients: Array<KnownClient>,
   register: Register,
 ): Doubt | null {
   if (clients.length === 0) return 'no_client'
   if (clients.length > 1) return 'two_clients'
-  // A slip's other numbers are nobody's. A return's may be the preparer's.
-  return kind === 'return' && !register.has(taxpayer.tax_id ?? '')
+  return taxpayer.maybePreparer && !register.has(taxpayer.tax_id ?? '')
     ? 'maybe_preparer'
     : null
 }
@@ -52,7 +52,7 @@ export function propose(file: DroppedFile, register: Register): ReviewItem {
     filed_at,
     tax_id:
       paper?.taxpayer.tax_id ??
-      (kind === 'slip' && named.length === 1 ? named[0]! : null),
+      (paper?.taxpayer.maybePreparer ? null : theOnly(named)),
     amount: paper?.amount ?? null,
     corrected: paper?.corrected ?? false,
     clients: clients.map((client) => ({ id: client.id, name: client.name })),

@@ -17,6 +17,7 @@ import {
   readDroppedFile,
   saveChoice,
 } from './dropped-store'
+import { checkAttachable } from './file-papers'
 import { judge, numbersOf, propose } from './matching'
 import type { ReviewItem } from '@portal/contract/return-import'
 import type { InScope, UserScope } from '#/db/scope'
@@ -90,7 +91,7 @@ export async function fixMatch(
   const file = await readDroppedFile(scope, id)
   const cell = found(await requireCells(scope, [cellIdOf(choice)]))
   if (cell.client_id !== choice.client_id) throw forbidden()
-  if (!file.file_key) throw notAPdf(file.file_name)
+  checkAttachable(file)
   if (!cell.tracked) throw notTracked().at('period')
   checkFilingDate(scope, choice.filed_at)
   await saveChoice(scope, id, choice)

@@ -68,6 +68,15 @@ function CellForm({
       }
     },
   })
+  function takeFileChange(changed: Cell): void {
+    if (
+      JSON.stringify(initialValues(changed, today())) ===
+      JSON.stringify(initial)
+    )
+      setVersion(changed.version)
+    else onChanged(changed)
+  }
+
   const { status, amount } = form.values
   const wasFiled = current.status === 'filed'
 
@@ -111,7 +120,11 @@ function CellForm({
         <Notice tone="waiting" message={t('takesBack')} />
       )}
       {wasFiled && detail.data && (
-        <CellFiles cell={detail.data} onChanged={onChanged} onLeave={onClose} />
+        <CellFiles
+          cell={detail.data}
+          onChanged={takeFileChange}
+          onLeave={onClose}
+        />
       )}
       {wasFiled && !detail.data && detail.error && (
         <ErrorState error={detail.error} onRetry={detail.refetch} />

@@ -23,6 +23,8 @@ import { useRulesText } from './rules-text'
 import type { ReactNode } from 'react'
 import type { TaxType } from '@portal/domain/return-periods'
 
+const USUAL_TYPE = 'vat' as TaxType
+
 export function ExtensionSheet({
   onClose,
 }: {
@@ -37,8 +39,8 @@ export function ExtensionSheet({
   const form = useForm({
     schema: createExtension.body,
     initial: {
-      type: 'vat' as TaxType,
-      period: periodNowDue('vat', today()),
+      type: USUAL_TYPE,
+      period: periodNowDue(USUAL_TYPE, today()),
       due_date: '',
       note: '',
       forAll: true,

@@ -39,7 +39,7 @@ interface GridCellProps extends Spot {
   actions: GridActions
 }
 
-const GridCell = memo(function GridCell({
+const GridCell = memo(function PlainGridCell({
   period,
   today,
   width,
@@ -105,7 +105,7 @@ interface GridRowProps extends Pick<
   cursor: number | undefined
 }
 
-export const GridRow = memo(function GridRow({
+export const GridRow = memo(function PlainGridRow({
   rowWidth,
   row,
   cells,

@@ -2,7 +2,7 @@ import { foldForSearch } from '@portal/domain/turkish-text'
 import { readFileName } from './file-name'
 import { readReturn, returnTitleOf } from './read-return'
 import { readSlip } from './read-slip'
-import { readTaxpayer } from './taxpayer'
+import { namesSeveralTaxpayers, readTaxpayer } from './taxpayer'
 import type { SetAsideReason } from '@portal/contract/return-import'
 import type { PaperKind } from '@portal/contract/returns'
 import type { Day, Period } from '@portal/domain/days'
@@ -61,6 +61,7 @@ export function readPaper(text: string, fileName: string): Reading {
   const lines = linesOf(text)
   const kind = kindOf(lines)
   if (kind !== 'slip' && kind !== 'return') return setAside(kind)
+  if (namesSeveralTaxpayers(lines)) return setAside('several_taxpayers')
   const filing = kind === 'slip' ? readSlip(lines) : readReturn(lines)
   if (!filing) return setAside('other_tax')
   const name = readFileName(fileName)

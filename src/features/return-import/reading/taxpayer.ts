@@ -12,9 +12,14 @@ export interface Taxpayer {
   tax_id: string | null
   /** Other numbers that could be meant. Empty when the text leaves no doubt. */
   rivals: Array<string>
+  /** Whether a rival may be someone else's number. On a slip, the others are nobody's. */
+  maybePreparer: boolean
 }
 
 const MAX_RIVALS = 20
+const TAXPAYERS_LABEL = 'vergi kimlik numarasi'
+/** A return labels its preparer so too. */
+const ANYONES_LABEL = String.raw`kimlik no ?\)?`
 const NUMBER = String.raw`(?<![\d.,/-])(\d{10,11})(?![\d/-]|[.,]\d)`
 const AFTER_LABEL = String.raw`(?: ?\([^)]*\))?[ :]*${NUMBER}`
 
@@ -40,26 +45,40 @@ function abovePreparer(lines: Array<string>): string | null {
     : null
 }
 
+/** Papers joined into one PDF: whichever client got it would see the others'. */
+export function namesSeveralTaxpayers(lines: Array<string>): boolean {
+  const slips = lines.filter((line) => line.includes('ana vergi kodu')).length
+  const returns = new Set(captures(lines, /\d{2}:\d{2}:\d{2}/)).size
+  const labelled = new Set(numbersAfter(TAXPAYERS_LABEL, lines)).size
+  const repeats =
+    slips > 1 ||
+    (returns > 1 &&
+      lines.filter((line) => line.includes('onay zamani')).length > 1)
+  return repeats && labelled !== 1 && checkedNumbers(lines).length > 1
+}
+
 export function readTaxpayer(
   lines: Array<string>,
   kind: PaperKind,
   fileName: string,
 ): Taxpayer {
   const numbers = checkedNumbers(lines)
-  // A return labels its preparer with the short `No` too; a slip names nobody else.
-  const label =
-    kind === 'slip' ? 'kimlik (?:numarasi|no ?\\)?)' : 'vergi kimlik numarasi'
-  const couldBePreparer = kind === 'return' && lines.some(isPreparerHeading)
+  const namesPreparer = lines.some(isPreparerHeading)
+  const likeliest = namesPreparer ? abovePreparer(lines) : null
+  const inName = theOnly(numbers.filter((number) => fileName.includes(number)))
+  const agreed = inName === likeliest ? inName : null
+  const shortLabelled =
+    kind === 'slip' ? numbersAfter(ANYONES_LABEL, lines) : []
+  const alone = theOnly(shortLabelled) ?? inName ?? theOnly(numbers)
   const certain =
-    theOnly(numbersAfter(label, lines)) ??
-    theOnly(numbers.filter((number) => fileName.includes(number))) ??
-    (couldBePreparer ? null : theOnly(numbers))
-  if (certain) return { tax_id: certain, rivals: [] }
-  const likeliest = kind === 'return' ? abovePreparer(lines) : null
+    theOnly(numbersAfter(TAXPAYERS_LABEL, lines)) ??
+    (namesPreparer ? agreed : alone)
+  if (certain) return { tax_id: certain, rivals: [], maybePreparer: false }
   return {
     tax_id: likeliest,
     rivals: numbers
       .filter((number) => number !== likeliest)
       .slice(0, MAX_RIVALS),
+    maybePreparer: namesPreparer || kind === 'return',
   }
 }
