@@ -3,7 +3,7 @@ import * as api from '@portal/contract/returns'
 import { sheetMediaTypes } from '@portal/contract/sheets'
 import { dayAt } from '@portal/domain/days'
 import { sendFile } from '#/integrations/http/send-file'
-import { defineWorker } from '#/integrations/workers/workers'
+import { writeWorkbook } from '#/integrations/sheets/workbook'
 import { listClientReturns, readReturn } from './client-returns-service'
 import {
   addExtension,
@@ -16,12 +16,6 @@ import { listTable, readWholeTable, totalTable } from './table-service'
 import { tableSheet } from './table-sheet'
 import { listWorklist, readOutlook } from './worklist-service'
 import type { Feature } from '#/integrations/feature'
-import type * as worker from './table-sheet.worker'
-
-const inWorker = defineWorker<typeof worker>({
-  name: 'table-sheet',
-  beside: import.meta.url,
-})
 
 export const returnsFeature: Feature = {
   name: 'returns',
@@ -34,7 +28,7 @@ export const returnsFeature: Feature = {
         const rows = await readWholeTable(inScope, query)
         const sheet = tableSheet(rows, query, dayAt(clock()), language)
         return sendFile(reply, {
-          body: await inWorker('writeWorkbook', sheet),
+          body: await writeWorkbook(sheet),
           type: sheetMediaTypes.xlsx,
           name: `${sheet.name}.xlsx`,
         })
