@@ -6,7 +6,7 @@ import { useCommonText, useFormat } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
 import { tintClass } from '@/lib/theme/tones'
 import { useRemindersText } from '../reminders/reminders-text'
-import { stateLooks } from '../requests/request-looks'
+import { categoryIcons, stateLooks } from '../requests/request-looks'
 import { useRequestsText } from '../requests/requests-text'
 import { cellAddress } from './board-links'
 import { useBoardText } from './board-text'
@@ -14,9 +14,12 @@ import type { ReactNode } from 'react'
 import type { BoardCell, BoardRow, BoardTotals } from '@portal/contract/board'
 import type { Category } from '@portal/contract/enums'
 
+/** More than this, and a phone has room only for their icons. */
+const NAMED_COLUMNS = 3
+
 function useColumnClass(columns: Array<Category>): string {
-  if (useIsWide()) return columns.length > 3 ? 'w-[14%]' : 'w-[20%]'
-  return columns.length > 3 ? 'w-11' : 'w-14'
+  if (useIsWide()) return columns.length > NAMED_COLUMNS ? 'w-[14%]' : 'w-[20%]'
+  return columns.length > NAMED_COLUMNS ? 'w-11' : 'w-14'
 }
 
 interface HeadProps {
@@ -61,14 +64,18 @@ export function BoardHead({
               width,
             )}
           >
-            <Text
-              variant={isWide ? 'label' : 'caption'}
-              tone={tone}
-              numberOfLines={1}
-              className="font-strong"
-            >
-              {common(`category.${category}`)}
-            </Text>
+            {isWide || columns.length <= NAMED_COLUMNS ? (
+              <Text
+                variant={isWide ? 'label' : 'caption'}
+                tone={tone}
+                numberOfLines={1}
+                className="font-strong"
+              >
+                {common(`category.${category}`)}
+              </Text>
+            ) : (
+              <Icon name={categoryIcons[category]} size={18} tone={tone} />
+            )}
             <Text variant="caption" tone={tone} numberOfLines={1}>
               {total ? `${total.complete}/${total.asked}` : '—'}
             </Text>
@@ -162,7 +169,7 @@ export function BoardLine({
           {row.client_name}
         </Text>
         {row.last_reminded_at && (
-          <Text variant="caption" tone="quiet" numberOfLines={1}>
+          <Text variant="caption" tone="quiet">
             {reminders('remindedAt', {
               when: format.relativeInstant(row.last_reminded_at),
             })}

@@ -59,8 +59,7 @@ export async function pageNotifications(
         unread === undefined
           ? undefined
           : sql.raw(unread ? 'not read' : 'read'),
-        after && sql`${n.day} <= ${dayAt(after[0])}`,
-        grouped ? undefined : beforeCursor,
+        grouped ? after && sql`${n.day} <= ${dayAt(after[0])}` : beforeCursor,
       ),
     )
     .$dynamic()

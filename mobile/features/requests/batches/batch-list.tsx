@@ -18,7 +18,7 @@ export function BatchList({
   const t = useRequestsText()
   const format = useFormat()
   const subject = useSubject()
-  const list = usePagedRead(listBatches, { query: { limit: 20 } })
+  const list = usePagedRead(listBatches, { query: { limit: 10 } })
 
   return (
     <PagedList
