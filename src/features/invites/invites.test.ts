@@ -142,3 +142,18 @@ test('one archived client refuses the whole call, by name', async () => {
     live.id,
   ])
 })
+
+test("a sheet lists nothing for codes of clients beyond the caller's reach", async () => {
+  const office = await createOffice(server)
+  const client = await office.addClient()
+  const { code } = (await office.owner.post(`/clients/${client.id}/invite`))
+    .body
+  const strangers = [
+    await office.addStaff(),
+    (await createOffice(server)).owner,
+  ]
+  for (const stranger of strangers) {
+    const sheet = await stranger.post('/invites/sheet', { codes: [code] })
+    expect((await readSheets(sheet.bytes))[0]).toHaveLength(1)
+  }
+})

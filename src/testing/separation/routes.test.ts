@@ -11,6 +11,7 @@ import {
   withUnknown,
 } from './calls'
 import { rowsOf, tablesOf } from './catalogue'
+import { inputsIn } from './route-inputs'
 import { buildWorld, secretsOf, userAs } from './world'
 
 const PUBLIC_ROUTES = [
@@ -39,6 +40,7 @@ const entries = Object.entries(files).flatMap(([file, cases]) =>
   cases.routes(anyIds).map((call, index) => ({
     file: file.replace(/.*\//, ''),
     route: routeOf(toRequest(call).line),
+    text: JSON.stringify(toRequest(call)),
     cases,
     on: (side) => toRequest(cases.routes(side.ids.get(cases))[index]),
   })),
@@ -176,15 +178,20 @@ test('every route has an entry, and only the ways in are public', () => {
   expect(routes.filter((route) => !covered.includes(route))).toEqual([])
 })
 
+test('every id that a query or a body can carry is named by an entry', () => {
+  const ids = inputsIn(openApi.paths).filter(({ isId }) => isId)
+  const unnamed = ids.filter(({ route, path }) => {
+    const named = new RegExp(`[?&]${path.at(-1)}=|"${path.at(-1)}":`)
+    return !entries.some(
+      (each) => each.route === route && named.test(each.text),
+    )
+  })
+  expect(ids).not.toEqual([])
+  expect(unnamed.map(({ route, path }) => `${route} ${path}`)).toEqual([])
+})
+
 test('no route takes a role, an office or an uploader', () => {
-  const taken = Object.values(openApi.paths)
-    .flatMap(Object.values)
-    .flatMap(({ requestBody, parameters = [] }) => [
-      ...parameters.map(({ name }) => name),
-      ...Object.values(requestBody?.content ?? {}).flatMap(({ schema }) =>
-        Object.keys(schema.properties ?? {}),
-      ),
-    ])
+  const taken = inputsIn(openApi.paths).map(({ path }) => path.join('.'))
   expect(taken).toContain('client_id')
   for (const name of ['role', 'office_id', 'uploaded_by']) {
     expect(taken).not.toContain(name)
