@@ -1,8 +1,10 @@
 import { separationCases } from '#/testing/separation/cases'
 
 export default separationCases({
-  routes: () => [
+  routes: (id) => [
+    `GET /board?period=2026-12&staff_id=${id.staff}`,
     'GET /board?period=2026-12',
+    `GET /board/totals?period=2026-12&staff_id=${id.staff}`,
     'GET /board/totals?period=2026-12',
   ],
 })

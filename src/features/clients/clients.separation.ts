@@ -17,6 +17,7 @@ export default separationCases({
     `GET /clients/ids?staff_id=${id.staff}`,
     `GET /clients/count?staff_id=${id.staff}`,
     `GET /clients/export?format=csv&staff_id=${id.staff}`,
+    'GET /clients?q=mark',
     'GET /clients/tax-offices',
     'GET /clients/import/template',
     `GET /clients/${id.client}`,

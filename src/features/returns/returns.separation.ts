@@ -33,13 +33,14 @@ export default separationCases({
     }
   },
   routes: (id) => [
-    `GET /returns?${table}&client_id=${id.client}`,
+    `GET /returns?${table}&client_id=${id.client}&staff_id=${id.staff}`,
     `GET /returns?${table}`,
-    `GET /returns/totals?${table}&client_id=${id.client}`,
+    `GET /returns/totals?${table}&client_id=${id.client}&staff_id=${id.staff}`,
     `GET /returns/totals?${table}`,
-    `GET /returns/export?${table}&client_id=${id.client}`,
+    `GET /returns/export?${table}&client_id=${id.client}&staff_id=${id.staff}`,
     `GET /returns/export?${table}`,
     `GET /returns/worklist?show=filed&month=${periodOf(extension.due_date)}`,
+    `GET /returns/worklist?staff_id=${id.staff}`,
     'GET /returns/outlook',
     `GET /returns/${id.cell}`,
     `GET /clients/${id.client}/returns`,

@@ -10,12 +10,15 @@ export default separationCases({
     await ok(owner.post(`/tasks/${task.id}/done`))
     return { task: task.id }
   },
-  routes: ({ task, client }) => [
+  routes: ({ task, client, staff }) => [
     `GET /tasks?client_id=${client}`,
     'GET /tasks',
     `GET /tasks/${task}`,
-    ['POST /tasks', { ...monthly, title: 'Bordro', client_id: client }],
-    [`PATCH /tasks/${task}`, { day: 6, client_id: client }],
+    [
+      'POST /tasks',
+      { ...monthly, title: 'Bordro', client_id: client, assignee: staff },
+    ],
+    [`PATCH /tasks/${task}`, { day: 6, client_id: client, assignee: staff }],
     `POST /tasks/${task}/done`,
   ],
   tables: { recurring_tasks: 'staff', task_occurrences: 'staff' },
