@@ -81,6 +81,7 @@ export function StandingRow({
           }
         />
         <Button
+          icon="trash-outline"
           variant="danger"
           size="small"
           label={common('delete')}
