@@ -26,7 +26,7 @@ BEGIN
   RETURN NEXT;
 END $$;
 --> statement-breakpoint
-REVOKE ALL ON FUNCTION enter_scope FROM PUBLIC;
+REVOKE ALL ON FUNCTION enter_scope FROM portal_app;
 --> statement-breakpoint
 -- Staff cannot write their own access, yet a client that they create is theirs.
 CREATE FUNCTION assign_new_clients() RETURNS trigger

@@ -95,7 +95,12 @@ export const importClients = route({
   path: '/clients/import',
   summary: 'Import the good rows of an xlsx or CSV list, or preview them',
   access: OFFICE,
-  query: z.object({ dry_run: flag.default(false) }),
+  query: z.object({
+    // A bare `?dry_run` must not import.
+    dry_run: z
+      .union([flag, z.literal('').transform(() => true)])
+      .default(false),
+  }),
   form: importForm,
   reply: importResult,
 })

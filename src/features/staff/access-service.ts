@@ -37,7 +37,8 @@ export async function takeClients(
 /**
  * For someone who has lost these clients, or all. They saw the codes of their
  * invites and may have used them, so the open ones are cancelled and the
- * accepted ones go to the owner to review.
+ * accepted ones go to the owner to review. A standing request would let them go
+ * on writing to a lost client, so it changes hands like a task.
  */
 export async function handOverWork(
   scope: Scope,
@@ -46,6 +47,7 @@ export async function handOverWork(
 ): Promise<void> {
   const heir = to ?? (await readOwnerId(scope))
   await store.moveTasks(scope, userId, heir, clientIds)
+  await store.moveStandingRequests(scope, userId, heir, clientIds)
   await store.cancelInvitesBy(scope, userId, clientIds)
   const flagged = await store.flagLoginsInvitedBy(scope, userId, clientIds)
   const subjects = flagged.map((id) => ({ id, client_id: id }))

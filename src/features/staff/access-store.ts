@@ -2,6 +2,7 @@ import { and, eq, not, sql } from 'drizzle-orm'
 import { arrayOf, isAnyId } from '#/db/queries'
 import { invites } from '#/db/schema/invites'
 import { clientLogins, staffAccess } from '#/db/schema/people'
+import { standingRequests as standing } from '#/db/schema/requests'
 import { recurringTasks as tasks } from '#/db/schema/tasks'
 import type { SQL, SQLWrapper } from 'drizzle-orm'
 import type { Scope } from '#/db/scope'
@@ -105,4 +106,21 @@ export async function moveTasks(
     .update(tasks)
     .set({ assignee: to })
     .where(and(eq(tasks.assignee, from), among(tasks.client_id, ids)))
+}
+
+/** Those that ask one of these clients, or all clients. With no list, every one. */
+export async function moveStandingRequests(
+  { db }: Scope,
+  from: string,
+  to: string,
+  ids?: Array<string>,
+): Promise<void> {
+  const asksThem =
+    ids &&
+    sql`(${standing.all_clients} or ${standing.id} in (
+      select asked.standing_id from standing_clients asked where ${isAnyId(sql`asked.client_id`, ids)}))`
+  await db
+    .update(standing)
+    .set({ created_by: to })
+    .where(and(eq(standing.created_by, from), asksThem))
 }

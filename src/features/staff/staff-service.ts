@@ -11,7 +11,12 @@ import { audit } from '../audit/audit-log'
 import { requireClients } from '../clients/client-access'
 import { issueInvites } from '../invites/invite-service'
 import { giveClients, handOverWork, takeClients } from './access-service'
-import { assignedTo, grant, revokeAllBut } from './access-store'
+import {
+  assignedTo,
+  grant,
+  moveStandingRequests,
+  revokeAllBut,
+} from './access-store'
 import * as store from './staff-store'
 import type {
   Colleague,
@@ -148,5 +153,7 @@ export async function handOverOffice(
   await store.saveColleague(scope, id, { role: 'owner' })
   await grant(scope, formerId)
   await revokeAllBut(scope, id, [])
+  // Only an owner may ask all clients.
+  await moveStandingRequests(scope, formerId, id, [])
   await audit(scope, 'update', 'staff', heir, { change: 'owner' })
 }

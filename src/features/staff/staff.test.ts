@@ -88,6 +88,33 @@ test('losing a client cancels its invites, puts its logins to the owner and move
   expect(await toReview()).toEqual([])
 })
 
+test('a standing request goes to whoever may still reach all of its clients', async () => {
+  const { office, owner, staff, x, y } = await staffedOffice()
+  const rule = { categories: ['invoice'], send_day: 1, due_day: 10 }
+  const add = async (user, clients) =>
+    (await user.post('/standing-requests', { ...rule, ...clients })).body.id
+  const seenBy = async (user) =>
+    (await user.get('/standing-requests')).body.items.map(({ id }) => id)
+  const both = await add(staff, { client_ids: [x.id, y.id] })
+  const onlyY = await add(staff, { client_ids: [y.id] })
+  const all = await add(owner, { all_clients: true })
+
+  await owner.put(`/staff/${staff.id}/clients`, { client_ids: [y.id] })
+  expect(await seenBy(staff)).toEqual([onlyY])
+
+  const heir = await office.addStaff()
+  await owner.patch(`/staff/${staff.id}`, {
+    active: false,
+    successor_id: heir.id,
+  })
+  expect(await seenBy(heir)).toEqual([onlyY])
+
+  await givePassword(server, owner)
+  await owner.post(`/staff/${heir.id}/ownership`, { password: PASSWORD })
+  expect(await seenBy(owner)).toEqual([both])
+  expect(await seenBy(heir)).toContain(all)
+})
+
 test('deactivating ends the sign-ins for good, and hands clients and tasks over in the same step', async () => {
   const { office, owner, staff, x, y, invite } = await staffedOffice()
   await givePassword(server, staff)

@@ -44,6 +44,22 @@ test('malformed ids, JSON, cursors and text are 422', async () => {
   expect(replies.map(({ status }) => status)).toEqual(Array(6).fill(422))
 })
 
+test('a blank optional field counts as absent, except in a PATCH', async () => {
+  const { owner } = await createOffice(server)
+  const client = { name: 'Kaya', tax_no: '1234567890' }
+  const blanks = { kind: '', book_type: null, officers: null, track_from: '' }
+  const { body } = await owner.post('/clients', { ...client, ...blanks })
+  expect(body).toMatchObject({ kind: 'company', officers: [] })
+  const list = await owner.get('/clients?q=&book_type=&archived=&cursor=')
+  expect(list.body.items).toHaveLength(1)
+  const replies = await Promise.all([
+    owner.post(`/clients/${body.id}/invite`, { email: '' }),
+    owner.post('/clients', { ...client, name: null }),
+    owner.patch(`/clients/${body.id}`, { name: '' }),
+  ])
+  expect(replies.map(({ status }) => status)).toEqual([201, 422, 422])
+})
+
 test('cursors walk a list once', async () => {
   const { owner } = await createOffice(server)
   for (let n = 0; n < 5; n++) await owner.post('/tasks', task)

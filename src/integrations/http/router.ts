@@ -1,6 +1,7 @@
 import { forbidden, unauthorized } from '@portal/contract/common-refusals'
 import { parseOrRefuse } from '@portal/contract/issues'
 import { readBearer } from '../auth/tokens'
+import { withoutBlanks } from './blank-fields'
 import { runOnce } from './idempotency'
 import { languageOf } from './language'
 import { describeRoute, successStatus } from './route-schema'
@@ -65,10 +66,16 @@ function readCall<T extends Route>(
 ): PublicCall<T> {
   // A route that takes both JSON and a form reads the form itself.
   const json = route.form && request.isMultipart() ? undefined : route.body
+  const query = route.query && withoutBlanks(route.query, request.query)
+  // In a PATCH, a blank asks for the field to be cleared.
+  const body =
+    json && route.method !== 'PATCH'
+      ? withoutBlanks(json, request.body)
+      : request.body
   return {
     params: route.params && parseOrRefuse(route.params, request.params),
-    query: route.query && parseOrRefuse(route.query, request.query),
-    body: json && parseOrRefuse(json, request.body ?? {}),
+    query: route.query && parseOrRefuse(route.query, query),
+    body: json && parseOrRefuse(json, body ?? {}),
     request,
     reply,
     language: languageOf(request),

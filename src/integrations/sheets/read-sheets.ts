@@ -1,15 +1,18 @@
 import { emptySheet, oldWorkbook } from '@portal/contract/sheets'
-import { readCsv } from './read-csv'
-import { readXlsx } from './read-xlsx'
 import type { SheetRow } from './sheet-rows'
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04')
 const XLS_SIGNATURE = Buffer.from('d0cf11e0', 'hex')
 
+/** Loads only the reader that it needs, because a worker may have started for this one file. */
 async function readByContent(bytes: Buffer): Promise<Array<Array<SheetRow>>> {
   const signature = bytes.subarray(0, 4)
-  if (signature.equals(ZIP_SIGNATURE)) return readXlsx(bytes)
   if (signature.equals(XLS_SIGNATURE)) throw oldWorkbook()
+  if (signature.equals(ZIP_SIGNATURE)) {
+    const { readXlsx } = await import('./read-xlsx')
+    return readXlsx(bytes)
+  }
+  const { readCsv } = await import('./read-csv')
   return [readCsv(bytes)]
 }
 

@@ -1,4 +1,5 @@
 import { defineWorker } from '../workers/workers'
+import type { SheetFormat } from '@portal/contract/sheets'
 import type * as worker from './workbook.worker'
 import type { Table } from './write-sheet'
 
@@ -7,7 +8,10 @@ const inWorker = defineWorker<typeof worker>({
   beside: import.meta.url,
 })
 
-/** An xlsx file, written off the request thread. */
-export function writeWorkbook(table: Table): Promise<Uint8Array> {
-  return inWorker('write', table)
+/** A spreadsheet file, written off the request thread. */
+export function writeWorkbook(
+  table: Table,
+  format: SheetFormat = 'xlsx',
+): Promise<Uint8Array> {
+  return inWorker('write', { table, format })
 }

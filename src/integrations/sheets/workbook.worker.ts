@@ -1,6 +1,10 @@
 import { writeSheet } from './write-sheet'
+import type { SheetFormat } from '@portal/contract/sheets'
 import type { Table } from './write-sheet'
 
-export function write(table: Table): Promise<Uint8Array> {
-  return writeSheet('xlsx', table)
+export function write(input: {
+  table: Table
+  format: SheetFormat
+}): Promise<Uint8Array> {
+  return writeSheet(input.format, input.table)
 }

@@ -5,6 +5,7 @@ export interface TableFacts {
   secured: boolean
   /** Whether the application's role has any privilege on it. */
   granted: boolean
+  /** Those that can be written. */
   columns: Array<string>
 }
 
@@ -12,16 +13,19 @@ export async function tablesOf(server: TestServer): Promise<Array<TableFacts>> {
   const { rows } = await server.database.pool.query<TableFacts>(`
     select relname as name, relrowsecurity as secured,
       has_table_privilege('portal_app', oid, 'select, insert, update, delete, truncate') as granted,
-      array(select attname::text from pg_attribute where attrelid = c.oid and attnum > 0) as columns
+      array(select attname::text from pg_attribute where attrelid = c.oid and attnum > 0 and attgenerated = '') as columns
     from pg_class c
     where relnamespace = 'public'::regnamespace and relkind in ('r', 'p', 'v', 'm')
     order by relname`)
   return rows
 }
 
-/** A query for whole rows as text, which needs no knowledge of their columns. */
+/** A whole row `t` as text, which needs no knowledge of its columns. */
+export const rowText = (table: string): string =>
+  `'${table} ' || to_jsonb(t)::text as row`
+
 export const rowsQuery = (table: string): string =>
-  `select '${table} ' || to_jsonb(t)::text as row from ${table} t`
+  `select ${rowText(table)} from ${table} t`
 
 /** Every row of these offices, read past row security. */
 export async function rowsOf(

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest'
 import { databaseErrorOf } from '#/db/queries'
 import { inSystemTransaction } from '#/db/transaction'
 import { useServer } from '../use-server'
-import { rowsOf, rowsQuery, tablesOf } from './catalogue'
+import { rowText, rowsOf, rowsQuery, tablesOf } from './catalogue'
 import { buildWorld, sharesOffice } from './world'
 
 const server = await useServer()
@@ -38,6 +38,8 @@ const ROLES = {
   job: [],
 }
 const DENIED = '42501'
+/** Staff add clients, and anyone in the office can cause a mail. */
+const ADDED_BY_COLLEAGUES = ['clients', 'mail_outbox']
 
 /** With no filter at all, as careless feature code might ask. */
 async function readAll(db, table) {
@@ -45,19 +47,24 @@ async function readAll(db, table) {
   return rows.map(({ row }) => row)
 }
 
-/** The table's rows after a statement that is then taken back. */
-function rowsAfter(user, statement, table) {
+/** Runs a statement and takes it back. Gives its error code, and the rows that it left as they were. */
+function attempt(user, statement, table) {
+  // Any update moves a row, also one that sets what was there.
+  const placed = sql.raw(`select ctid::text, ${rowText(table)} from ${table} t`)
   return user.inScope(async ({ db }) => {
     await db.execute(sql`savepoint attempt`)
-    const failed = await db.execute(sql.raw(statement)).then(
-      () => false,
-      () => true,
-    )
-    if (failed) await db.execute(sql`rollback to attempt`)
     await db.execute(sql`set local role none`)
-    const rows = await readAll(db, table)
+    const before = await db.execute(placed)
     await db.execute(sql`rollback to attempt`)
-    return rows
+    const error = await db.execute(statement).then(() => null, databaseErrorOf)
+    if (error) await db.execute(sql`rollback to attempt`)
+    await db.execute(sql`set local role none`)
+    const places = new Set(
+      (await db.execute(placed)).rows.map(({ ctid }) => ctid),
+    )
+    await db.execute(sql`rollback to attempt`)
+    const untouched = before.rows.filter(({ ctid }) => places.has(ctid))
+    return { code: error?.code, untouched: untouched.map(({ row }) => row) }
   })
 }
 
@@ -85,6 +92,18 @@ test('the application role bypasses nothing, and cannot enter a scope by itself'
       exists (select from pg_class where relowner = r.oid) as owns
     from pg_roles r where rolname = 'portal_app'`)
   expect(Object.values(rows[0])).toEqual([false, false, false, false])
+})
+
+test('a function that works past row security is closed to other roles, and fixes its search path', async () => {
+  const { rows } = await server.database.pool.query(`
+    select proname, has_function_privilege('public', oid, 'execute') as open, proconfig
+    from pg_proc where prosecdef and pronamespace = 'public'::regnamespace`)
+  expect(rows).not.toEqual([])
+  const loose = rows.filter(
+    ({ open, proconfig }) =>
+      open || !proconfig?.includes('search_path=public, pg_temp'),
+  )
+  expect(loose).toEqual([])
 })
 
 test('the application role cannot alter the audit trail, or promote anyone', async () => {
@@ -152,17 +171,45 @@ describe.each(granted.filter(({ name }) => readersOf[name]))(
       expect(rows).toEqual([])
     })
 
-    test('lets no outsider delete its rows, or move them', async () => {
+    test('lets no outsider delete, change or move its rows', async () => {
       const column = name === 'offices' ? 'id' : 'office_id'
       for (const outsider of outsiders) {
         const statements = [
           `delete from ${name}`,
-          `update ${name} set ${column} = '${outsiders[0].side.office.id}'`,
+          ...[target, outsiders[0].side].map(
+            ({ office }) => `update ${name} set ${column} = '${office.id}'`,
+          ),
         ]
         for (const statement of statements) {
-          const left = await rowsAfter(outsider.user, statement, name)
-          const lost = hiddenFrom(outsider).filter((row) => !left.includes(row))
+          const { untouched } = await attempt(
+            outsider.user,
+            sql.raw(statement),
+            name,
+          )
+          const lost = hiddenFrom(outsider).filter(
+            (row) => !untouched.includes(row),
+          )
           expect(lost, `${outsider.name}: ${statement}`).toEqual([])
+        }
+      }
+    })
+
+    test("lets no outsider add a row in another's name", async () => {
+      const columns = sql.raw(
+        table.columns.map((column) => `"${column}"`).join(),
+      )
+      for (const outsider of outsiders) {
+        if (
+          sharesOffice(outsider, target) &&
+          ADDED_BY_COLLEAGUES.includes(name)
+        )
+          continue
+        for (const row of hiddenFrom(outsider).slice(-3)) {
+          const json = row.slice(name.length + 1)
+          const copy = sql`insert into ${sql.raw(name)} (${columns}) overriding system value select ${columns}
+            from jsonb_populate_record(null::${sql.raw(name)}, ${json})`
+          const { code } = await attempt(outsider.user, copy, name)
+          expect(code, `${outsider.name}: ${row}`).toBe(DENIED)
         }
       }
     })

@@ -2,15 +2,12 @@ import { readFile } from 'node:fs/promises'
 import { noClientRows, noNumberColumn } from '@portal/contract/client-import'
 import { sheetLimits, tooManyRows } from '@portal/contract/sheets'
 import { readSheets } from '#/integrations/sheets/read-sheets'
-import { writeSheet } from '#/integrations/sheets/write-sheet'
 import { findLayout, hasNumberColumn } from './find-columns'
 import { readRow } from './read-row'
 import type {
   ImportColumn,
   ImportOptions,
 } from '@portal/contract/client-import'
-import type { SheetFormat } from '@portal/contract/sheets'
-import type { Table } from '#/integrations/sheets/write-sheet'
 import type { ListedClient } from './read-row'
 
 export interface ClientList {
@@ -39,11 +36,4 @@ export async function readClientList(input: {
     clients: filled.map((row) => readRow(row, columns)),
     unreadSheets: sheets.length - 1,
   }
-}
-
-export function writeClientList(input: {
-  format: SheetFormat
-  table: Table
-}): Promise<Uint8Array> {
-  return writeSheet(input.format, input.table)
 }

@@ -7,6 +7,7 @@ import { sheetLimits, sheetMediaTypes } from '@portal/contract/sheets'
 import { dayAt } from '@portal/domain/days'
 import { withFile } from '#/integrations/http/multipart'
 import { sendFile } from '#/integrations/http/send-file'
+import { writeWorkbook } from '#/integrations/sheets/workbook'
 import { defineWorker } from '#/integrations/workers/workers'
 import { readForExport } from '../client-service'
 import { clientTable, templateTable } from './client-cells'
@@ -34,7 +35,7 @@ async function sendTable(
   format: SheetFormat,
   table: Table,
 ): Promise<FastifyReply> {
-  const body = await inWorker('writeClientList', { format, table })
+  const body = await writeWorkbook(table, format)
   return sendFile(reply, {
     body,
     type: sheetMediaTypes[format],

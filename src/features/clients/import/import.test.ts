@@ -125,6 +125,29 @@ describe('importing', () => {
     ])
   })
 
+  test("a manager's national ID in a company's row is left out", async () => {
+    const { owner } = await createOffice(server)
+    await sendList(owner, [
+      'Ünvan;Türü;VKN;TCKN',
+      `Ada Ltd.;Şirket;${A};${TCKN}`,
+      `Efe A.Ş.;Şirket;${B};11111111111`,
+      `Gül;Şahıs;;${TCKN}`,
+    ])
+    expect(await registerOf(owner)).toMatchObject([
+      { tax_no: A, national_id: null },
+      { tax_no: B, national_id: null },
+      { name: 'Gül', national_id: TCKN },
+    ])
+    const again = await sendList(owner, ['VKN;TCKN', `${A};${TCKN}`])
+    expect(again.body).toMatchObject({ unchanged: 1, errors: [] })
+  })
+
+  test('a bare dry_run saves nothing', async () => {
+    const { owner } = await createOffice(server)
+    const { body } = await sendList(owner, list, { dry_run: '' })
+    expect([body.created, await registerOf(owner)]).toEqual([2, []])
+  })
+
   test('a row never replaces a number or joins two clients', async () => {
     const office = await createOffice(server)
     await office.addClient({

@@ -97,8 +97,17 @@ export function planImport(
   const taken = new Set(register.taken)
   const firstRows = new Map<string, number>()
 
-  function plan({ values, fault }: ListedClient): Outcome {
+  /** A row that names no kind, but a company's tax number, is read like any company's row. */
+  function ownValues(values: Partial<ClientValues>): Partial<ClientValues> {
+    const holder = holders.get(values.tax_no ?? '')
+    return !values.kind && holder?.kind === 'company'
+      ? { ...values, national_id: null }
+      : values
+  }
+
+  function plan({ values: given, fault }: ListedClient): Outcome {
     if (fault) return faulty(fault)
+    const values = ownValues(given)
     const numbers = numbersOf(values)
     if (numbers.length === 0) return faulty(faults.noNumber)
     const earlier = numbers.map((number) => firstRows.get(number)).find(Boolean)

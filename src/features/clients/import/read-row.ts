@@ -95,13 +95,17 @@ function readValues(cells: Cells): Record<string, unknown> {
     ...readOfficers(cells.partners ?? '', 'partner'),
     ...readOfficers(cells.managers ?? '', 'manager'),
   ]
+  const kind = cells.kind && kindNamed(cells.kind)
+  const { tax_no, national_id } = readNumbers(cells)
   const values = {
     name:
       cells.name ??
       ([cells.first_name, cells.last_name].join(' ').trim() || undefined),
-    kind: cells.kind && kindNamed(cells.kind),
+    kind,
     tax_office: cells.tax_office,
-    ...readNumbers(cells),
+    tax_no,
+    // Beside a company's number stands its manager's, who may run several and be a client too.
+    national_id: kind === 'company' && tax_no ? undefined : national_id,
     // The code of a farm starts with a zero, which a number cell drops. Its title may follow it.
     nace_code: cells.nace_code
       ?.replace(/^\d{5}$/, '0$&')
