@@ -2,7 +2,7 @@ import * as api from '@portal/contract/invoices'
 import { sheetMediaTypes } from '@portal/contract/sheets'
 import { sendFile } from '#/integrations/http/send-file'
 import * as service from './invoice-service'
-import { invoiceSheet } from './invoice-text'
+import { invoiceSheet } from './invoice-sheet'
 import type { Feature } from '#/integrations/feature'
 
 export const invoicesFeature: Feature = {

@@ -27,7 +27,7 @@ export async function invoicesIn(
       .ensureAlpha()
       .raw()
       .toBuffer({ resolveWithObject: true })
-    const pixels = { data, width: info.width, height: info.height }
+    const pixels = { ...info, data: new Uint8ClampedArray(data) }
     const codes = await readBarcodes(pixels, { formats: ['QRCode'] })
     const invoices = codes.flatMap(({ text }) => readInvoiceQr(text) ?? [])
     if (invoices.length > 0) return invoices

@@ -1,17 +1,14 @@
 import { invoiceFieldNames } from '@portal/contract/invoices'
 import { invoiceFields } from '@portal/domain/invoice-cells'
-import { writeSheet } from '#/integrations/sheets/write-sheet'
+import { writeWorkbook } from '#/integrations/sheets/workbook'
 import type { Invoice } from '@portal/contract/invoices'
 import type { Language } from '@portal/contract/phrase'
 
-export { readPastedLines } from './pasted-lines'
-
-export function writeInvoiceSheet(input: {
-  invoices: Array<Invoice>
-  language: Language
-}): Promise<Uint8Array> {
-  const { invoices, language } = input
-  return writeSheet('xlsx', {
+export function invoiceSheet(
+  invoices: Array<Invoice>,
+  language: Language,
+): Promise<Uint8Array> {
+  return writeWorkbook({
     name: { en: 'Invoices', tr: 'Faturalar' }[language],
     header: invoiceFields.map((field) => invoiceFieldNames[field][language]),
     rows: invoices.map((invoice) => [

@@ -1,0 +1,1 @@
+export { readPastedLines } from './pasted-lines'
