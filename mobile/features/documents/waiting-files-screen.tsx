@@ -37,17 +37,10 @@ function DocumentTile({
       onPress={onPress}
       className="overflow-hidden rounded-control border border-line bg-paper web:hover:border-brand"
     >
-      <View>
-        <Thumbnail
-          document={document}
-          className="h-44 w-full rounded-none border-0 border-b"
-        />
-        <View className="absolute inset-x-2 bottom-2 flex-row flex-wrap gap-1">
-          {words.marks(document).map((mark) => (
-            <Badge key={mark.label} className="border" {...mark} />
-          ))}
-        </View>
-      </View>
+      <Thumbnail
+        document={document}
+        className="h-44 w-full rounded-none border-0 border-b"
+      />
       <View className="gap-0.5 px-3 py-2">
         <Text variant="label" numberOfLines={1}>
           {document.file_name}
@@ -55,6 +48,12 @@ function DocumentTile({
         <Text variant="small" tone="quiet" numberOfLines={1}>
           {words.filing(document)}
         </Text>
+      </View>
+      {/* Over the picture, but read out after the name. */}
+      <View className="absolute inset-x-0 top-0 h-44 flex-row flex-wrap content-end gap-1 p-2">
+        {words.marks(document).map((mark) => (
+          <Badge key={mark.label} className="border" {...mark} />
+        ))}
       </View>
     </Touchable>
   )

@@ -3,7 +3,7 @@ import { MAX_ARCHIVE_FILES, archiveTooLarge } from '@portal/contract/documents'
 import { audit } from '#/features/audit/audit-log'
 import { unlessFileMissing } from '#/integrations/files/file-store'
 import { streamZip } from '#/integrations/http/zip-stream'
-import { defineWorker } from '#/integrations/workers/workers'
+import { writeWorkbook } from '#/integrations/sheets/workbook'
 import { archiveName, createArchiveLayout } from './archive-layout'
 import { measure, recordExported } from './archive-store'
 import { checkFilter, markSeen } from './document-service'
@@ -17,16 +17,10 @@ import type { Language } from '@portal/contract/phrase'
 import type { InScope, UserScope } from '#/db/scope'
 import type { FileStore } from '#/integrations/files/file-store'
 import type { AddEntry } from '#/integrations/http/zip-stream'
-import type * as indexWorker from './archive-index.worker'
 import type { FullDocument } from './document-store'
 
 const PAGE_SIZE = 200
 const RECORD_BATCH = 1000
-
-const inIndexWorker = defineWorker<typeof indexWorker>({
-  name: 'archive-index',
-  beside: import.meta.url,
-})
 
 export interface ArchiveOrder {
   inScope: InScope<UserScope>
@@ -87,7 +81,7 @@ async function fill(add: AddEntry, order: ArchiveOrder): Promise<void> {
     sent.push(row.id)
   }
   const index = layout.index()
-  const sheet = Buffer.from(await inIndexWorker('writeIndex', index))
+  const sheet = Buffer.from(await writeWorkbook(index))
   await add(`${index.name}.xlsx`, Readable.from(sheet), { compress: false })
 
   // Only a ZIP that got this far counts for "only what is new".

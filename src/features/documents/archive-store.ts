@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm'
+import { MAX_ARCHIVE_FILES } from '@portal/contract/documents'
 import { arrayOf, found } from '#/db/queries'
 import { documents } from '#/db/schema/documents'
 import { matching } from './document-filter-sql'
-import { MAX_ARCHIVE_FILES } from '@portal/contract/documents'
 import type { ArchiveFilter, ArchiveSize } from '@portal/contract/documents'
 import type { UserScope } from '#/db/scope'
 

@@ -11,9 +11,9 @@ import type { Page, PageQuery } from '@portal/contract/paging'
 import type { Scope } from '#/db/scope'
 import type { DocumentRow } from './document-store'
 
-const cursorKey = z.tuple([text(1000), id])
+const cursorKey = z.tuple([z.boolean(), text(1000), id])
 
-/** Names come first and counts after, so that only a page's clients are counted. */
+/** Walks the register in its own order and counts afterwards, so that only a page's clients are counted. */
 export async function pageInbox(
   { db }: Scope,
   { cursor, limit }: PageQuery,
@@ -21,21 +21,28 @@ export async function pageInbox(
   const after = readCursor(cursor, cursorKey)
   const theirs = sql`documents d where d.client_id = senders.id and ${WAITING}`
   const senders = db
-    .select({ id: clients.id, name: clients.name, sort_key: clients.sort_key })
+    .select({
+      id: clients.id,
+      name: clients.name,
+      archived: clients.archived,
+      sort_key: clients.sort_key,
+    })
     .from(clients)
     .where(
       and(
         sql`exists (select from documents d where d.client_id = clients.id and ${WAITING} offset 0)`,
-        after && sql`(sort_key, id) > (${after[0]}, ${after[1]})`,
+        after &&
+          sql`(archived, sort_key, id) > (${after[0]}, ${after[1]}, ${after[2]})`,
       ),
     )
-    .orderBy(clients.sort_key, clients.id)
+    .orderBy(clients.archived, clients.sort_key, clients.id)
     .limit(limit + 1)
     .as('senders')
   const rows = await db
     .select({
       client_id: senders.id,
       client_name: senders.name,
+      archived: senders.archived,
       sort_key: senders.sort_key,
       waiting: sql<number>`totals.waiting`,
       unseen: sql<number>`totals.unseen`,
@@ -50,8 +57,12 @@ export async function pageInbox(
       sql`(select count(*)::int as waiting, (count(*) filter (where not seen_by_office))::int as unseen,
         max(uploaded_at) as newest from ${theirs}) totals`,
     )
-    .orderBy(senders.sort_key, senders.id)
-  return toPage(rows, limit, (row) => [row.sort_key, row.client_id])
+    .orderBy(senders.archived, senders.sort_key, senders.id)
+  return toPage(rows, limit, (row) => [
+    row.archived,
+    row.sort_key,
+    row.client_id,
+  ])
 }
 
 /** Files that nobody at the office has opened, exported or reviewed. */

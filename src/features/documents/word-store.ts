@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm'
 import { searchWords } from '@portal/domain/search-words'
-import { arrayOf, isAnyId } from '#/db/queries'
+import { arrayOf, found, isAnyId } from '#/db/queries'
 import { documentWords, documents } from '#/db/schema/documents'
 import type { SQL } from 'drizzle-orm'
 import type { Scope } from '#/db/scope'
@@ -47,22 +47,24 @@ export async function moveWords(
 const beginsWith = (start: string): SQL =>
   sql`word >= ${start} and word < ${start + LAST_CHARACTER}`
 
-/** The documents that hold the rarest of these words, if any of them is rare. */
-async function fewCandidates(
+/** The rarest of these words with the documents that hold it, if any of them is rare. */
+async function rarestOf(
   { db }: Scope,
   starts: Array<string>,
-): Promise<Array<string> | undefined> {
+): Promise<{ start: string; ids: Array<string> } | undefined> {
   const places = await Promise.all(
-    starts.map((start) =>
-      db.execute<{ ids: Array<string> }>(sql`select array(
+    starts.map(async (start) => {
+      const { rows } = await db.execute<{
+        ids: Array<string>
+      }>(sql`select to_json(array(
         select document_id from document_words where ${beginsWith(start)}
-        order by word limit ${sql.raw(String(RARE))}) as ids`),
-    ),
+        order by word limit ${sql.raw(String(RARE))})) as ids`)
+      return { start, ids: found(rows).ids }
+    }),
   )
   return places
-    .flatMap(({ rows }) => rows.map(({ ids }) => ids))
-    .filter((ids) => ids.length < RARE)
-    .sort((a, b) => a.length - b.length)[0]
+    .filter(({ ids }) => ids.length < RARE)
+    .sort((a, b) => a.ids.length - b.ids.length)[0]
 }
 
 /**
@@ -78,12 +80,11 @@ export async function containsWords(
 ): Promise<SQL | undefined> {
   const starts = searchWords(question, MAX_ASKED_WORDS)
   if (starts.length === 0) return sql`false`
-  const candidates = ofOneClient
-    ? undefined
-    : await fewCandidates(scope, starts)
+  const rarest = ofOneClient ? undefined : await rarestOf(scope, starts)
+  const others = starts.filter((start) => start !== rarest?.start)
   return and(
-    candidates && isAnyId(documents.id, candidates),
-    ...starts.map(
+    rarest && isAnyId(documents.id, rarest.ids),
+    ...others.map(
       (start) => sql`exists (
         select from document_words w
         where w.document_id = documents.id and ${beginsWith(start)} offset 0)`,

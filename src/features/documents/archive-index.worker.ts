@@ -1,6 +1,0 @@
-import { writeSheet } from '#/integrations/sheets/write-sheet'
-import type { Table } from '#/integrations/sheets/write-sheet'
-
-export function writeIndex(table: Table): Promise<Uint8Array> {
-  return writeSheet('xlsx', table)
-}
