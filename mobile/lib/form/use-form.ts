@@ -54,7 +54,7 @@ export interface FormOptions<TValues, TSchema extends z.ZodType> {
 
 const pathOf = (name: string): string => name.replace(/\[(\d+)\]/g, '.$1')
 
-export function isWithin(path: string, name: string): boolean {
+function isWithin(path: string, name: string): boolean {
   return `${path}.`.startsWith(`${pathOf(name)}.`)
 }
 

@@ -6,7 +6,7 @@ import type { LocalFile } from '@/lib/device/local-file'
 import type { Upload } from './upload'
 
 /** At about half a megabyte each, these stay under the limit for one file. */
-export const MAX_PDF_PHOTOS = 30
+const MAX_PDF_PHOTOS = 30
 /** A4, in points. */
 const PAGE_WIDTH = 595
 
