@@ -51,10 +51,11 @@ export async function listUninvited({
   db,
   now,
 }: Scope): Promise<{ ids: Array<string> }> {
+  // Not a join: straight after an import the statistics are stale, and its plan was quadratic.
   const { rows } = await db.execute<{ id: string }>(sql`
-    select id from clients c where not archived
-      and not exists (select from client_logins l where l.client_id = c.id)
-      and not exists (select from invites i where i.client_id = c.id and i.expires_at > ${now})`)
+    select id from clients where not archived
+    except select client_id from client_logins
+    except select client_id from invites where expires_at > ${now}`)
   return { ids: rows.map(({ id }) => id) }
 }
 
