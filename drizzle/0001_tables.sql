@@ -34,7 +34,7 @@ CREATE TABLE "audit_events" (
 	"subject_id" uuid,
 	"detail" jsonb,
 	"at" timestamp(3) with time zone NOT NULL,
-	CONSTRAINT "known_action" CHECK ("audit_events"."action" in ('view', 'download', 'export', 'import', 'create', 'update', 'delete')),
+	CONSTRAINT "known_action" CHECK ("audit_events"."action" in ('download', 'export', 'import', 'create', 'update', 'delete')),
 	CONSTRAINT "known_subject" CHECK ("audit_events"."subject" in ('office', 'client', 'invite', 'login', 'staff', 'request', 'standing_request', 'reminder', 'document', 'return', 'obligation', 'extension', 'slot', 'appointment', 'task', 'invoice', 'deletion_request'))
 );
 --> statement-breakpoint

@@ -49,7 +49,7 @@ export function AuditScreen(): ReactNode {
               <ClientField
                 optional
                 hideLabel
-                placeholder={t('allClients')}
+                placeholder={t('client')}
                 value={client_id}
                 onChange={(id) =>
                   router.setParams({ client_id: id ?? undefined })

@@ -15,7 +15,7 @@ test.each([
     { category: 'receipt' },
   ],
   ['update', { change: 'unheard of', period: null, type: 7 }, {}],
-  ['view', null, {}],
+  ['download', null, {}],
 ])('%s with %j', (action, detail, facts) => {
   expect(factsOf({ action, detail })).toEqual(facts)
 })

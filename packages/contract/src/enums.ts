@@ -42,7 +42,7 @@ export const notificationKinds = [
 export type NotificationKind = (typeof notificationKinds)[number]
 
 export const auditActions = [
-  'view',
+  // Also a view: the server cannot tell whether the app shows a file or saves it.
   'download',
   'export',
   'import',

@@ -45,7 +45,7 @@ test('it holds each document, and says where', async () => {
 test('records come whole over many pages, exact in JSON and harmless in Excel', async () => {
   await server.db.execute(sql`
     insert into audit_events (office_id, action, subject, at)
-    select ${office.id}, 'view', 'slot', now() from generate_series(1, 2500)`)
+    select ${office.id}, 'create', 'slot', now() from generate_series(1, 2500)`)
   const line = { number: 'A1', date: '2026-12-05', counterparty: 'Ege' }
   await office.owner.post('/invoices', {
     client_id: client.id,

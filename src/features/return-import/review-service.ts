@@ -104,7 +104,7 @@ export async function openDroppedFile(
 ): Promise<DroppedFile & { file_key: string }> {
   const file = await readDroppedFile(scope, id)
   if (!file.file_key) throw notAPdf(file.file_name)
-  await audit(scope, 'view', 'return', {}, { file_name: file.file_name })
+  await audit(scope, 'download', 'return', {}, { file_name: file.file_name })
   return { ...file, file_key: file.file_key }
 }
 

@@ -108,7 +108,7 @@ test('a function that works past row security is closed to other roles, and fixe
 
 test('the application role cannot alter the audit trail, or promote anyone', async () => {
   const attempts = [
-    [target.owner, "update audit_events set action = 'view'"],
+    [target.owner, "update audit_events set action = 'create'"],
     [target.owner, 'delete from audit_events'],
     [target.owner, 'truncate audit_events'],
     [target.staff, "update profiles set role = 'owner'"],
