@@ -10,8 +10,7 @@ import type { AuditAction } from '@portal/contract/enums'
 import type { IconName, Tone } from '@/components/ui'
 
 const looks: Record<AuditAction, [IconName, Tone]> = {
-  view: ['eye-outline', 'quiet'],
-  download: ['download-outline', 'quiet'],
+  download: ['eye-outline', 'quiet'],
   export: ['share-outline', 'waiting'],
   import: ['enter-outline', 'brand'],
   create: ['add', 'good'],
