@@ -22,7 +22,7 @@ module.exports = function resolveRequest(context, name, platform) {
     })
     return { type: 'sourceFile', filePath: path.join(main, '../tslib.es6.js') }
   }
-  if (platform !== 'web') return resolve(name)
+  if (platform !== 'web' || context.dev) return resolve(name)
   if (name === 'expo-router/_ctx')
     return { type: 'sourceFile', filePath: ROUTES }
   if (context.originModulePath.startsWith(ROUTE_NAMES)) return nothing

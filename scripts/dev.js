@@ -52,6 +52,8 @@ const children = [
       env: {
         ...process.env,
         CI: '0',
+        // Otherwise it downloads a debugger and announces itself on the network.
+        EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
       },

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto'
 import { pipeline } from 'node:stream/promises'
+import pLimit from 'p-limit'
 import { listNamedFiles } from '#/db/catalogue'
 import { inSystemTransaction } from '#/db/transaction'
 import { unlessFileMissing } from '#/integrations/files/file-store'
@@ -16,6 +17,9 @@ export interface CheckResult extends FileFaults {
   checked: number
 }
 
+/** Beside a busy server, each read waits its turn, so several go together. */
+const READ_AT_ONCE = 16
+
 async function sha256Of(stream: Readable): Promise<string> {
   const hash = createHash('sha256')
   await pipeline(stream, hash)
@@ -29,11 +33,11 @@ export async function checkFiles({
   const named = await inSystemTransaction(database, listNamedFiles)
   const missing: Array<string> = []
   const damaged: Array<string> = []
-  for (const [key, expected] of named) {
+  await pLimit(READ_AT_ONCE).map(named, async ([key, expected]) => {
     const actual = await unlessFileMissing(files.read(key).then(sha256Of))
     if (!actual) missing.push(key)
     else if (expected && actual !== expected) damaged.push(key)
-  }
+  })
   // The office may have deleted some meanwhile.
   const stillNamed = await inSystemTransaction(database, listNamedFiles)
   return {

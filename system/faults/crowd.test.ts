@@ -65,7 +65,6 @@ test.each(DATABASES)(
       ({ id }) => id,
     )
     expect(stored.sort()).toEqual(acknowledged.sort())
-    expect(await command(settings, 'check')).toMatchObject({ code: 0 })
 
     const peaks = [0, 1, 2, 3, 4].map((fifth) =>
       Math.max(
@@ -75,6 +74,7 @@ test.each(DATABASES)(
     console.log(
       `${stored.length} uploads; peak MB in each fifth: ${peaks.join(', ')}`,
     )
+    expect(await command(settings, 'check')).toMatchObject({ code: 0 })
     // The short form ends before memory has settled.
     if (shortOrLong(false, true)) expect(peaks[4]).toBeLessThan(peaks[1] * 1.25)
   },

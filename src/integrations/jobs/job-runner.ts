@@ -70,7 +70,7 @@ export function createJobRunner(
     if (failures.length > 0) throw failures[0]
   }
 
-  async function work(job: Job): Promise<void> {
+  async function listenFor(job: Job): Promise<void> {
     await boss.work<Envelope | null>(
       job.name,
       { batchSize: BATCH_SIZE, pollingIntervalSeconds: job.cron ? 20 : 1 },
@@ -134,7 +134,7 @@ export function createJobRunner(
         if (DAILY.test(job.cron ?? '')) {
           await boss.send(job.name, {}, { startAfter: CATCH_UP_SECONDS })
         }
-        await work(job)
+        await listenFor(job)
       }
     },
 

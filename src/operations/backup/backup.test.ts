@@ -52,9 +52,9 @@ async function everyRow({ database: { pool } }) {
   return contents
 }
 
-const laterRelease = (statement) => [
+const laterRelease = (...sql) => [
   ...readMigrations(),
-  { sql: [statement], hash: 'later', folderMillis: 0 },
+  { sql, hash: 'later', folderMillis: 0 },
 ]
 
 test("every feature's rows, the files, the sign-ins and the queued jobs come back", async () => {
@@ -199,8 +199,10 @@ test('an upgrade is backed up first and is all or nothing; an older release then
   await upgradeDatabase(place)
   expect(await listBackups(backupDir)).toEqual([])
 
-  const failing = laterRelease('delete from documents; select 1 / 0')
-  await expect(upgradeDatabase(place, failing)).rejects.toThrow('is unchanged')
+  const failing = laterRelease('delete from documents', 'select 1 / 0')
+  await expect(upgradeDatabase(place, failing)).rejects.toThrow(
+    'is unchanged (division by zero)',
+  )
   expect(await place.query('select from documents')).toHaveLength(1)
 
   const migrations = laterRelease(
