@@ -2,11 +2,12 @@ import { readFile } from 'node:fs/promises'
 import sharp from 'sharp'
 import { expect, test } from 'vitest'
 import { PDFDocument } from 'pdf-lib'
-import { periodOf, dayAt, shiftPeriod } from '@portal/domain/days'
+import { dayAt, periodOf, shiftPeriod } from '@portal/domain/days'
 import { paperPdf } from '#/demo/papers/paper-pdf'
 import { createOffice } from '#/testing/builders'
 import { hasSampleFormats, sampleBytes, upload } from '#/testing/papers'
 import { useServer } from '#/testing/use-server'
+import { inkOn } from './support/ink'
 import { useBrowser } from './support/use-browser'
 
 const server = await useServer()
@@ -59,18 +60,6 @@ async function arrange() {
     ).body
   return { office, owner: office.owner, client, login, request_id, send }
 }
-
-/** The share of a drawn page that is not white. */
-const inkOn = (app, page) =>
-  app
-    .role('img', page)
-    .locator('canvas')
-    .evaluate((canvas) => {
-      const { data } = canvas
-        .getContext('2d')
-        .getImageData(0, 0, canvas.width, canvas.height)
-      return data.filter((value) => value < 128).length / data.length
-    })
 
 async function saved(app, button) {
   const [download] = await Promise.all([
@@ -154,6 +143,36 @@ test('the viewer steps with the arrow keys, zooms, rotates and downloads', async
   expect(file.bytes.equals(bytes)).toBe(true)
   await app.page.keyboard.press('ArrowLeft')
   await picture.waitFor()
+})
+
+test('Print hands the file to the browser, within the content policy', async () => {
+  const { owner, send } = await arrange()
+  const photo = await send('fiş.jpg', receipt(1))
+  const pdf = await send('fatura.pdf', invoice('1'))
+  const app = await browser.open({ as: owner, width: 1280 })
+  const printed = []
+  await app.page.exposeFunction('printed', (what) => printed.push(what))
+  await app.page.addInitScript(() => {
+    const { get } = Object.getOwnPropertyDescriptor(
+      HTMLIFrameElement.prototype,
+      'contentWindow',
+    )
+    Object.defineProperty(HTMLIFrameElement.prototype, 'contentWindow', {
+      get() {
+        const { document } = get.call(this)
+        return {
+          print: () =>
+            printed(document.images[0]?.naturalWidth ?? document.contentType),
+        }
+      },
+    })
+  })
+  for (const [done, { id }] of [photo, pdf].entries()) {
+    await app.goto(`/office/documents/${id}`)
+    await app.tap('Print')
+    await expect.poll(() => printed, { timeout: 30_000 }).toHaveLength(done + 1)
+  }
+  expect(printed).toEqual([600, 'application/pdf'])
 })
 
 test.skipIf(!hasSampleFormats)(
@@ -279,6 +298,7 @@ test.each([
 
   async function look(app, name, path) {
     if (path) await app.goto(path)
+    await app.role('heading').first().waitFor()
     await app.page.waitForLoadState('networkidle')
     await app.screenshot(`documents-${name}`)
     await app.expectAccessible()
