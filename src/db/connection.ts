@@ -23,16 +23,26 @@ function nameFor(text: string, parameters: number): string | undefined {
   return name
 }
 
+/** Holds what is sent until `release` calls back, so that statements sent together cost one system call. */
+export function gatherWrites(
+  client: pg.PoolClient,
+  release: (send: () => void) => unknown,
+): void {
+  const { stream } = (client as unknown as pg.Client).connection
+  stream.cork()
+  release(() => stream.uncork())
+}
+
 const connections = new WeakMap<Db, () => pg.PoolClient>()
 
 /** Drizzle on a connection that is asked for anew at each query, and may be refused. */
 export function dbOver(connection: () => pg.PoolClient): Db {
   const client = {
-    query: (config: pg.QueryConfig, values: Array<unknown> = []) =>
-      connection().query(
-        { ...config, name: nameFor(config.text, values.length) },
-        values,
-      ),
+    query(config: pg.QueryConfig, values: Array<unknown> = []) {
+      const name = nameFor(config.text, values.length)
+      gatherWrites(connection(), process.nextTick)
+      return connection().query({ ...config, name }, values)
+    },
   }
   const db = drizzle({ client: client as pg.PoolClient })
   connections.set(db, connection)

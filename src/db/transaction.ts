@@ -1,4 +1,4 @@
-import { dbOver } from './connection'
+import { dbOver, gatherWrites } from './connection'
 import type { Db } from './connection'
 import type { Database } from './database'
 
@@ -23,11 +23,14 @@ export async function inSystemTransaction<T>(
     if (!open) throw new Error('This transaction has ended.')
     return client
   })
+  gatherWrites(client, process.nextTick)
   // Not awaited, so that it travels with the first query. It fails only with the connection.
   client.query(readOnly ? 'begin read only' : 'begin').catch(ignore)
   try {
     const result = await work(db).finally(() => (open = false))
     if (readOnly) {
+      // Nobody waits for this commit, so it may travel with the next caller's first query.
+      gatherWrites(client, setImmediate)
       client.query('commit').catch(ignore)
     } else if ((await client.query('commit')).command !== 'COMMIT') {
       throw new Error('A failed statement rolled the transaction back.')
