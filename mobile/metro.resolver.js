@@ -22,6 +22,7 @@ module.exports = function resolveRequest(context, name, platform) {
     })
     return { type: 'sourceFile', filePath: path.join(main, '../tslib.es6.js') }
   }
+  // The rest only shortens a browser's first load, and would break reloading.
   if (platform !== 'web' || context.dev) return resolve(name)
   if (name === 'expo-router/_ctx')
     return { type: 'sourceFile', filePath: ROUTES }

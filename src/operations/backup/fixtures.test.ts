@@ -1,0 +1,27 @@
+import { readdirSync } from 'node:fs'
+import { fileURLToPath } from 'node:url'
+import { expect, test } from 'vitest'
+import { PASSWORD, signedInAs } from '#/testing/accounts'
+import { createInstallation } from '#/testing/installation'
+import { restoreBackup } from './restore'
+
+const folder = fileURLToPath(new URL('fixtures/', import.meta.url))
+
+test.each(readdirSync(folder))('the backup %s still opens', async (name) => {
+  const place = await createInstallation()
+  expect(await restoreBackup(place, folder + name)).toMatchObject({
+    missing: [],
+    damaged: [],
+  })
+
+  const server = await place.serve()
+  const login = { email: 'owner@example.com', password: PASSWORD }
+  const owner = signedInAs(
+    server,
+    await server.nobody.post('/auth/login', login),
+  )
+  const [paper] = (await owner.get('/documents')).body.items
+  expect(paper.client_name).toBe('Işık Gıda')
+  const { bytes } = await owner.get(`/documents/${paper.id}/file`)
+  expect(bytes.toString()).toBe('%PDF-1.7 fixture')
+})
