@@ -7,7 +7,7 @@ import { toast } from '@/lib/feedback'
 import {
   RequestUploadStatus,
   openUploadSheet,
-  useUnsentCount,
+  useComingCount,
 } from '../uploads'
 import { useSubject } from './request-looks'
 import { useRequestsText } from './requests-text'
@@ -23,14 +23,19 @@ export function AnswerButtons({
   const t = useRequestsText()
   const subject = useSubject()(request.category, request.period)
   const write = useWrite(answerRequest)
-  const unsent = useUnsentCount(request.id)
-  const hasFiles = request.file_count + unsent > 0
+  const coming = useComingCount(request.id)
+  const hasFiles = request.file_count + coming > 0
 
-  const say = (answer: RequestAnswer, onDone?: () => void): Promise<void> =>
+  const say = (
+    answer: RequestAnswer,
+    onDone?: (answered: DocumentRequest) => void,
+  ): Promise<void> =>
     write.fire({ params: { id: request.id }, body: { answer } }, onDone)
   const finish = (): Promise<void> =>
-    say(hasFiles ? 'all_sent' : 'nothing', () =>
-      toast.show(t('done.answered'), { undo: () => say('more') }),
+    say(hasFiles ? 'all_sent' : 'nothing', ({ stage }) =>
+      toast.show(t('done.answered'), {
+        undo: stage === 'accepted' ? undefined : () => say('more'),
+      }),
     )
   const named = (
     action: string,
@@ -59,7 +64,7 @@ export function AnswerButtons({
             variant={request.stage === 'waiting' ? 'secondary' : 'primary'}
             {...named(t(hasFiles ? 'action.allSent' : none))}
             // The office would be told of files that it does not have yet.
-            disabled={unsent > 0}
+            disabled={coming > 0}
             onPress={finish}
           />
         </View>

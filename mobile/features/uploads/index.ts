@@ -1,2 +1,2 @@
 export { RequestUploadStatus } from './upload-status'
-export { openUploadSheet, useConfirmSignOut, useUnsentCount } from './use-queue'
+export { openUploadSheet, useComingCount, useConfirmSignOut } from './use-queue'

@@ -25,11 +25,11 @@ export function useUploads(): ReadonlyArray<Upload> {
   return useStore(useQueue().ledger.uploads)
 }
 
-/** How many files this device holds that the office does not have yet. */
-export function useUnsentCount(requestId?: string): number {
+/** How many files may still arrive for a request. One that was refused will not. */
+export function useComingCount(requestId: string): number {
   return useUploads().filter(
     ({ state, target }) =>
-      state !== 'received' && (!requestId || target.request_id === requestId),
+      target.request_id === requestId && ['draft', 'waiting'].includes(state),
   ).length
 }
 
@@ -44,19 +44,21 @@ interface SheetOptions {
   /** Office users name a client, or a request. */
   client?: { id: string; name?: string }
   category?: Target['category']
+  period?: string | null
 }
 
 export function openUploadSheet({
   request,
   client,
   category,
+  period,
 }: SheetOptions = {}): void {
   sheetTarget.set({
     request_id: request?.id,
     client_id: request?.client_id ?? client?.id,
     client_name: request?.client_name ?? client?.name,
     category: request?.category ?? category,
-    period: request?.period ?? undefined,
+    period: request?.period ?? period ?? undefined,
   })
 }
 
@@ -65,7 +67,7 @@ export function useConfirmSignOut(): (
   how?: 'signOut' | 'switch',
 ) => Promise<boolean> {
   const t = useUploadsText()
-  const count = useUnsentCount()
+  const count = useUploads().filter(({ state }) => state !== 'received').length
   return async (how = 'signOut') =>
     count === 0 ||
     confirm({

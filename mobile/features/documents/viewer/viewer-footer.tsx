@@ -57,7 +57,7 @@ export function OfficeFooter({
 }
 
 export function ClientFooter({
-  document: { id, review, request_id },
+  document: { id, review, request_id, category, period },
   onDone,
 }: FooterProps): ReactNode {
   const t = useViewerText()
@@ -91,7 +91,8 @@ export function ClientFooter({
               icon: 'cloud-upload-outline',
               label: t('sendAgain'),
               busy: request.isFetching && !request.data,
-              onPress: () => openUploadSheet({ request: request.data }),
+              onPress: () =>
+                openUploadSheet({ request: request.data, category, period }),
             }
           : { variant: 'danger', label: t('withdraw'), onPress: withdraw }
       }

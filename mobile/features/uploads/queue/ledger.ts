@@ -34,6 +34,8 @@ export interface Ledger {
   submit: (drafts: ReadonlyArray<Upload>, target: Target) => Promise<void>
   save: (upload: Upload, file?: LocalFile) => Promise<void>
   remove: (upload: Upload) => Promise<void>
+  /** False once the user has removed it. */
+  holds: (id: string) => boolean
   /** Takes the shelf's word for one upload. */
   reload: (id: string) => Promise<Upload | undefined>
 }
@@ -75,6 +77,7 @@ export function createLedger(account: string): Ledger {
     uploads,
     save,
     reload,
+    holds: (id) => uploads.get().some((upload) => upload.id === id),
     follow() {
       void load()
       return shelf.watch((id) => void reload(id))

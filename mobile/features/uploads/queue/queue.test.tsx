@@ -210,6 +210,31 @@ test('an upload is tried again after 30 seconds without progress', async () => {
   expect(app.inState('received')).toHaveLength(1)
 })
 
+test('a file that is removed on its way stops, and does not come back', async () => {
+  server.before = trickle(20, { thenAnswer: true })
+  await app.send(pdfs(2))
+  await pass(5)
+  await app.ledger.remove(app.inState('waiting')[0])
+  await pass(60)
+  expect(server.received()).toMatchObject([{ file_name: '2.pdf' }])
+  expect(app.ledger.uploads.get()).toMatchObject([{ name: '2.pdf' }])
+})
+
+test('a photo that is removed while it is being shrunk is not sent', async () => {
+  const codec = require('@/lib/device/photo-codec')
+  const { openPhoto } = codec
+  jest.spyOn(codec, 'openPhoto').mockImplementation(async (file) => {
+    const photo = await openPhoto(file)
+    await app.ledger.remove(app.inState('waiting')[0])
+    return photo
+  })
+  await app.send([phone.photo('private.jpg')], 'photo')
+  await pass(60)
+  expect(server.calls).toBe(0)
+  expect(app.ledger.uploads.get()).toEqual([])
+  expect(phone.queuedCopies()).toEqual([])
+})
+
 test('a file for a request that was closed meanwhile is flagged', async () => {
   server.after = () => ({ late: true })
   await app.send(pdfs(1))

@@ -66,9 +66,14 @@ export function createSender(ledger: Ledger, api: ApiClient): Sender {
       activity.set({ kind: 'sending', id, progress: 0 })
     try {
       upload = await shrinkOnce(ledger, upload)
-      const { late } = await transfer(api, upload, { signal, onProgress })
+      const { late } = await transfer(api, upload, {
+        ledger,
+        signal,
+        onProgress,
+      })
       outcome = { state: 'received', late }
     } catch (error) {
+      if (!ledger.holds(id)) return
       if (mayPassLater(error)) {
         if (error.message || activity.get().kind === 'sending')
           setbacks.set(id, (setbacks.get(id) ?? 0) + 1)

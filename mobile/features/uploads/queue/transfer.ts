@@ -38,6 +38,10 @@ export async function shrinkOnce(
   const small = await withCopy(upload, shrinkPhoto)
   // The server converts or refuses what this device cannot read.
   if (!small) return upload
+  if (!ledger.holds(upload.id)) {
+    release(small)
+    throw copyGone(upload.name)
+  }
   const { name, mime, size } = small
   const shrunk = {
     ...upload,
@@ -53,14 +57,16 @@ export async function shrinkOnce(
 }
 
 interface TransferOptions {
+  ledger: Ledger
   signal: AbortSignal
   onProgress: (fraction: number) => void
 }
 
+/** Stops when the signal says so, when it stalls, or when the user removes the file. */
 export async function transfer(
   api: ApiClient,
   upload: Upload,
-  { signal, onProgress }: TransferOptions,
+  { ledger, signal, onProgress }: TransferOptions,
 ): Promise<ClientDocument> {
   if (upload.size > MAX_FILE_BYTES)
     throw fileTooLarge(upload.name, MAX_FILE_BYTES)
@@ -69,6 +75,9 @@ export async function transfer(
   let stall = setTimeout(abort, STALLED_AFTER_MS)
   signal.addEventListener('abort', abort)
   if (signal.aborted) abort()
+  const unsubscribe = ledger.uploads.subscribe(
+    () => ledger.holds(upload.id) || abort(),
+  )
 
   const { category, request_id, period, client_id } = upload.target
   try {
@@ -98,5 +107,6 @@ export async function transfer(
   } finally {
     clearTimeout(stall)
     signal.removeEventListener('abort', abort)
+    unsubscribe()
   }
 }
