@@ -104,6 +104,32 @@ test("accepting a client's month takes two taps, and exporting it two", async ()
   await app.see('You have already exported all of these.')
 })
 
+test('a request that the client has not finished is closed only when the office says so', async () => {
+  const { owner, login, request_id, send } = await arrange()
+  await send('fiş.jpg', receipt(1))
+  const app = await browser.open({ as: owner, path: '/office/documents' })
+  await app.tap(/^Kaya Gıda/)
+  await app.see(/^The client has not said/)
+  await app.expectAccessible()
+  await app.screenshot('documents-unfinished')
+  await app.tap('Accept and close the request')
+  await app.see(/^Nothing is waiting/)
+  expect((await login.get(`/requests/${request_id}`)).body.stage).toBe(
+    'accepted',
+  )
+})
+
+test("the certificates are one tap from the client's home", async () => {
+  const { owner, client, login } = await arrange()
+  for (const name of ['Vergi levhası.pdf', 'İmza sirküleri.pdf'])
+    await upload(owner, { client_id: client.id, category: 'certificate', name })
+  const app = await browser.open({ as: login, path: '/client' })
+  await app.button(/^Tax certificate\s*Vergi levhası/).waitFor()
+  await app.tap(/^Certificates\s*2 files/)
+  await app.button(/^Vergi levhası/).waitFor()
+  await app.button(/^İmza sirküleri/).waitFor()
+})
+
 test('the viewer steps with the arrow keys, zooms, rotates and downloads', async () => {
   const { owner, client, send } = await arrange()
   const long = await PDFDocument.create()

@@ -37,6 +37,9 @@ export const useDocumentsText = defineText('documents', {
       board: 'Collection board',
       requests: 'Requests',
       acceptAll: 'Accept all ({{count}})',
+      moreMayCome:
+        'The client has not said “that is all” yet. Accepting leaves the request open for more.',
+      acceptAndClose: 'Accept and close the request',
       accepted_one: '1 file accepted',
       accepted_other: '{{count}} files accepted',
       done: 'Nothing from this client is waiting.',
@@ -120,6 +123,9 @@ export const useDocumentsText = defineText('documents', {
       board: 'Evrak takibi',
       requests: 'Talepler',
       acceptAll: 'Tümünü kabul et ({{count}})',
+      moreMayCome:
+        'Mükellef henüz “Hepsi bu kadar” demedi. Kabul ederseniz talep yeni dosyalar için açık kalır.',
+      acceptAndClose: 'Kabul et ve talebi kapat',
       accepted_other: '{{count}} dosya kabul edildi',
       done: 'Bu mükellefin bekleyen dosyası yok.',
       all: 'Tüm evrakları',

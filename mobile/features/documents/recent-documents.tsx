@@ -1,10 +1,11 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
 import { getShelves } from '@portal/contract/documents'
-import { EmptyState, QueryState, Section } from '@/components/data'
+import { EmptyState, QueryState, Row, Section } from '@/components/data'
 import { Button } from '@/components/ui'
 import { useRead } from '@/lib/api'
 import { useCommonText } from '@/lib/i18n'
+import { searchHref, shelfFilter } from './document-links'
 import { DocumentRow } from './document-row'
 import { useDocumentsText } from './documents-text'
 import { TaxCertificateRow } from './tax-certificate-row'
@@ -12,7 +13,7 @@ import type { ReactNode } from 'react'
 
 const SHOWN = 3
 
-/** For the client's home: the tax certificate and the newest papers. Returns have their own section. */
+/** For the client's home: the tax certificate, the certificates and the newest papers. Returns have their own section. */
 export function RecentDocuments(): ReactNode {
   const t = useDocumentsText()
   const common = useCommonText()
@@ -22,6 +23,9 @@ export function RecentDocuments(): ReactNode {
     .filter(({ id }) => id !== read.data?.tax_certificate?.id)
     .sort((a, b) => (a.uploaded_at < b.uploaded_at ? 1 : -1))
     .slice(0, SHOWN)
+  const certificates = read.data?.shelves.find(
+    ({ shelf }) => shelf === 'certificate',
+  )
   return (
     <Section
       icon="folder-open-outline"
@@ -40,6 +44,17 @@ export function RecentDocuments(): ReactNode {
         {({ tax_certificate }) => (
           <View className="gap-2">
             <TaxCertificateRow certificate={tax_certificate} />
+            {certificates && (
+              <Row
+                icon="folder-outline"
+                tone="brand"
+                title={common('categories.certificate')}
+                subtitle={t('files', { count: certificates.files })}
+                onPress={() =>
+                  router.push(searchHref('/client', shelfFilter('certificate')))
+                }
+              />
+            )}
             {recent.map((document) => (
               <DocumentRow
                 key={document.id}

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { View, useWindowDimensions } from 'react-native'
 import { getClient } from '@portal/contract/clients'
 import { getArchiveSize } from '@portal/contract/documents'
+import { listRequests } from '@portal/contract/requests'
 import { EmptyState } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'
 import {
@@ -10,7 +11,14 @@ import {
   useGoBack,
   useIsWide,
 } from '@/components/layout'
-import { Badge, IconButton, Text, Touchable } from '@/components/ui'
+import {
+  Badge,
+  Button,
+  IconButton,
+  Notice,
+  Text,
+  Touchable,
+} from '@/components/ui'
 import { useRead } from '@/lib/api'
 import { searchHref, viewerHref } from './document-links'
 import { useDocumentWords } from './document-words'
@@ -76,11 +84,21 @@ export function WaitingFiles({
     { query: filter },
     { enabled: files.hasMore },
   )
+  const unfinished = useRead(listRequests, {
+    query: { client_id: clientId, state: 'some_sent' },
+  })
   const accept = useAccept()
   const width = useWindowDimensions().width * (useIsWide() ? DESK_SHARE : 1)
 
   const [newest] = files.items
   const count = (files.hasMore && total.data?.all.files) || files.items.length
+  const moreMayCome = unfinished.data?.items.some(
+    ({ id }) =>
+      files.hasMore || files.items.some((file) => file.request_id === id),
+  )
+  // What arrives while this screen is open has not been looked at.
+  const acceptAll = (close: boolean): Promise<void> =>
+    accept({ client_id: clientId, until: newest?.uploaded_at, close }, onDone)
   const showAll = {
     label: t('inbox.all'),
     onPress: () => router.push(searchHref('/office', { client_id: clientId })),
@@ -98,12 +116,7 @@ export function WaitingFiles({
             primary={{
               icon: 'checkmark-done',
               label: t('inbox.acceptAll', { count }),
-              // What arrives while this screen is open has not been looked at.
-              onPress: () =>
-                accept(
-                  { client_id: clientId, until: newest.uploaded_at },
-                  onDone,
-                ),
+              onPress: () => acceptAll(false),
             }}
           />
         )
@@ -111,6 +124,18 @@ export function WaitingFiles({
     >
       <PagedList
         query={files}
+        header={
+          moreMayCome && (
+            <Notice message={t('inbox.moreMayCome')}>
+              <Button
+                variant="secondary"
+                size="small"
+                label={t('inbox.acceptAndClose')}
+                onPress={() => acceptAll(true)}
+              />
+            </Notice>
+          )
+        }
         numColumns={Math.max(2, Math.floor(width / TILE_WIDTH))}
         renderItem={(document) => (
           <DocumentTile

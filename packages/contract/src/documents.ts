@@ -163,6 +163,10 @@ export const acceptance = z
     ids: ids.optional(),
     client_id: id.optional().describe("All of this client's waiting files"),
     until: instant.optional().describe('Leaves out files that came later'),
+    close: z
+      .boolean()
+      .optional()
+      .describe('Completes their requests without waiting for "that is all"'),
   })
   .refine(
     (body) => !body.ids !== !body.client_id,

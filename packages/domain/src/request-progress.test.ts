@@ -4,6 +4,7 @@ import {
   REOPENED,
   afterAnswer,
   afterArrival,
+  afterClosing,
   afterFileChange,
 } from './request-progress'
 import type { Progress } from './request-progress'
@@ -38,6 +39,7 @@ test('accepting the other files does not close a reopened request', () => {
   fc.assert(
     fc.property(tallies, (tally) => {
       expect(afterFileChange(REOPENED, tally).stage).toBe('waiting')
+      expect(afterClosing(REOPENED, tally).stage).toBe('waiting')
     }),
     { seed: 1 },
   )
@@ -50,7 +52,7 @@ test('after any changes, the stage follows from the files that are there now', (
       const before = earlier.reduce(afterFileChange, ASKED)
       const { stage } = afterFileChange(before, now)
       expect(stage === 'waiting').toBe(now.files === 0)
-      expect(stage === 'some_sent').toBe(now.unreviewed > 0)
+      expect(stage === 'some_sent').toBe(now.files > 0)
     }),
     { seed: 1 },
   )
@@ -65,6 +67,7 @@ test('no file changes what the office closed', () => {
   fc.assert(
     fc.property(closed, tallies, (before, tally) => {
       expect(afterFileChange(afterArrival(before), tally)).toEqual(before)
+      expect(afterClosing(before, tally)).toEqual(before)
     }),
     { seed: 1 },
   )

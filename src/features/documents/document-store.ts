@@ -1,3 +1,4 @@
+import { subYears } from 'date-fns/subYears'
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { id, instant } from '@portal/contract/fields'
@@ -7,6 +8,7 @@ import { found, isAnyId } from '#/db/queries'
 import { documents } from '#/db/schema/documents'
 import { documentRequests } from '#/db/schema/requests'
 import { matching } from './document-filter-sql'
+import { containsWords } from './word-store'
 import type { SQL } from 'drizzle-orm'
 import type { ArchiveFilter, Shelf } from '@portal/contract/documents'
 import type { Page, PageQuery } from '@portal/contract/paging'
@@ -137,11 +139,13 @@ export function latestByShelf(
     .orderBy(desc(documents.uploaded_at), desc(documents.id))
 }
 
+/** It is issued yearly, so one of the past year that calls itself a "levha" comes before newer papers. */
 export async function newestCertificate(
-  { db }: Scope,
+  scope: Scope,
   clientId: string,
 ): Promise<FullDocument | null> {
-  const [newest] = await db
+  const named = await containsWords(scope, 'levha', true)
+  const [newest] = await scope.db
     .select(fullColumns)
     .from(documents)
     .where(
@@ -150,7 +154,11 @@ export async function newestCertificate(
         sql`category = 'certificate' and origin <> 'return' and review <> 'rejected' and deleted_at is null`,
       ),
     )
-    .orderBy(desc(documents.uploaded_at), desc(documents.id))
+    .orderBy(
+      sql`(uploaded_at > ${subYears(scope.now, 1)} and ${named}) desc`,
+      desc(documents.uploaded_at),
+      desc(documents.id),
+    )
     .limit(1)
   return newest ?? null
 }

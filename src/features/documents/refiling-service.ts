@@ -69,7 +69,8 @@ export async function refileDocument(
   const after = { ...before, ...changes }
   if (relinked) {
     const counts = after.review !== 'rejected'
-    if (request_id && counts) await fileArrived(scope, request_id)
+    const accepted = after.review === 'accepted'
+    if (request_id && counts) await fileArrived(scope, request_id, { accepted })
     await settleRequests(scope, [before.request_id, request_id])
   }
   const { category, period } = place

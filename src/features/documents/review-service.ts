@@ -64,9 +64,9 @@ export async function acceptDocuments(
   await withdraw(scope, 'rejection', rejected)
   // A rejection that is taken back answers the request that it reopened.
   for (const id of new Set(requestsOf(rejected))) {
-    if (id) await fileArrived(scope, id)
+    if (id) await fileArrived(scope, id, { accepted: true })
   }
-  await settleRequests(scope, requestsOf(rows))
+  await settleRequests(scope, requestsOf(rows), { close: acceptance.close })
   await audit(scope, 'update', 'document', rows, { review: 'accepted' })
   return { ids: rows.map(({ id }) => id) }
 }

@@ -83,7 +83,9 @@ test("accepting a client's files leaves out what came after the screen was drawn
     await accept({ client_id: client.id, until: shown.uploaded_at }),
   ).toEqual([shown.id])
   expect((await request()).stage).toBe('some_sent')
-  expect(await accept({ client_id: client.id })).toEqual([later.id])
+  expect(await accept({ client_id: client.id, close: true })).toEqual([
+    later.id,
+  ])
   expect((await request()).stage).toBe('accepted')
   expect((await owner.get('/documents/inbox')).body.items).toEqual([])
 

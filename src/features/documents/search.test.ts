@@ -128,3 +128,20 @@ test('filed returns stand apart from the current tax certificate', async () => {
   expect((await shopLogin.get(`/documents/${ids[0]}/file`)).status).toBe(403)
   expect(await names(office.owner, { deleted: true })).toEqual([])
 })
+
+test('a newer official paper does not take the place of the tax certificate', async () => {
+  const { owner, addClient } = await createOffice(server)
+  const client_id = (await addClient()).id
+  async function currentAfter(day, name) {
+    server.setNow(`${day}T09:00:00Z`)
+    await upload(owner, { client_id, category: 'certificate', name })
+    const { body } = await owner.get(
+      `/documents/shelves?client_id=${client_id}`,
+    )
+    return body.tax_certificate.file_name
+  }
+  const levha = 'VERGİ LEVHASI.pdf'
+  expect(await currentAfter('2025-05-02', levha)).toBe(levha)
+  expect(await currentAfter('2026-01-10', 'İmza sirküleri.pdf')).toBe(levha)
+  expect(await currentAfter('2026-05-20', 'tarama.pdf')).toBe('tarama.pdf')
+})

@@ -54,7 +54,7 @@ async function record(
 ): Promise<ClientDocument> {
   const byClient = scope.caller.role === 'client'
   const request = form.request_id
-    ? await fileArrived(scope, form.request_id)
+    ? await fileArrived(scope, form.request_id, { accepted: !byClient })
     : undefined
   const named = form.client_id ?? request?.client_id
   const client_id = await clientMeant(scope, named)

@@ -21,7 +21,9 @@ async function arrange() {
     url,
     send: async () => (await upload(login, { request_id })).body,
     answer: (answer) => login.put(`${url}/answer`, { answer }),
-    accept: () => owner.post('/documents/accept', { client_id: client.id }),
+    sendAsOffice: () => upload(owner, { request_id }),
+    accept: (more) =>
+      owner.post('/documents/accept', { client_id: client.id, ...more }),
     read: async () => (await login.get(url)).body,
     onHome: async () =>
       (await login.get('/requests?collecting=true')).body.items.length === 1,
@@ -71,10 +73,23 @@ test('a file for a cancelled request is kept and flagged, and changes nothing', 
   expect((await read()).status).toBe('cancelled')
 })
 
-test('a file that follows an early acceptance puts it back under review', async () => {
-  const { send, accept, read } = await arrange()
+test('accepting the first files leaves it on the home for the rest', async () => {
+  const { send, answer, accept, read, onHome } = await arrange()
   await send()
   await accept()
+  expect(await onHome()).toBe(true)
+  expect((await send()).late).toBe(false)
+  await accept()
+  expect((await read()).stage).toBe('some_sent')
+  expect((await answer('all_sent')).body.stage).toBe('accepted')
+})
+
+test("after accepting and closing, only the client's file puts it back under review", async () => {
+  const { send, sendAsOffice, accept, read } = await arrange()
   await send()
+  await accept({ close: true })
+  await sendAsOffice()
+  expect((await read()).stage).toBe('accepted')
+  expect((await send()).late).toBe(true)
   expect((await read()).stage).toBe('some_sent')
 })

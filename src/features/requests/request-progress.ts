@@ -1,6 +1,7 @@
 import {
   REOPENED,
   afterArrival,
+  afterClosing,
   afterFileChange,
 } from '@portal/domain/request-progress'
 import { found } from '#/db/queries'
@@ -39,9 +40,10 @@ export async function requestForFile(
 export async function fileArrived(
   scope: Scope,
   id: string,
+  { accepted }: { accepted: boolean },
 ): Promise<FileTarget & { closed: boolean }> {
   const row = found(await store.lockRequests(scope, [id]))
-  await advance(scope, [row], afterArrival)
+  await advance(scope, [row], (before) => afterArrival(before, accepted))
   if (row.stage === 'waiting') await markAskingRead(scope, row)
   const { client_id, category, period, stage } = row
   const closed = stage === 'accepted' || stage === 'cancelled'
@@ -62,10 +64,12 @@ export async function fileRejected(
 export async function settleRequests(
   scope: Scope,
   requestIds: Array<string | null>,
+  { close = false } = {},
 ): Promise<void> {
   const ids = [...new Set(requestIds)].filter((id) => id !== null)
   if (ids.length === 0) return
   const rows = await store.lockRequests(scope, ids)
   const tallyOf = await store.tallyFiles(scope, ids)
-  await advance(scope, rows, (row) => afterFileChange(row, tallyOf(row.id)))
+  const step = close ? afterClosing : afterFileChange
+  await advance(scope, rows, (row) => step(row, tallyOf(row.id)))
 }
