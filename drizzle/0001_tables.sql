@@ -191,6 +191,7 @@ CREATE TABLE "document_exports" (
 	"client_id" uuid NOT NULL,
 	"document_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"folder" text NOT NULL,
 	CONSTRAINT "document_exports_document_id_user_id_client_id_pk" PRIMARY KEY("document_id","user_id","client_id")
 );
 --> statement-breakpoint

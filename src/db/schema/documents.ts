@@ -118,7 +118,7 @@ export const documentWords = pgTable(
   ],
 )
 
-/** Who has had which document in a finished ZIP, under which client. */
+/** Who has had which document in a finished ZIP, under which client and in which folder. */
 export const documentExports = pgTable(
   'document_exports',
   {
@@ -126,6 +126,7 @@ export const documentExports = pgTable(
     client_id: uuid().notNull(),
     document_id: uuid().notNull(),
     user_id: uuid().notNull(),
+    folder: text().notNull(),
   },
   (t) => [
     primaryKey({ columns: [t.document_id, t.user_id, t.client_id] }),

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm'
 import { MAX_ARCHIVE_FILES } from '@portal/contract/documents'
 import { arrayOf, found } from '#/db/queries'
 import { documents } from '#/db/schema/documents'
-import { matching } from './document-filter-sql'
+import { EXPORT_FOLDER, matching } from './document-filter-sql'
 import type { ArchiveFilter, ArchiveSize } from '@portal/contract/documents'
 import type { UserScope } from '#/db/scope'
 
@@ -32,7 +32,8 @@ export async function recordExported(
   ids: ReadonlyArray<string>,
 ): Promise<void> {
   await db.execute(sql`
-    insert into document_exports (user_id, document_id, client_id)
-    select ${caller.user_id}, id, client_id from documents where id = any(${arrayOf(ids, 'uuid')})
-    on conflict do nothing`)
+    insert into document_exports (user_id, document_id, client_id, folder)
+    select ${caller.user_id}, id, client_id, ${EXPORT_FOLDER}
+    from documents where id = any(${arrayOf(ids, 'uuid')})
+    on conflict (document_id, user_id, client_id) do update set folder = excluded.folder`)
 }

@@ -96,6 +96,23 @@ test('"only new" goes by what this user has exported, under any filter', async (
   ).toHaveLength(2)
 })
 
+test('a file that is refiled, or no longer rejected, is new again', async () => {
+  const { owner, login, paths } = await arrange('A')
+  const { id } = (await upload(login, { name: '1.pdf', period: '2026-11' }))
+    .body
+  await paths()
+  await owner.post('/documents/accept', { ids: [id] })
+  expect(await paths('only_new=true')).toEqual([])
+
+  await owner.patch(`/documents/${id}`, { period: '2026-12' })
+  expect(await paths('only_new=true')).toEqual(['A/2026-12/Invoices/1.pdf'])
+  await owner.post(`/documents/${id}/reject`, { reason: 'Okunmuyor' })
+  await paths()
+  await owner.post('/documents/accept', { ids: [id] })
+  expect(await paths('only_new=true')).toEqual(['A/2026-12/Invoices/1.pdf'])
+  expect(await paths('only_new=true')).toEqual([])
+})
+
 test('a download that is cut short does not count as exported', async () => {
   const { owner, login } = await arrange()
   const bytes = Buffer.concat([Buffer.from('%PDF-'), randomBytes(15_000_000)])

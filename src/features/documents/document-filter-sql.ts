@@ -17,11 +17,14 @@ const inReview: Record<Review, SQL> = {
 /** A return's papers leave and come back with their filing, never through the trash. */
 const IN_TRASH = sql`deleted_at is not null and origin <> 'return'`
 
+/** A file that is refiled after its export belongs in another folder, and so is new again. */
+export const EXPORT_FOLDER = sql`concat_ws('/', period, category, nullif(review = 'rejected', false))`
+
 function notExportedBy({ caller }: Scope): SQL {
   return sql`not exists (
     select from document_exports e
     where e.document_id = documents.id and e.client_id = documents.client_id
-      and e.user_id = ${caller.user_id})`
+      and e.user_id = ${caller.user_id} and e.folder = ${EXPORT_FOLDER})`
 }
 
 export async function matching(
