@@ -7,6 +7,7 @@ import { inSystemTransaction } from '#/db/transaction'
 import { backupName } from '#/operations/backup/backup-folder'
 import { restoreBackup } from '#/operations/backup/restore'
 import { openInstallation } from '#/operations/installation'
+import { embeddedFolder, movingOut } from '#/operations/moving-out'
 import { OperatorError, failing } from '#/operator-error'
 import { sendOrder } from './control'
 import { reportFaults, tasks } from './tasks'
@@ -34,7 +35,7 @@ export async function runTask(
   order: Order,
 ): Promise<Report> {
   const { dataDir, databaseUrl } = settings
-  if (!databaseUrl && !existsSync(join(dataDir, 'database'))) {
+  if (!databaseUrl && !existsSync(embeddedFolder(dataDir))) {
     throw new OperatorError(`No server has kept data in ${dataDir} yet.`)
   }
   try {
@@ -81,9 +82,9 @@ export function restore(
   if (!existsSync(archive)) throw new OperatorError(`There is no ${archive}.`)
   return withInstallation(settings, async (installation) => {
     await inSystemTransaction(installation.database, refuseWhileServing)
-    const result = await restoreBackup(installation, resolve(archive), {
-      replace,
-    })
+    const result = await movingOut(settings, () =>
+      restoreBackup(installation, resolve(archive), { replace }),
+    )
     const summary = [
       `Restored the backup of ${result.madeAt}, with ${result.checked} files.`,
       result.replaced && `The data that it replaced is in ${result.replaced}`,

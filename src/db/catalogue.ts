@@ -33,32 +33,38 @@ export async function listTables(
 /** The SHA-256 of each file that a row names, by key. Null where none is recorded. */
 export type NamedFiles = Map<string, string | null>
 
-/** Reads every `file_key` or `x_file_key` column, with its `sha256` or `x_sha256`. */
+/**
+ * Reads every `file_key` or `x_file_key` column, with its `sha256` or `x_sha256`.
+ * It is one query, so that a key moving between two tables is seen in one of them.
+ */
 export async function listNamedFiles(
   db: Db,
   officeId?: string,
 ): Promise<NamedFiles> {
-  const files: NamedFiles = new Map()
-  for (const table of await listTables(db)) {
+  const selects = (await listTables(db)).flatMap((table) => {
     const names = table.columns.map(({ name }) => name)
-    for (const name of names.filter((n) => n.endsWith('file_key'))) {
-      const hash = name.replace(/file_key$/, 'sha256')
-      const ofOffice =
-        officeId && names.includes('office_id')
-          ? sql`office_id = ${officeId}`
-          : sql`true`
-      const { rows } = await db.execute<{
-        key: string
-        sha256: string | null
-      }>(sql`
-        select ${sql.identifier(name)} as key,
-          ${names.includes(hash) ? sql.identifier(hash) : sql`null`} as sha256
-        from ${sql.identifier(table.name)}
-        where ${sql.identifier(name)} is not null and ${ofOffice}`)
-      for (const { key, sha256 } of rows) {
-        files.set(key, sha256 ?? files.get(key) ?? null)
-      }
-    }
+    const ofOffice =
+      officeId && names.includes('office_id')
+        ? sql`office_id = ${officeId}`
+        : sql`true`
+    return names
+      .filter((name) => name.endsWith('file_key'))
+      .map((name) => {
+        const hash = name.replace(/file_key$/, 'sha256')
+        return sql`
+          select ${sql.identifier(name)} as key,
+            ${names.includes(hash) ? sql.identifier(hash) : sql`null::text`} as sha256
+          from ${sql.identifier(table.name)}
+          where ${sql.identifier(name)} is not null and ${ofOffice}`
+      })
+  })
+  const files: NamedFiles = new Map()
+  if (selects.length === 0) return files
+  const { rows } = await db.execute<{ key: string; sha256: string | null }>(
+    sql.join(selects, sql` union all `),
+  )
+  for (const { key, sha256 } of rows) {
+    files.set(key, sha256 ?? files.get(key) ?? null)
   }
   return files
 }

@@ -9,6 +9,7 @@ import {
 import { makeDurableFolder } from '#/integrations/files/durable'
 import { createLog } from '#/log'
 import { OperatorError, failing } from '#/operator-error'
+import { embeddedFolder, refuseMovedOut } from './moving-out'
 import { readSecret } from './secret-file'
 import type { Logger } from 'pino'
 import type { Database } from '#/db/database'
@@ -42,12 +43,13 @@ async function openPostgres(url: string): Promise<Database> {
 }
 
 async function openEmbedded(settings: Settings): Promise<Database> {
+  refuseMovedOut(settings.dataDir)
   const release = lockFolder(settings.dataDir)
   // With the lock held, whatever is staged was left by a crash.
   await rm(stagingFolder(settings), { recursive: true, force: true })
   const { openFolderDatabase } = await import('#/db/embedded/folder-database')
   const database = await openFolderDatabase(
-    join(settings.dataDir, 'database'),
+    embeddedFolder(settings.dataDir),
   ).catch(failing(`The database in ${settings.dataDir} cannot be opened`))
   return { ...database, close: () => database.close().finally(release) }
 }

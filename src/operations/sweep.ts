@@ -21,7 +21,7 @@ async function sweepStaging(folder: string, cutoff: Date): Promise<void> {
 /**
  * Removes day-old files that no row names, such as a crash leaves between
  * keeping a file and committing its row. Only this database's offices are
- * swept, so a wrong DATABASE_URL costs no file.
+ * swept, so an empty or unrelated database costs no file.
  */
 export async function sweepFiles(
   { database, files, settings }: Installation,

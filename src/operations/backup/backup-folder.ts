@@ -7,6 +7,7 @@ import {
 } from '#/integrations/files/disk-store'
 import { makeDurableFolder, unlessMissing } from '#/integrations/files/durable'
 import { originalKey } from '#/integrations/files/file-store'
+import { failing } from '#/operator-error'
 import { FILES, readManifest } from './manifest'
 import { UNFINISHED, writeBackup } from './write-backup'
 import type { Installation } from '../installation'
@@ -59,21 +60,38 @@ export async function backUpToFolder(
   return writeBackup(installation, path, copy)
 }
 
-/** Keeps the backups since the oldest nightly one worth keeping, and the files that they need. */
-export async function pruneBackups(
+/** A name that lies in the future was given while the clock was wrong. */
+export async function listNights(
   folder: string,
-  nightsKept: number,
+  now: Date,
+): Promise<Array<string>> {
+  return (await listBackups(folder)).filter(
+    (name) => name.startsWith('nightly') && name <= backupName('nightly', now),
+  )
+}
+
+/**
+ * Keeps the backups since the oldest nightly one worth keeping, and the files
+ * that they need. Those made with another secret stay too: a server that has
+ * lost its data folder starts empty, and they are then the only copy.
+ */
+export async function pruneBackups(
+  { settings, secret }: Installation,
+  now: Date,
 ): Promise<void> {
+  const { backupDir: folder, backupsKept } = settings
   const timeOf = (name: string): string => name.replace(/^\D+/, '')
-  const names = await listBackups(folder)
-  const nights = names.filter((name) => name.startsWith('nightly'))
-  const oldestKept = timeOf(nights.at(-nightsKept) ?? '')
+  const nights = await listNights(folder, now)
+  const oldestKept = timeOf(nights.at(-backupsKept) ?? '')
 
   const needed = new Set<string>()
-  for (const name of names) {
+  for (const name of await listBackups(folder)) {
     const path = join(folder, name)
-    if (timeOf(name) < oldestKept) await rm(path)
-    else for (const [key] of (await readManifest(path)).files) needed.add(key)
+    const manifest = await readManifest(path).catch(
+      failing(`Nothing more is pruned while ${path} cannot be read`),
+    )
+    if (timeOf(name) < oldestKept && manifest.secret === secret) await rm(path)
+    else for (const [key] of manifest.files) needed.add(key)
   }
   const shared = createDiskStore(join(folder, FILES))
   for await (const { key } of shared.list()) {

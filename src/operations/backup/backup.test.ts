@@ -192,6 +192,39 @@ test('nightly backups copy each file once, and keep the last few', async () => {
   )
 })
 
+test('a server that lost its data folder leaves the old backups alone', async () => {
+  const lost = await inUse()
+  await lost.addFile('only copy')
+  const { backupDir } = lost.settings
+  await backUpIfDue(lost, new Date('2027-01-06T03:05:00+03:00'))
+
+  const empty = await createInstallation({
+    BACKUP_DIR: backupDir,
+    BACKUP_KEEP: '1',
+  })
+  await backUpIfDue(empty, new Date('2027-01-07T03:05:00+03:00'))
+  await backUpIfDue(empty, new Date('2027-01-08T03:05:00+03:00'))
+
+  const names = await listBackups(backupDir)
+  expect(names).toEqual([
+    'nightly-2027-01-06-030500.tar',
+    'nightly-2027-01-08-030500.tar',
+  ])
+  expect(await restoreBackup(empty, join(backupDir, names[0]))).toMatchObject({
+    checked: 1,
+    missing: [],
+  })
+})
+
+test('a backup dated by a wrong clock neither stops nor displaces the next ones', async () => {
+  const place = await createInstallation({ BACKUP_KEEP: '1' })
+  await backUpIfDue(place, new Date('2037-01-06T03:05:00+03:00'))
+  await backUpIfDue(place, new Date('2027-01-07T03:05:00+03:00'))
+  expect(await listBackups(place.settings.backupDir)).toContain(
+    'nightly-2027-01-07-030500.tar',
+  )
+})
+
 test('an upgrade is backed up first and is all or nothing; an older release then refuses', async () => {
   const place = await inUse()
   await place.addFile('old')

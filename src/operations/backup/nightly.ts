@@ -3,7 +3,7 @@ import { dayAt, instantOf } from '@portal/domain/days'
 import {
   backUpToFolder,
   backupName,
-  listBackups,
+  listNights,
   pruneBackups,
 } from './backup-folder'
 import type { Installation } from '../installation'
@@ -16,7 +16,7 @@ export async function backUpIfDue(
   const { settings, log } = installation
   if (settings.backupsKept === 0) return
   const lastNight = instantOf(dayAt(subHours(now, 3)), '03:00')
-  const newest = (await listBackups(settings.backupDir)).at(-1) ?? ''
+  const newest = (await listNights(settings.backupDir, now)).at(-1) ?? ''
   if (newest >= backupName('nightly', lastNight)) return
 
   const { path, missing } = await backUpToFolder(installation, 'nightly', now)
@@ -25,6 +25,6 @@ export async function backUpIfDue(
     // The older backups may hold the only copies.
     log.error({ missing }, 'Stored files are missing. Older backups are kept.')
   } else {
-    await pruneBackups(settings.backupDir, settings.backupsKept)
+    await pruneBackups(installation, now)
   }
 }
