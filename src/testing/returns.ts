@@ -1,3 +1,5 @@
+import { buffer } from 'node:stream/consumers'
+import { ZipFile } from 'yazl'
 import { makeReturnPdf, makeSlipPdf } from '#/demo/papers/return-papers'
 import { formOf } from './http-caller'
 import type { ReviewItem } from '@portal/contract/return-import'
@@ -68,6 +70,14 @@ export async function returnOf(
     `${client.name}_BYN.pdf`,
     await makeReturnPdf(filingOf(client, changes)),
   ]
+}
+
+export function zipOf(files: Array<NamedPdf>): Promise<Buffer> {
+  const zip = new ZipFile()
+  for (const [name, bytes] of files)
+    zip.addBuffer(Buffer.from(bytes), name, { compress: false })
+  zip.end()
+  return buffer(zip.outputStream)
 }
 
 export async function drop(

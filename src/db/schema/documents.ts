@@ -73,6 +73,9 @@ export const documents = pgTable(
     index('documents_of_returns')
       .on(t.office_id, t.uploaded_at, t.id)
       .where(sql`origin = 'return'`),
+    index('documents_of_returns_by_hash')
+      .on(t.office_id, t.sha256)
+      .where(sql`origin = 'return'`),
     index('documents_unseen')
       .on(t.office_id, t.client_id)
       .where(sql`not seen_by_office and deleted_at is null`),

@@ -25,9 +25,12 @@ async function namesAnother(
     (period ?? cell.period) !== cell.period
   )
     return true
-  if (!taxpayer.tax_id || taxpayer.rivals.length > 0) return false
+  const named = taxpayer.tax_id ? [taxpayer.tax_id] : taxpayer.rivals
+  if (named.length === 0) return false
   const client = found(await findClients(scope, [], [cell.client_id]))
-  return ![client.tax_no, client.national_id].includes(taxpayer.tax_id)
+  return !named.some((each) =>
+    [client.tax_no, client.national_id].includes(each),
+  )
 }
 
 async function attach(
@@ -41,7 +44,6 @@ async function attach(
   if (!cell.filed_at) throw notFiled()
   checkAttachable(file)
   const paper = file.reading.kind ? file.reading : undefined
-
   if (paper && (await namesAnother(scope, cell, paper)))
     throw anotherReturnsPaper(file.file_name)
   const filed_at =

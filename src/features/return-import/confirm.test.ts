@@ -1,4 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest'
+import { makeTaxNo } from '@portal/domain/tax-numbers'
+import { paperPdf } from '#/demo/papers/paper-pdf'
 import { createOffice } from '#/testing/builders'
 import { formOf } from '#/testing/http-caller'
 import {
@@ -60,6 +62,20 @@ describe('one confirmation', () => {
     })
     expect(await seenByClient()).toEqual(before)
     expect(before.files).toHaveLength(1)
+  })
+
+  it('changes nothing the second time for a file that was matched by hand', async () => {
+    const misnumbered = await slipOf(y)
+    const [{ id }] = await drop(owner, misnumbered)
+    const { body } = await owner.put(`/returns/import/${id}`, {
+      ...cell,
+      kind: 'slip',
+      filed_at: '2027-01-25',
+    })
+    await confirmDrop(owner, [body])
+    expect(await drop(owner, misnumbered)).toMatchObject([
+      { state: 'attached', return_id: cell.id },
+    ])
   })
 
   it.each([
@@ -131,6 +147,19 @@ describe('a filed cell', () => {
       amount: '1250.75',
       filed_at: '2027-01-25',
     })
+  })
+
+  it('refuses a slip whose unlabelled numbers are all someone else’s', async () => {
+    await mark('filed')
+    const slipNaming = async (...numbers) => [
+      'a.pdf',
+      await paperPdf([['TAHAKKUK FİŞİ'], ...numbers.map((each) => [each])]),
+    ]
+    const stray = makeTaxNo(1)
+    expect((await attach(await slipNaming(y.tax_no, stray))).body.code).toBe(
+      'another_returns_paper',
+    )
+    expect((await attach(await slipNaming(x.tax_no, stray))).status).toBe(201)
   })
 
   it('loses its files with its filing, or one at a time, until that is undone', async () => {

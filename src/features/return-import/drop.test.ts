@@ -1,7 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs'
-import { buffer } from 'node:stream/consumers'
 import { beforeEach, describe, expect, it } from 'vitest'
-import { ZipFile } from 'yazl'
 import { makeTaxNo } from '@portal/domain/tax-numbers'
 import { paperPdf } from '#/demo/papers/paper-pdf'
 import { createOffice } from '#/testing/builders'
@@ -13,6 +11,7 @@ import {
   returnOf,
   slipOf,
   toldOf,
+  zipOf,
 } from '#/testing/returns'
 import { useServer } from '#/testing/use-server'
 import { clearUnconfirmedFiles } from './review-service'
@@ -50,14 +49,6 @@ async function storedFiles() {
   for await (const { key } of server.services.files.list(office.id))
     keys.push(key)
   return keys
-}
-
-function zipOf(files) {
-  const zip = new ZipFile()
-  for (const [name, bytes] of files)
-    zip.addBuffer(Buffer.from(bytes), name, { compress: false })
-  zip.end()
-  return buffer(zip.outputStream)
 }
 
 describe('a dropped folder', () => {

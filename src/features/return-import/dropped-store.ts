@@ -78,6 +78,21 @@ export async function saveChoice(
   await db.update(droppedFiles).set({ choice }).where(eq(droppedFiles.id, id))
 }
 
+/** Where files with these hashes were put before, whatever their text says. */
+export async function findEarlierChoices(
+  { db }: Scope,
+  hashes: Array<string>,
+): Promise<Map<string, Choice>> {
+  const { rows } = await db.execute<Choice & { sha256: string }>(sql`
+    select d.sha256, r.client_id, r.type, r.period, f.kind, f.filed_at
+    from documents d
+    join return_files f on f.document_id = d.id
+    join returns r on r.id = f.return_id
+    where d.sha256 = any(${arrayOf(hashes, 'text')}) and d.origin = 'return' and d.deleted_at is null
+    order by d.uploaded_at`)
+  return new Map(rows.map(({ sha256, ...choice }) => [sha256, choice]))
+}
+
 type Removed = Promise<Array<{ file_key: string | null }>>
 
 export function deleteDropped({ db }: Scope, ids: Array<string>): Removed {

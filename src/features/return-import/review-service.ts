@@ -13,6 +13,7 @@ import {
   deleteDropped,
   deleteDroppedBefore,
   findClients,
+  findEarlierChoices,
   readDropped,
   readDroppedFile,
   saveChoice,
@@ -46,12 +47,25 @@ async function registerFor(
   )
 }
 
+/** A file that was matched by hand keeps that match when its folder is dropped again. */
+async function readWithChoices(scope: UserScope): Promise<Array<DroppedFile>> {
+  const files = await readDropped(scope)
+  const earlier = await findEarlierChoices(
+    scope,
+    files.map((file) => file.sha256),
+  )
+  return files.map((file) => ({
+    ...file,
+    choice: file.choice ?? earlier.get(file.sha256) ?? null,
+  }))
+}
+
 /** Matched afresh each time, so that a client added or lost meanwhile counts at once. */
 export async function readReview(
   scope: UserScope,
   wanted: (file: DroppedFile) => boolean = () => true,
 ): Promise<Array<Reviewed>> {
-  const files = await readDropped(scope)
+  const files = await readWithChoices(scope)
   const register = await registerFor(scope, files)
   const all = files.map((file) => ({ file, item: propose(file, register) }))
   const proposals = groupBy(

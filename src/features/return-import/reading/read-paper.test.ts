@@ -8,6 +8,7 @@ import { readPaper } from './read-paper'
 
 const TAXPAYER = makeTaxNo(1)
 const PREPARER = makeTaxNo(2)
+const OTHER = makeTaxNo(3)
 const filing = {
   name: 'KASIM EYLÜL GIDA LTD. ŞTİ.',
   taxId: TAXPAYER,
@@ -26,6 +27,17 @@ const read = (lines, name = 'x.pdf') => readPaper(lines.join('\r\n'), name)
 const edit = (lines, from, to) => lines.map((line) => line.replace(from, to))
 const anyOrderOf = (lines) =>
   fc.shuffledSubarray(lines, { minLength: lines.length })
+
+/** This order is word for word the preparer's return, drawn up by the taxpayer. */
+function readsAsSwapped(lines) {
+  const [title, preparer, heading, taxpayer] = [
+    'BEYANNAMESİ',
+    PREPARER,
+    'DÜZENLEYEN',
+    TAXPAYER,
+  ].map((words) => lines.findIndex((line) => line.includes(words)))
+  return Math.max(title, preparer) < heading && heading < taxpayer
+}
 
 describe.each([
   ['vat', '2026-11'],
@@ -54,6 +66,7 @@ describe.each([
   ])('read the same (%#)', (lines, own) => {
     fc.assert(
       fc.property(anyOrderOf(lines), (shuffled) => {
+        fc.pre(!readsAsSwapped(shuffled))
         expect(read(shuffled)).toEqual({ ...common, ...own })
       }),
       { seed: 5, numRuns: 30 },
@@ -116,6 +129,15 @@ describe('a return', () => {
     })
   })
 
+  it('is in doubt where only the preparer’s number has the full label', () => {
+    const swapped = edit(shortLabels, `No ${PREPARER}`, `Numarası ${PREPARER}`)
+    expect(read(swapped).taxpayer).toEqual({
+      tax_id: TAXPAYER,
+      rivals: [PREPARER],
+      maybePreparer: true,
+    })
+  })
+
   it('is read in its other spellings', () => {
     const lines = edit(
       edit(taxReturn(), /^(Yıl|Ay) /, '$1\n'),
@@ -158,10 +180,13 @@ it.each([
   ['several_taxpayers', [...slip(), ...slip({ taxId: PREPARER })]],
   [
     'several_taxpayers',
-    [
-      ...taxReturn(),
-      ...edit(taxReturn({ taxId: makeTaxNo(3) }), '15:04', '15:09'),
-    ],
+    [...taxReturn(), ...edit(taxReturn({ taxId: OTHER }), '15:04', '15:09')],
+  ],
+  ['several_taxpayers', [...taxReturn(), ...slip({ taxId: OTHER })]],
+  ['several_taxpayers', [...taxReturn(), ...taxReturn({ taxId: OTHER })]],
+  [
+    'several_taxpayers',
+    [...slip(), ...edit(slip({ taxId: OTHER }), 'NUMARASI ', 'NUMARASI\n')],
   ],
   ['unrecognised', ['KİRA SÖZLEŞMESİ', TAXPAYER]],
 ])('sets a paper aside as %s', (reason, lines) => {

@@ -35,26 +35,29 @@ function checkedNumbers(lines: Array<string>): Array<string> {
 
 const isPreparerHeading = (line: string): boolean => /\bduzenleyen\b/.test(line)
 
-/** On a return read from the top, the preparer's part comes after the taxpayer's. */
-function abovePreparer(lines: Array<string>): string | null {
+/** On a return read from the top, the preparer's part comes after the taxpayer's. Empty for any other order. */
+function abovePreparer(lines: Array<string>): Array<string> {
   const heading = lines.findIndex(isPreparerHeading)
   const above = lines.slice(0, Math.max(heading, 0))
   const preparerFollows = checkedNumbers(lines.slice(heading)).length > 0
-  return preparerFollows && returnTitleOf(above)
-    ? theOnly(checkedNumbers(above))
-    : null
+  return preparerFollows && returnTitleOf(above) ? checkedNumbers(above) : []
 }
 
 /** Papers joined into one PDF: whichever client got it would see the others'. */
 export function namesSeveralTaxpayers(lines: Array<string>): boolean {
-  const slips = lines.filter((line) => line.includes('ana vergi kodu')).length
-  const returns = new Set(captures(lines, /\d{2}:\d{2}:\d{2}/)).size
-  const labelled = new Set(numbersAfter(TAXPAYERS_LABEL, lines)).size
-  const repeats =
-    slips > 1 ||
-    (returns > 1 &&
-      lines.filter((line) => line.includes('onay zamani')).length > 1)
-  return repeats && labelled !== 1 && checkedNumbers(lines).length > 1
+  const linesWith = (words: string): number =>
+    lines.filter((line) => line.includes(words)).length
+  const labelled = new Set(numbersAfter(TAXPAYERS_LABEL, lines))
+  const times = new Set(captures(lines, /\d{2}:\d{2}:\d{2}/))
+  // One return repeats its approval on each page, and two can be approved in the same second.
+  const returns = Math.min(
+    linesWith('onay zamani'),
+    Math.max(times.size, labelled.size),
+  )
+  const papers = linesWith('ana vergi kodu') + returns
+  const taxpayer = theOnly([...labelled])
+  const isOnEach = taxpayer !== null && linesWith(taxpayer) >= papers
+  return papers > 1 && !isOnEach && checkedNumbers(lines).length > 1
 }
 
 export function readTaxpayer(
@@ -64,15 +67,18 @@ export function readTaxpayer(
 ): Taxpayer {
   const numbers = checkedNumbers(lines)
   const namesPreparer = lines.some(isPreparerHeading)
-  const likeliest = namesPreparer ? abovePreparer(lines) : null
+  const above = abovePreparer(lines)
+  const likeliest = theOnly(above)
+  // The label alone does not make a number in the preparer's part the taxpayer's.
+  const labelled = numbersAfter(TAXPAYERS_LABEL, lines).filter(
+    (number) => above.length === 0 || above.includes(number),
+  )
   const inName = theOnly(numbers.filter((number) => fileName.includes(number)))
   const agreed = inName === likeliest ? inName : null
   const shortLabelled =
     kind === 'slip' ? numbersAfter(ANYONES_LABEL, lines) : []
   const alone = theOnly(shortLabelled) ?? inName ?? theOnly(numbers)
-  const certain =
-    theOnly(numbersAfter(TAXPAYERS_LABEL, lines)) ??
-    (namesPreparer ? agreed : alone)
+  const certain = theOnly(labelled) ?? (namesPreparer ? agreed : alone)
   if (certain) return { tax_id: certain, rivals: [], maybePreparer: false }
   return {
     tax_id: likeliest,
