@@ -37,7 +37,6 @@ export async function readAttachments(
     .where(
       and(
         isAnyId(returnFiles.return_id, cellIds),
-
         isNull(documents.deleted_at),
       ),
     )

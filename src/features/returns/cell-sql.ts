@@ -4,7 +4,7 @@ import { MONTHS_IN } from '@portal/domain/return-periods'
 import { arrayOf } from '#/db/queries'
 import { cellIdOf } from './cell-id'
 import type { SQL } from 'drizzle-orm'
-import type { NamedCell } from '@portal/contract/returns'
+import type { Cell, NamedCell } from '@portal/contract/returns'
 import type { Term } from './office-calendar'
 
 /** Terms as a relation named `k`. `extra` adds columns, with a value for each term. */
@@ -71,7 +71,7 @@ const cellRelation = (needsDuty: SQL): SQL => sql`lateral (
 
 export const cellOfClientAndTerm = cellRelation(sql`true`)
 
-/** For counting and filtering. A stored status spares the second lookup, so `months` and `obliged` are not to be read. */
+/** For the table, counts and filters. A stored status spares the second lookup, so `months` and `obliged` are not to be read. */
 export const statusOfClientAndTerm = cellRelation(sql`r.status is null`)
 
 /** A cell with what only the server needs. Replies leave those members out. */
@@ -85,7 +85,7 @@ export type StoredCell = NamedCell & {
 
 export type CellRow = Omit<StoredCell, 'id'>
 
-export function toCell<T extends CellRow>(row: T): T & { id: string } {
+export function toCell<T extends Omit<Cell, 'id'>>(row: T): T & { id: string } {
   return {
     ...row,
     id: cellIdOf(row),

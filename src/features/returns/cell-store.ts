@@ -1,10 +1,9 @@
 import { sql } from 'drizzle-orm'
 import { forbidden } from '@portal/contract/common-refusals'
-import { arrayOf } from '#/db/queries'
+import { arrayOf, isAnyId } from '#/db/queries'
 import { addressOf } from './cell-id'
 import { cellOfClientAndTerm, termsTable, toCell } from './cell-sql'
 import { loadOfficeCalendar } from './office-calendar'
-import type { SQL } from 'drizzle-orm'
 import type { Scope } from '#/db/scope'
 import type { CellRow, StoredCell } from './cell-sql'
 import type { Term } from './office-calendar'
@@ -48,14 +47,15 @@ export async function requireCells(
   })
 }
 
-/** The tracked cells of a query on `clients`, by client name and then by period. */
+/** The tracked cells of these clients, by client name and then by period. */
 export async function readCells(
   { db }: Scope,
-  clients: SQL,
+  clientIds: Array<string>,
   terms: Array<Term>,
 ): Promise<Array<StoredCell>> {
   const { rows } = await db.execute<CellRow>(sql`
-    select cell.* from (${clients}) c, ${termsTable(terms)}, ${cellOfClientAndTerm}
-    where cell.tracked order by c.sort_key, c.id, k.period collate "C"`)
+    select cell.* from clients c, ${termsTable(terms)}, ${cellOfClientAndTerm}
+    where ${isAnyId(sql`c.id`, clientIds)} and cell.tracked
+    order by c.sort_key, c.id, k.period collate "C"`)
   return rows.map(toCell)
 }

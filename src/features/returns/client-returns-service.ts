@@ -7,10 +7,9 @@ import {
 import { found } from '#/db/queries'
 import { requireClients } from '../clients/client-access'
 import { readAttachments } from './attachment-store'
-import { requireCells } from './cell-store'
+import { readCells, requireCells } from './cell-store'
 import { readHistory } from './change-store'
 import { loadOfficeCalendar } from './office-calendar'
-import { readCellsOfClients } from './table-store'
 import type {
   CellWithFiles,
   HistoryEntry,
@@ -45,7 +44,7 @@ export async function returnsForPeriods(
   const terms = periods.flatMap((period) =>
     types.map((type) => termOf(type, period)),
   )
-  const cells = await readCellsOfClients(scope, clientIds, terms)
+  const cells = await readCells(scope, clientIds, terms)
   return cells.filter((cell) => cell.status !== 'n_a')
 }
 

@@ -42,11 +42,30 @@ describe('one cell', () => {
 
   it.each([
     { status: 'filed' },
+    { status: 'filed', filed_at: null },
+    { status: 'filed', filed_at: '2026-02-30' },
     { ...filed, amount: '-1' },
     { status: 'pending', amount: '0' },
   ])('refuses %j', async (body) => {
     expect((await put(body)).status).toBe(422)
     expect(await current()).toEqual(cell)
+  })
+
+  it('goes through every status with nothing but `status` and `filed_at`', async () => {
+    for (const [body, filed_at] of [
+      [filed, '2027-01-25'],
+      [{ ...filed, filed_at: '2027-01-20' }, '2027-01-20'],
+      [{ status: 'n_a', filed_at: null }, null],
+      [{ status: 'pending', filed_at: '' }, null],
+      [{ ...filed, status: 'n_a' }, null],
+      [{ status: 'pending' }, null],
+    ]) {
+      const reply = await put(body)
+      const stored = await current()
+      expect(reply).toMatchObject({ status: 200, body: stored })
+      expect(stored).toMatchObject({ status: body.status, filed_at })
+    }
+    expect((await login.put(`/returns/${cell.id}`, filed)).status).toBe(403)
   })
 
   it('can be filed ahead of its period, or made pending where no obligation applies', async () => {

@@ -3,7 +3,7 @@ import { audit } from '../audit/audit-log'
 import { requireClients } from '../clients/client-access'
 import { groupBy } from './group-by'
 import { loadOfficeCalendar } from './office-calendar'
-import { pageTableClients, readCellsOfClients, readTotals } from './table-store'
+import { pageTableClients, readTableCells, readTotals } from './table-store'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type {
   MonthTotal,
@@ -39,7 +39,7 @@ export async function listTable(
     terms,
     query,
   )
-  const cells = await readCellsOfClients(
+  const cells = await readTableCells(
     scope,
     items.map((client) => client.id),
     terms,

@@ -6,13 +6,11 @@ import { readCursor, toPage } from '#/db/paging'
 import { isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
-import { statusOfClientAndTerm, termsTable } from './cell-sql'
-import { readCells } from './cell-store'
+import { statusOfClientAndTerm, termsTable, toCell } from './cell-sql'
 import type { SQL } from 'drizzle-orm'
 import type { Page, PageQuery } from '@portal/contract/paging'
-import type { MonthTotal, TableFilters } from '@portal/contract/returns'
+import type { Cell, MonthTotal, TableFilters } from '@portal/contract/returns'
 import type { Scope } from '#/db/scope'
-import type { StoredCell } from './cell-sql'
 import type { Term } from './office-calendar'
 
 export type TableClient = {
@@ -32,7 +30,6 @@ function tableClients(
 ): SQL {
   // Asked for by id, an archived client's history stays readable.
   const only = filters.client_id ?? caller.client_id
-
   const matching = only ? eq(clients.id, only) : clientMatches(filters)
   const ended = terms.filter((term) => term.period < periodOf(today))
   const lacksOne = sql`exists (
@@ -58,16 +55,18 @@ export async function pageTableClients(
   return toPage(rows, limit, (row) => [row.sort_key, row.id])
 }
 
-export function readCellsOfClients(
-  scope: Scope,
+/** Only what the table shows, since a page has hundreds of cells. By period. */
+export async function readTableCells(
+  { db }: Scope,
   clientIds: Array<string>,
   terms: Array<Term>,
-): Promise<Array<StoredCell>> {
-  return readCells(
-    scope,
-    sql`select * from ${clients} where ${isAnyId(clients.id, clientIds)}`,
-    terms,
-  )
+): Promise<Array<Cell>> {
+  const { rows } = await db.execute<Omit<Cell, 'id'>>(sql`
+    select cell.client_id, cell.type, cell.period, cell.status,
+      cell.filed_at, cell.amount, cell.pay_by, cell.due_date, cell.version
+    from clients c, ${termsTable(terms)}, ${statusOfClientAndTerm}
+    where ${isAnyId(sql`c.id`, clientIds)} and cell.tracked order by k.period collate "C"`)
+  return rows.map(toCell)
 }
 
 export async function readTotals(
