@@ -682,6 +682,7 @@ CREATE INDEX "documents_request_id_index" ON "documents" USING btree ("request_i
 CREATE INDEX "documents_waiting" ON "documents" USING btree ("client_id","uploaded_at","id") WHERE review = 'pending' and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "documents_not_accepted" ON "documents" USING btree ("office_id","review","uploaded_at","id") WHERE review <> 'accepted';--> statement-breakpoint
 CREATE INDEX "documents_of_returns" ON "documents" USING btree ("office_id","uploaded_at","id") WHERE origin = 'return';--> statement-breakpoint
+CREATE INDEX "documents_of_returns_by_hash" ON "documents" USING btree ("office_id","sha256") WHERE origin = 'return';--> statement-breakpoint
 CREATE INDEX "documents_unseen" ON "documents" USING btree ("office_id","client_id") WHERE not seen_by_office and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "documents_in_trash" ON "documents" USING btree ("office_id","deleted_at","id") WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX "invites_client_id_index" ON "invites" USING btree ("client_id");--> statement-breakpoint

@@ -1,9 +1,12 @@
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
 import { and, eq } from 'drizzle-orm'
-import { beforeEach, expect, test } from 'vitest'
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest'
 import { notifications } from '#/db/schema/notifications'
 import { paperPdf } from '#/demo/papers/paper-pdf'
 import { createOffice } from '#/testing/builders'
-import { cellOf, slipOf } from '#/testing/returns'
+import { cellOf, slipOf, zipOf } from '#/testing/returns'
 import { useServer } from '#/testing/use-server'
 import { useBrowser } from './support/use-browser'
 
@@ -113,4 +116,87 @@ test('files that did not get through are kept for a retry', async () => {
   await app.see('1 file was not read')
   await app.tap('Retry')
   await app.see('₺1,250.75')
+})
+
+test('a folder is dragged in, with the files of its own folders', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'returns-'))
+  onTestFinished(() => rm(folder, { recursive: true }))
+  await mkdir(join(folder, 'KDV'))
+  for (const place of ['', 'KDV']) {
+    const [name, bytes] = await slipOf(await addClient(`Kaya${place}`))
+    await writeFile(join(folder, place, name), bytes)
+  }
+  const app = await browser.open({
+    as: owner,
+    path: '/office/returns/import',
+    width: 1280,
+    now,
+  })
+  await app.see(/^Drop the month/)
+  // A drag made in the page cannot carry a folder.
+  const chromium = await app.page.context().newCDPSession(app.page)
+  const data = { items: [], files: [folder], dragOperationsMask: 1 }
+  const drag = (type) =>
+    chromium.send('Input.dispatchDragEvent', { type, x: 700, y: 250, data })
+  await drag('dragEnter')
+  await drag('dragOver')
+  await app.see('Release to add the files')
+  await drag('drop')
+  await app.tap('Confirm 2 files')
+  await app.see('2 returns are filed')
+})
+
+test('a ZIP shows how many of its files have been read', async () => {
+  const kaya = await addClient('Kaya')
+  const slips = []
+  for (let index = 0; index < 26; index++)
+    slips.push(await slipOf(kaya, { name: `Kaya ${index}` }))
+  // The last file is held back until the count of the first batch has shown.
+  let release
+  const released = new Promise((resolve) => (release = resolve))
+  const { files } = server.services
+  const keep = files.keep
+  const kept = vi.spyOn(files, 'keep').mockImplementation(async (...file) => {
+    if (kept.mock.calls.length === slips.length) await released
+    return keep(...file)
+  })
+  onTestFinished(() => {
+    release()
+    kept.mockRestore()
+  })
+  const app = await browser.open({
+    as: owner,
+    path: '/office/returns/import',
+    now,
+  })
+  await app.chooseFiles('Choose files', [
+    {
+      name: 'ocak.zip',
+      buffer: await zipOf(slips),
+      mimeType: 'application/zip',
+    },
+  ])
+  await app.see('25 read so far')
+  release()
+  await app.button('Confirm 26 files').waitFor()
+})
+
+test('a slip attached in the cell’s sheet fills in the amount, and someone else’s is refused', async () => {
+  const [kaya, isik] = [await addClient('Kaya'), await addClient('Işık')]
+  const { id } = await cellOf(owner, kaya, '2026-12')
+  await owner.put(`/returns/${id}`, { status: 'filed', filed_at: '2027-01-25' })
+  const app = await browser.open({ as: owner, path: '/office/returns', now })
+  await app.tap('Kaya, December 2026: Filed')
+  await app.chooseFiles('Attach PDF', [asUpload(await slipOf(isik))])
+  await app.see(/names another taxpayer/)
+  await app.chooseFiles('Attach PDF', [asUpload(await slipOf(kaya))])
+  await app.see('Kaya_THK.pdf')
+  await expect
+    .poll(() => app.field('Amount to pay').inputValue(), { timeout: 30_000 })
+    .toBe('1.250,75')
+  await app.expectAccessible()
+  await app.field('Amount to pay').fill('1.300')
+  await app.tap('Save')
+  await app.see('Saved')
+  expect((await cellOf(owner, kaya, '2026-12')).amount).toBe('1300.00')
 })
