@@ -66,6 +66,7 @@ export function OfficeHomeScreen(): ReactNode {
           )}
         </QueryState>
       </Section>
+      <OverdueTasks />
       <Section icon="flash-outline" title={t('shortcuts')}>
         <ShortcutGrid
           items={shortcuts.map(([name, icon, href]) => ({
@@ -75,7 +76,6 @@ export function OfficeHomeScreen(): ReactNode {
           }))}
         />
       </Section>
-      <OverdueTasks />
       {home.data?.started.clients !== false && <ReturnsOutlook />}
     </TabScreen>
   )

@@ -77,7 +77,11 @@ export async function updateTask(
 
   checkRule(row)
   if (changed('client_id', 'assignee')) await checkPeople(scope, row)
-  if (changed('rule', 'day', 'month') || (changed('active') && row.active)) {
+  const stillOwed =
+    row.next_due < scope.today &&
+    firstDueFrom(row, row.next_due) === row.next_due
+  const resumed = changed('active') && row.active
+  if (resumed || (changed('rule', 'day', 'month') && !stillOwed)) {
     const done = await store.lastDoneDue(scope, id)
     row.next_due =
       done && done >= scope.today

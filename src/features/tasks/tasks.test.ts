@@ -45,6 +45,21 @@ test('a new rule moves the due date past what is done; a new title does not move
   expect(await change({ title: 'SGK', day: 20 })).toBe('2027-02-20')
 })
 
+test('an overdue occurrence stays while the rule still falls on it', async () => {
+  server.setNow('2027-01-10T09:00:00Z')
+  const { owner } = await createOffice(server)
+  const { body: task } = await owner.post('/tasks', {
+    ...monthEnd,
+    rule: 'quarterly',
+  })
+  server.setNow('2027-02-03T09:00:00Z')
+  const change = async (body) =>
+    (await owner.patch(`/tasks/${task.id}`, body)).body.next_due
+  expect(await change({ month: 1 })).toBe('2027-01-31')
+  expect(await change({ rule: 'monthly' })).toBe('2027-01-31')
+  expect(await change({ day: 20 })).toBe('2027-02-20')
+})
+
 test('a task goes only to someone who can see its client', async () => {
   const office = await createOffice(server)
   const client = await office.addClient()
