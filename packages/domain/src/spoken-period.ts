@@ -68,7 +68,10 @@ function relativeSpan(text: string, current: Period): PeriodSpan | null {
 /** The last month of the named month or quarter, and its length. */
 function partOfYear(text: string): [number, number] | null {
   const quarter = quarterPhrases.findIndex((form) => form.test(text)) + 1
-  if (quarter > 0) return [quarter * 3, 3]
+  // "2026/3 dönemi" is March, except for provisional tax, whose periods are counted in quarters.
+  const numberedMonth =
+    /20\d\d ?[/.-] ?\d donem/.test(text) && !/gecici/.test(text)
+  if (quarter > 0 && !numberedMonth) return [quarter * 3, 3]
   const digits =
     /\b20\d\d ?[/.-] ?(\d\d?)(?!\d)/.exec(text) ??
     /\b(\d\d?) ?[/.-] ?20\d\d(?!\d)/.exec(text) ??
