@@ -118,6 +118,26 @@ it('acceptance check 11: net 100, rate 20, total 125 is blocked as a mismatch', 
   ])
 })
 
+it('names an invoice that was saved before, and saves only the new one', async () => {
+  const { owner, kaya, invoices } = await arrange()
+  const lines = [
+    { number: 'A-1', date: '2024-08-27', net: '100', vat_rate: 20 },
+  ]
+  await owner.post('/invoices', { client_id: kaya.id, lines })
+  const app = await browser.open({ as: owner, path: '/office/assistant' })
+  await send(
+    app,
+    'A-1;27.08.2024;Öncü Döner;100;%20\nA-2;28.08.2024;Işık;3.000;%10',
+  )
+  await app.tap('Open the draft table')
+  await chooseKaya(app, 'Whose invoices')
+  await app.tap('Save 2 lines')
+  await app.see(/this client already has A-1,/)
+  await app.tap('Save only new')
+  await app.see('1 invoice line saved')
+  expect(await invoices()).toMatchObject([{ number: 'A-2' }, { number: 'A-1' }])
+})
+
 it("reads a QR code, and names the buyer on the client's own sale", async () => {
   const { owner, kaya, invoices } = await arrange()
   const buffer = await QRCode.toBuffer(

@@ -36,6 +36,8 @@ export const useAssistantText = defineText('assistant', {
       noLines: 'No lines are left.',
       blocked_one: 'Not saved: fix or remove the red line.',
       blocked_other: 'Not saved: fix or remove the {{count}} red lines.',
+      skipRepeats: 'Save only new',
+      saveRepeats: 'Save all',
       save_one: 'Save 1 line',
       save_other: 'Save {{count}} lines',
       saved_one: '1 invoice line saved',
@@ -78,6 +80,8 @@ export const useAssistantText = defineText('assistant', {
       blocked_one: 'Kaydedilmedi: kırmızı satırı düzeltin ya da kaldırın.',
       blocked_other:
         'Kaydedilmedi: {{count}} kırmızı satırı düzeltin ya da kaldırın.',
+      skipRepeats: 'Yenileri kaydet',
+      saveRepeats: 'Tümünü kaydet',
       save_other: '{{count}} satırı kaydet',
       saved_other: '{{count}} fatura satırı kaydedildi',
     },

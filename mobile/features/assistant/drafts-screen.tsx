@@ -1,6 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import { useEffect, useMemo, useState } from 'react'
-import { getDrafts, saveDrafts } from '@portal/contract/assistant'
+import { ApiError } from '@portal/api-client'
+import {
+  getDrafts,
+  linesRepeated,
+  saveDrafts,
+} from '@portal/contract/assistant'
 import { getClient } from '@portal/contract/clients'
 import { lineOf } from '@portal/domain/invoice-cells'
 import { PagedList } from '@/components/data/paged-list'
@@ -16,6 +21,7 @@ import { useAssistantText } from './assistant-text'
 import { DraftSheet } from './draft-sheet'
 import { draftLines } from './draft-table'
 import type { ReactNode } from 'react'
+import type { ConfirmedDrafts } from '@portal/contract/assistant'
 import type { Read } from '@/lib/api'
 import type { Corrections, DraftLine } from './draft-table'
 
@@ -54,23 +60,29 @@ export function DraftsScreen(): ReactNode {
   const lines = table.data ?? []
   const faulty = lines.filter(({ problems }) => problems.length > 0)
   const shown = onlyFaulty ? faulty : lines
+  const hasRepeats =
+    attempt?.failure instanceof ApiError &&
+    attempt.failure.code === linesRepeated.code
 
   useUnsavedChanges(Object.keys(corrections).length > 0 && !attempt?.saved)
   useEffect(() => {
     if (attempt?.saved) router.replace(`/office/invoices?client_id=${clientId}`)
   }, [attempt, clientId])
 
-  async function confirmAll(): Promise<void> {
+  async function confirmAll(
+    repeats?: ConfirmedDrafts['repeats'],
+  ): Promise<void> {
     setAttempt({})
     setOnlyFaulty(faulty.length > 0)
     if (faulty.length > 0 || !clientId) return
     const body = {
       client_id: clientId,
+      repeats,
       lines: lines.flatMap((line) => lineOf(line) ?? []),
     }
     try {
-      await save.run({ params: { id }, body })
-      toast.show(t('drafts.saved', { count: lines.length }))
+      const { items } = await save.run({ params: { id }, body })
+      toast.show(t('drafts.saved', { count: items.length }))
       setAttempt({ saved: true })
     } catch (failure) {
       setAttempt({ failure })
@@ -93,9 +105,19 @@ export function DraftsScreen(): ReactNode {
           <FormFooter
             error={footerError()}
             primary={{
-              label: t('drafts.save', { count: lines.length }),
-              onPress: confirmAll,
+              label: hasRepeats
+                ? t('drafts.skipRepeats')
+                : t('drafts.save', { count: lines.length }),
+              onPress: () => confirmAll(hasRepeats ? 'skip' : undefined),
             }}
+            secondary={
+              hasRepeats
+                ? {
+                    label: t('drafts.saveRepeats'),
+                    onPress: () => confirmAll('save'),
+                  }
+                : undefined
+            }
           />
         )
       }
@@ -111,7 +133,10 @@ export function DraftsScreen(): ReactNode {
               <ClientField
                 label={t('drafts.client')}
                 value={clientId}
-                onChange={setClientId}
+                onChange={(chosen) => {
+                  setClientId(chosen)
+                  setAttempt(undefined)
+                }}
                 error={
                   attempt && !clientId ? t('drafts.clientNeeded') : undefined
                 }
@@ -147,9 +172,10 @@ export function DraftsScreen(): ReactNode {
         <DraftSheet
           line={editing}
           onClose={() => setEditing(null)}
-          onCorrect={(cells) =>
+          onCorrect={(cells) => {
             setCorrections((all) => ({ ...all, [editing.position]: cells }))
-          }
+            if (hasRepeats) setAttempt(undefined)
+          }}
         />
       )}
     </StackScreen>

@@ -127,10 +127,35 @@ export const saveDrafts = route({
   summary: "Save an answer's corrected drafts as invoices, once",
   access: OFFICE,
   params: idParams,
-  body: newInvoices,
+  body: newInvoices.extend({
+    repeats: z
+      .enum(['skip', 'save'])
+      .optional()
+      .describe(
+        'For lines that the client already has. Without it they give 409',
+      ),
+  }),
   reply: z.object({ items: z.array(invoice) }),
   status: 201,
 })
+
+export type ConfirmedDrafts = z.output<typeof saveDrafts.body>
+
+const NUMBERS_NAMED = 5
+
+export const linesRepeated = refusal(
+  409,
+  'lines_repeated',
+  (numbers: Array<string>) => {
+    const named = numbers.slice(0, NUMBERS_NAMED).join(', ')
+    const more = numbers.length - NUMBERS_NAMED
+    const list = more > 0 ? `${named} (+${more})` : named
+    return {
+      en: `Not saved: this client already has ${list}, with the same date and amount.`,
+      tr: `Kaydedilmedi: ${list} bu mükellefte aynı tarih ve tutarla zaten kayıtlı.`,
+    }
+  },
+)
 
 export const draftsAlreadySaved = refusal(409, 'drafts_saved', {
   en: 'These drafts have already been saved.',

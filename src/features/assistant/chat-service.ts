@@ -1,13 +1,10 @@
-import { draftsAlreadySaved } from '@portal/contract/assistant'
+import { draftsAlreadySaved, linesRepeated } from '@portal/contract/assistant'
 import { forbidden } from '@portal/contract/common-refusals'
 import { createInvoices } from '../invoices/invoice-service'
+import { repeatedLines } from '../invoices/invoice-store'
 import * as store from './chat-store'
-import type { AnswerReply } from '@portal/contract/assistant'
-import type {
-  Invoice,
-  InvoiceDraft,
-  NewInvoices,
-} from '@portal/contract/invoices'
+import type { AnswerReply, ConfirmedDrafts } from '@portal/contract/assistant'
+import type { Invoice, InvoiceDraft } from '@portal/contract/invoices'
 import type { Scope, UserScope } from '#/db/scope'
 import type { Answer } from './answers/answer'
 
@@ -67,11 +64,22 @@ export async function readDrafts(
 export async function saveDrafts(
   scope: Scope,
   id: string,
-  confirmed: NewInvoices,
+  { repeats, ...confirmed }: ConfirmedDrafts,
 ): Promise<{ items: Array<Invoice> }> {
   const message = await store.readMessage(scope, id, { lock: true })
   unsaved(message)
-  const saved = await createInvoices(scope, confirmed, 'assistant')
+  const repeated = new Set(
+    repeats === 'save' ? [] : await repeatedLines(scope, confirmed),
+  )
+  if (repeated.size > 0 && !repeats) {
+    throw linesRepeated([...new Set([...repeated].map(({ number }) => number))])
+  }
+  const lines = confirmed.lines.filter((line) => !repeated.has(line))
+  const saved = await createInvoices(
+    scope,
+    { ...confirmed, lines },
+    'assistant',
+  )
   await store.markDraftsSaved(scope, message, confirmed.client_id)
   return saved
 }

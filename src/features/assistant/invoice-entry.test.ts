@@ -45,6 +45,29 @@ describe('pasted lines', () => {
     expect(answer.payload.saved_for).toBe(client.id)
   })
 
+  it('are not saved a second time without a choice', async () => {
+    const { owner, client, addClient } = await arrange()
+    async function save(text, choice) {
+      const { body } = await owner.post('/assistant', { text })
+      const given = { client_id: client.id, lines: body.drafts, ...choice }
+      return (await owner.post(`/chat/${body.id}/invoices`, given)).body
+    }
+    const otherRate = 'A-1;27.08.2024;Kaya Gıda;3.000;%10'
+    const again = `${otherRate}\na-1;2024-08-27;1234567890;3000,00;20`
+    await save(LINE)
+    expect(await save(again)).toMatchObject({
+      code: 'lines_repeated',
+      message: expect.stringContaining('a-1'),
+    })
+    expect((await save(again, { repeats: 'skip' })).items).toMatchObject([
+      { vat_rate: 10 },
+    ])
+    expect((await save(again, { repeats: 'skip' })).items).toEqual([])
+    expect((await save(again, { repeats: 'save' })).items).toHaveLength(2)
+    const other = await addClient()
+    expect((await save(again, { client_id: other.id })).items).toHaveLength(2)
+  })
+
   it('are checked again on saving, and stay open when refused', async () => {
     const { owner, client } = await arrange()
     const { body } = await owner.post('/assistant', {

@@ -6,7 +6,12 @@ import { readCursor, toPage } from '#/db/paging'
 import { found } from '#/db/queries'
 import { invoices } from '#/db/schema/invoices'
 import type { SQL } from 'drizzle-orm'
-import type { Invoice, InvoiceFilter } from '@portal/contract/invoices'
+import type {
+  CheckedLine,
+  Invoice,
+  InvoiceFilter,
+  NewInvoices,
+} from '@portal/contract/invoices'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type { InvoiceLine } from '@portal/domain/invoice-cells'
 import type { Scope } from '#/db/scope'
@@ -53,6 +58,20 @@ export function invoicesInBookOrder(
     .where(matching(filter))
     .orderBy(invoices.date, invoices.number, invoices.vat_rate)
     .limit(limit)
+}
+
+/** The counterparty is not compared: a QR code gives a number where a sheet gives a name. */
+export async function repeatedLines(
+  { db }: Scope,
+  { client_id, lines }: NewInvoices,
+): Promise<Array<CheckedLine>> {
+  const { rows } = await db.execute<{ at: number }>(sql`
+    select ordinality::int - 1 as at
+    from json_populate_recordset(null::invoices, ${JSON.stringify(lines)}) with ordinality
+    where (upper(number), date, vat_rate, net) in (
+      select upper(number), date, vat_rate, net from invoices where client_id = ${client_id})
+    order by 1`)
+  return rows.flatMap(({ at }) => lines[at] ?? [])
 }
 
 /** The rows travel as one parameter, so that their number does not change the SQL. */
