@@ -324,7 +324,7 @@ CREATE TABLE "notifications" (
 	"mailed_at" timestamp(3) with time zone,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"day" date GENERATED ALWAYS AS ((created_at at time zone 'Europe/Istanbul')::date) STORED NOT NULL,
-	CONSTRAINT "known_kind" CHECK ("notifications"."kind" in ('upload', 'document_request', 'request_reopened', 'request_answer', 'rejection', 'reminder', 'return_filed', 'appointment_request', 'appointment_decision', 'appointment_withdrawal', 'client_joined', 'login_review', 'deletion_request'))
+	CONSTRAINT "known_kind" CHECK ("notifications"."kind" in ('upload', 'document_request', 'request_reopened', 'request_answer', 'rejection', 'reminder', 'return_filed', 'appointment_request', 'appointment_decision', 'appointment_withdrawal', 'client_joined', 'login_review', 'deletion_request', 'office_closing'))
 );
 --> statement-breakpoint
 ALTER TABLE "notifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -661,10 +661,13 @@ ALTER TABLE "task_occurrences" ADD CONSTRAINT "task_occurrences_task_id_fk" FORE
 CREATE UNIQUE INDEX "one_appointment_a_slot" ON "appointments" USING btree ("slot_id") WHERE status <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "appointments_office_id_starts_at_id_index" ON "appointments" USING btree ("office_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "appointments_client_id_starts_at_id_index" ON "appointments" USING btree ("client_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "appointments_decided_by_index" ON "appointments" USING btree ("decided_by");--> statement-breakpoint
+CREATE INDEX "appointments_slot_id_index" ON "appointments" USING btree ("slot_id");--> statement-breakpoint
 CREATE INDEX "slots_office_id_starts_at_index" ON "slots" USING btree ("office_id","starts_at");--> statement-breakpoint
 CREATE INDEX "audit_events_office_id_at_id_index" ON "audit_events" USING btree ("office_id","at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_client_id_at_id_index" ON "audit_events" USING btree ("client_id","at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_actor_id_at_id_index" ON "audit_events" USING btree ("actor_id","at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_subject_id_index" ON "audit_events" USING btree ("subject_id") WHERE subject in ('staff', 'login');--> statement-breakpoint
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
@@ -672,6 +675,7 @@ CREATE INDEX "chat_messages_user_id_position_index" ON "chat_messages" USING btr
 CREATE INDEX "client_officers_client_id_index" ON "client_officers" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "clients_office_id_archived_sort_key_id_index" ON "clients" USING btree ("office_id","archived","sort_key","id");--> statement-breakpoint
 CREATE INDEX "deletion_requests_office_id_created_at_id_index" ON "deletion_requests" USING btree ("office_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "document_exports_user_id_index" ON "document_exports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "document_words_by_word" ON "document_words" USING btree ("office_id","word","client_id","document_id");--> statement-breakpoint
 CREATE INDEX "documents_office_id_uploaded_at_id_index" ON "documents" USING btree ("office_id","uploaded_at","id");--> statement-breakpoint
 CREATE INDEX "documents_office_id_period_uploaded_at_id_index" ON "documents" USING btree ("office_id","period","uploaded_at","id");--> statement-breakpoint
@@ -685,6 +689,8 @@ CREATE INDEX "documents_of_returns" ON "documents" USING btree ("office_id","upl
 CREATE INDEX "documents_of_returns_by_hash" ON "documents" USING btree ("office_id","sha256") WHERE origin = 'return';--> statement-breakpoint
 CREATE INDEX "documents_unseen" ON "documents" USING btree ("office_id","client_id") WHERE not seen_by_office and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "documents_in_trash" ON "documents" USING btree ("office_id","deleted_at","id") WHERE deleted_at is not null;--> statement-breakpoint
+CREATE INDEX "documents_uploaded_by_index" ON "documents" USING btree ("uploaded_by");--> statement-breakpoint
+CREATE INDEX "download_tickets_user_id_index" ON "download_tickets" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invites_client_id_index" ON "invites" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "invites_staff_id_index" ON "invites" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "invites_office_id_invited_by_index" ON "invites" USING btree ("office_id","invited_by");--> statement-breakpoint
@@ -705,15 +711,25 @@ CREATE INDEX "document_requests_batch_id_created_at_id_index" ON "document_reque
 CREATE INDEX "document_requests_office_id_period_created_at_id_index" ON "document_requests" USING btree ("office_id","period","created_at","id");--> statement-breakpoint
 CREATE INDEX "document_requests_office_id_created_at_id_index" ON "document_requests" USING btree ("office_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "document_requests_by_stage" ON "document_requests" USING btree ("office_id","stage","created_at","id");--> statement-breakpoint
+CREATE INDEX "document_requests_created_by_index" ON "document_requests" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "request_batches_office_id_created_at_id_index" ON "request_batches" USING btree ("office_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "request_batches_created_by_index" ON "request_batches" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "standing_clients_client_id_index" ON "standing_clients" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "standing_requests_created_by_index" ON "standing_requests" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "return_changes_change_id_index" ON "return_changes" USING btree ("change_id");--> statement-breakpoint
+CREATE INDEX "return_changes_changed_by_index" ON "return_changes" USING btree ("changed_by");--> statement-breakpoint
+CREATE INDEX "return_changes_client_id_index" ON "return_changes" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "return_extension_clients_client_id_index" ON "return_extension_clients" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "return_files_return_id_index" ON "return_files" USING btree ("return_id");--> statement-breakpoint
+CREATE INDEX "return_files_client_id_index" ON "return_files" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "return_obligations_client_id_type_index" ON "return_obligations" USING btree ("client_id","type");--> statement-breakpoint
 CREATE INDEX "returns_statuses" ON "returns" USING btree ("client_id","type","period","status","office_id");--> statement-breakpoint
 CREATE INDEX "returns_exceptions" ON "returns" USING btree ("office_id") WHERE status = 'pending' or off_cycle;--> statement-breakpoint
+CREATE INDEX "returns_updated_by_index" ON "returns" USING btree ("updated_by");--> statement-breakpoint
 CREATE INDEX "stored_replies_office_id_created_at_index" ON "stored_replies" USING btree ("office_id","created_at");--> statement-breakpoint
 CREATE INDEX "recurring_tasks_office_id_active_next_due_id_index" ON "recurring_tasks" USING btree ("office_id","active","next_due","id");--> statement-breakpoint
+CREATE INDEX "recurring_tasks_assignee_index" ON "recurring_tasks" USING btree ("assignee");--> statement-breakpoint
+CREATE INDEX "recurring_tasks_client_id_index" ON "recurring_tasks" USING btree ("client_id");--> statement-breakpoint
 CREATE POLICY "allow_select" ON "appointments" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "appointments" AS PERMISSIVE FOR INSERT TO "portal_app" WITH CHECK (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) and status = 'pending'));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "appointments" AS PERMISSIVE FOR UPDATE TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and (((select nullif(current_setting('app.role', true), '') in ('owner', 'system')) or client_id = (select nullif(current_setting('app.client_id', true), '')::uuid) or client_id in (select mine.client_id from staff_access mine where mine.staff_id = (select nullif(current_setting('app.user_id', true), '')::uuid)))));--> statement-breakpoint

@@ -18,6 +18,8 @@ BEGIN
      SELECT a.staff_id FROM staff_access a WHERE audience = 'office' AND a.client_id = e.client_id
      UNION
      SELECT o.id FROM profiles o WHERE audience <> 'client' AND o.office_id = office AND o.role = 'owner'
+     UNION
+     SELECT o.id FROM profiles o WHERE audience = 'everyone' AND actor_role = 'owner' AND o.office_id = office
    ) recipient (id)
     JOIN profiles p ON p.id = recipient.id
    WHERE p.office_id = office AND p.active AND p.joined

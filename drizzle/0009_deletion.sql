@@ -5,6 +5,12 @@ BEGIN
   DELETE FROM notifications
    WHERE user_id IN (SELECT id FROM profiles WHERE office_id = OLD.office_id AND role <> 'client')
      AND kind = 'deletion_request' AND ref_id = OLD.id;
+  -- Whoever heard that the office closes must hear that it does not.
+  IF OLD.closes_office AND OLD.status = 'received' THEN
+    UPDATE notifications
+       SET detail = NULL, read = false, mailed_at = NULL, created_at = greatest(created_at, now())
+     WHERE office_id = OLD.office_id AND kind = 'office_closing' AND ref_id = OLD.id;
+  END IF;
   RETURN NULL;
 END $$;
 --> statement-breakpoint
@@ -33,3 +39,23 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER forget_codes AFTER DELETE ON users
 FOR EACH ROW EXECUTE FUNCTION forget_codes();
+--> statement-breakpoint
+-- The application may not change the audit trail, and a subject's id has no key to unlink it.
+CREATE FUNCTION forget_audited_person() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  UPDATE audit_events SET subject_id = NULL
+   WHERE subject IN ('staff', 'login') AND subject_id = OLD.id
+     AND office_id = (SELECT id FROM offices WHERE id = OLD.office_id);
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER forget_audited_person AFTER DELETE ON profiles
+FOR EACH ROW EXECUTE FUNCTION forget_audited_person();
+--> statement-breakpoint
+-- A closed office has no job of its own, so any office's job prunes the whole log.
+CREATE FUNCTION forget_old_erasures(as_of timestamptz) RETURNS void
+LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  DELETE FROM erasure_log
+   WHERE erased_at < as_of - interval '3 years' AND current_setting('app.role', true) = 'system';
+$$;

@@ -32,7 +32,7 @@ export const useDeletionText = defineText('deletion', {
       close: 'Close the office',
       closeHint: 'Deletes every client, file and login.',
       warning:
-        'Every client, file, return and login of this office is deleted for good. You must still keep your clients’ records by law, so export them first.',
+        'Every client, file, return and login of this office is deleted for good. You must still keep your clients’ records by law, so export them first. Your staff and clients are told the date.',
       name: 'Office name',
       nameHint: 'Type “{{name}}” to confirm.',
       password: 'Your password',
@@ -79,7 +79,7 @@ export const useDeletionText = defineText('deletion', {
       close: 'Ofisi kapat',
       closeHint: 'Tüm mükellefler, dosyalar ve hesaplar silinir.',
       warning:
-        'Ofisin tüm mükellefleri, dosyaları, beyannameleri ve hesapları kalıcı olarak silinir. Kayıtları saklama yükümlülüğünüz sürer; önce dışa aktarın.',
+        'Ofisin tüm mükellefleri, dosyaları, beyannameleri ve hesapları kalıcı olarak silinir. Kayıtları saklama yükümlülüğünüz sürer; önce dışa aktarın. Kapanış tarihi personelinize ve mükelleflerinize bildirilir.',
       name: 'Ofis adı',
       nameHint: 'Onaylamak için “{{name}}” yazın.',
       password: 'Şifreniz',

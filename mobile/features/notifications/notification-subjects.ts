@@ -37,6 +37,7 @@ const links: Record<NotificationKind, Link> = {
   client_joined: client,
   login_review: client,
   deletion_request: () => '/office/deletions',
+  office_closing: (_, home) => `${home}/documents`,
 }
 
 export function addressOf(notification: Notification, home: Home): string {

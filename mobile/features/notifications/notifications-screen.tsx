@@ -31,6 +31,7 @@ const looks: Record<NotificationKind, [IconName, Tone]> = {
   client_joined: ['person-add-outline', 'good'],
   login_review: ['shield-outline', 'waiting'],
   deletion_request: ['trash-outline', 'bad'],
+  office_closing: ['business-outline', 'waiting'],
 }
 
 /** A client's name gets the title to itself, since a long one would push the news out. */

@@ -38,6 +38,7 @@ export const notificationKinds = [
   'client_joined',
   'login_review',
   'deletion_request',
+  'office_closing',
 ] as const
 export type NotificationKind = (typeof notificationKinds)[number]
 

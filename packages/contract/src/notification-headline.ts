@@ -1,3 +1,4 @@
+import { writeDay } from '@portal/domain/day-text'
 import type { NotificationKind, Role } from './enums'
 import type { Phrase } from './phrase'
 
@@ -75,6 +76,19 @@ const sentences: Record<Exclude<NotificationKind, Deed>, Wording> = {
     en: `You have ${some(count, 'an account deletion request', 'account deletion requests')}`,
     tr: `${count} hesap silme talebi var`,
   }),
+  office_closing(_, detail) {
+    if (!detail?.due_date) {
+      return {
+        en: 'The office is not closing after all',
+        tr: 'Ofisin kapatılmasından vazgeçildi',
+      }
+    }
+    const day = writeDay(detail.due_date)
+    return {
+      en: `The office closes on ${day}: download your documents`,
+      tr: `Ofis ${day} tarihinde kapanıyor: evraklarınızı indirin`,
+    }
+  },
 }
 
 const isDeed = (kind: NotificationKind): kind is Deed => kind in deeds

@@ -59,6 +59,8 @@ export const appointments = pgTable(
       .where(sql`status <> 'cancelled'`),
     index().on(t.office_id, t.starts_at, t.id),
     index().on(t.client_id, t.starts_at, t.id),
+    index().on(t.decided_by),
+    index().on(t.slot_id),
     refersTo(t, t.slot_id, slots, 'unlink'),
     refersTo(t, t.client_id, clients),
     refersTo(t, t.decided_by, profiles, 'unlink'),

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm'
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { auditActions, auditSubjects } from '@portal/contract/enums'
 import { instant, oneOf } from '../columns'
@@ -26,6 +27,9 @@ export const auditEvents = pgTable(
     index().on(t.office_id, t.at, t.id),
     index().on(t.client_id, t.at, t.id),
     index().on(t.actor_id, t.at, t.id),
+    index()
+      .on(t.subject_id)
+      .where(sql`subject in ('staff', 'login')`),
     refersTo(t, t.actor_id, profiles, 'unlink'),
     refersTo(t, t.client_id, clients),
     oneOf(t.action, auditActions),

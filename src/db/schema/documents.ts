@@ -82,6 +82,7 @@ export const documents = pgTable(
     index('documents_in_trash')
       .on(t.office_id, t.deleted_at, t.id)
       .where(sql`deleted_at is not null`),
+    index().on(t.uploaded_by),
     refersTo(t, t.client_id, clients),
     refersTo(t, t.request_id, documentRequests, 'unlink'),
     refersTo(t, t.uploaded_by, profiles, 'unlink'),
@@ -133,6 +134,7 @@ export const documentExports = pgTable(
   },
   (t) => [
     primaryKey({ columns: [t.document_id, t.user_id, t.client_id] }),
+    index().on(t.user_id),
     refersTo(t, t.document_id, documents),
     refersTo(t, t.user_id, profiles),
     allow('all', `user_id = ${ME} and ${reaches()}`),

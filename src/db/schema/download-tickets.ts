@@ -1,4 +1,4 @@
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { instant } from '../columns'
 import { officeId, refersTo } from '../office-keys'
 import { IS_JOB, ME, allow } from '../policies'
@@ -15,6 +15,7 @@ export const downloadTickets = pgTable(
     expires_at: instant().notNull(),
   },
   (t) => [
+    index().on(t.user_id),
     refersTo(t, t.user_id, profiles),
     allow('all', `user_id = ${ME} or ${IS_JOB}`),
   ],

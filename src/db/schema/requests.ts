@@ -40,6 +40,7 @@ export const standingRequests = pgTable(
   (t) => [
     belongsToOffice(t),
     unique().on(t.office_id, t.id),
+    index().on(t.created_by),
     refersTo(t, t.created_by, profiles, 'unlink'),
     check(
       'real_days',
@@ -86,6 +87,7 @@ export const requestBatches = pgTable(
     unique().on(t.office_id, t.id),
     unique('sent_once_a_period').on(t.standing_id, t.period),
     index().on(t.office_id, t.created_at, t.id),
+    index().on(t.created_by),
     refersTo(t, t.standing_id, standingRequests, 'unlink'),
     refersTo(t, t.created_by, profiles, 'unlink'),
     allow(
@@ -131,6 +133,7 @@ export const documentRequests = pgTable(
       t.created_at,
       t.id,
     ),
+    index().on(t.created_by),
     refersTo(t, t.client_id, clients),
     refersTo(t, t.batch_id, requestBatches),
     refersTo(t, t.created_by, profiles, 'unlink'),

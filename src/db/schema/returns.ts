@@ -91,6 +91,7 @@ export const returns = pgTable(
     index('returns_exceptions')
       .on(t.office_id)
       .where(sql`status = 'pending' or off_cycle`),
+    index().on(t.updated_by),
     refersTo(t, t.client_id, clients),
     refersTo(t, t.updated_by, profiles, 'unlink'),
     oneOf(t.type, taxTypes),
@@ -117,6 +118,7 @@ export const returnFiles = pgTable(
   },
   (t) => [
     index().on(t.return_id),
+    index().on(t.client_id),
     refersTo(t, t.document_id, documents),
     refersTo(t, t.client_id, clients),
     refersTo(t, t.return_id, returns),
@@ -147,6 +149,8 @@ export const returnChanges = pgTable(
   (t) => [
     primaryKey({ columns: [t.return_id, t.version] }),
     index().on(t.change_id),
+    index().on(t.changed_by),
+    index().on(t.client_id),
     refersTo(t, t.client_id, clients),
     refersTo(t, t.return_id, returns),
     refersTo(t, t.changed_by, profiles, 'unlink'),
@@ -187,6 +191,7 @@ export const returnExtensionClients = pgTable(
   },
   (t) => [
     primaryKey({ columns: [t.extension_id, t.client_id] }),
+    index().on(t.client_id),
     refersTo(t, t.extension_id, returnExtensions),
     refersTo(t, t.client_id, clients),
     ...allowReadAndWrite(reaches(), IS_OWNER),

@@ -36,6 +36,8 @@ export const recurringTasks = pgTable(
     belongsToOffice(t),
     unique().on(t.office_id, t.id),
     index().on(t.office_id, t.active, t.next_due, t.id),
+    index().on(t.assignee),
+    index().on(t.client_id),
     refersTo(t, t.client_id, clients),
     refersTo(t, t.assignee, profiles, 'unlink'),
     oneOf(t.rule, recurrenceRules),

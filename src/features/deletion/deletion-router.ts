@@ -2,7 +2,11 @@ import * as api from '@portal/contract/deletion'
 import { visitorOf } from '#/integrations/auth/visitor'
 import { requestDeletion, withdrawDeletion } from './deletion-service'
 import { pageRequests } from './deletion-store'
-import { carryOutDeletions, removeErasedFiles } from './erasure'
+import {
+  carryOutDeletions,
+  pruneErasureLog,
+  removeErasedFiles,
+} from './erasure'
 import type { Feature } from '#/integrations/feature'
 
 export const deletionFeature: Feature = {
@@ -27,5 +31,5 @@ export const deletionFeature: Feature = {
       withdrawDeletion(scope, params.id),
     )
   },
-  jobs: [carryOutDeletions, removeErasedFiles],
+  jobs: [carryOutDeletions, removeErasedFiles, pruneErasureLog],
 }

@@ -34,7 +34,9 @@ export async function requestDeletion(
   })
   if (isNew) {
     const subject = { id: request.id, client_id: scope.caller.client_id }
-    await notify(scope, 'owner', 'deletion_request', subject)
+    await (closes_office
+      ? notify(scope, 'everyone', 'office_closing', subject, { due_date })
+      : notify(scope, 'owner', 'deletion_request', subject))
     await audit(scope, 'create', 'deletion_request', subject)
   }
   return request

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest'
+import { headlineOf } from '@portal/contract/notification-headline'
 import {
   PASSWORD,
   accept,
@@ -68,6 +69,43 @@ describe('a deletion request', () => {
     }
     expect(await requestsOf(owner)).toEqual([])
     expect((await close()).body).toMatchObject({ closes_office: true })
+  })
+
+  it('tells everyone in the office that it closes, and that it does not', async () => {
+    const owner = await registerOffice(server)
+    const stranger = await (await createOffice(server)).addStaff()
+    const email = newAddress()
+    const staff = await accept(
+      server,
+      await owner.post('/staff', { email, display_name: 'Mehmet' }),
+    )
+    const { body: client } = await owner.post('/clients', {
+      name: 'Kaya',
+      kind: 'company',
+      tax_no: '1234567890',
+    })
+    const login = await accept(
+      server,
+      await owner.post(`/clients/${client.id}/invite`, { email: newAddress() }),
+    )
+    const news = async (user) =>
+      (await user.get('/notifications?unread=true')).body.items.map(
+        (item) => headlineOf(item, 'client').en,
+      )
+
+    const { body } = await owner.post('/deletion-requests', {
+      close_office: closing,
+    })
+    const warning = ['The office closes on 10.02.2027: download your documents']
+    expect(await Promise.all([staff, login, stranger].map(news))).toEqual([
+      warning,
+      warning,
+      [],
+    ])
+
+    await login.post('/notifications/read', {})
+    await owner.delete(`/deletion-requests/${body.id}`)
+    expect(await news(login)).toEqual(['The office is not closing after all'])
   })
 
   it('ends for both when the office is handed over', async () => {

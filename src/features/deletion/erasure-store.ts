@@ -77,3 +77,7 @@ export async function logErasure(
 export async function eraseOffice({ db, caller }: Scope): Promise<void> {
   await db.delete(offices).where(eq(offices.id, caller.office_id))
 }
+
+export async function forgetOldErasures({ db, now }: Scope): Promise<void> {
+  await db.execute(sql`select forget_old_erasures(${now})`)
+}

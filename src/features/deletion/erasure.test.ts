@@ -12,7 +12,7 @@ import { upload } from '#/testing/papers'
 import { confirmDrop, drop, slipOf } from '#/testing/returns'
 import { ok } from '#/testing/separation/cases'
 import { useServer } from '#/testing/use-server'
-import { carryOutDeletions } from './erasure'
+import { carryOutDeletions, pruneErasureLog } from './erasure'
 
 const server = await useServer()
 beforeEach(() => server.setNow('2027-01-26T09:00:00Z'))
@@ -170,6 +170,19 @@ describe('erasure', { timeout: 120_000 }, () => {
     expect(blocking).toEqual([])
   })
 
+  // Each deleted row looks up what refers to it, so a closing office would take quadratic time.
+  it('finds what refers to a deleted row by an index', async () => {
+    const unindexed = await query(`
+      select conname from pg_constraint k
+      where contype = 'f' and connamespace = 'public'::regnamespace and cardinality(conkey) > 1
+        and not exists (
+          select from pg_index i
+          where i.indrelid = k.conrelid
+            and (i.indpred is null or pg_get_expr(i.indpred, i.indrelid) ~ '^\\(\\w+ IS NOT NULL\\)$')
+            and (i.indkey[0] = k.conkey[2] or array[i.indkey[0], i.indkey[1]] = k.conkey[1:2]))`)
+    expect(unindexed).toEqual([])
+  })
+
   it("removes a client's login and personal files on day 30, and keeps the records", async () => {
     const { owner, login, kept, personal, officeId } = await livedIn()
     const [{ file_key }] = await query(
@@ -192,10 +205,7 @@ describe('erasure', { timeout: 120_000 }, () => {
     ])
     expect((await login.get('/me')).status).toBe(401)
     expect(await tablesHolding(login.email)).toEqual([])
-    // The audit trail keeps the bare id, which no longer leads to anyone.
-    expect(
-      (await tablesHolding(login.id)).filter((name) => name !== 'audit_events'),
-    ).toEqual([])
+    expect(await tablesHolding(login.id)).toEqual([])
     expect(await signIn(login)).not.toBe(200)
     expect([await opens(owner, personal), await copies()]).toEqual([false, []])
     for (const document of kept) expect(await opens(owner, document)).toBe(true)
@@ -227,12 +237,9 @@ describe('erasure', { timeout: 120_000 }, () => {
     const { owner, staff, login, kept, personal } = await livedIn()
     await ok(staff.post('/deletion-requests'))
     await runAt(DAY_30)
-    for (const trace of [staff.email, staff.profile.display_name]) {
+    for (const trace of [staff.id, staff.email, staff.profile.display_name]) {
       expect(await tablesHolding(trace)).toEqual([])
     }
-    expect(
-      (await tablesHolding(staff.id)).filter((name) => name !== 'audit_events'),
-    ).toEqual([])
     for (const document of [...kept, personal])
       expect(await opens(login, document)).toBe(true)
     expect((await ok(owner.get('/tasks'))).items).toMatchObject([
@@ -241,6 +248,18 @@ describe('erasure', { timeout: 120_000 }, () => {
     expect((await ok(owner.get('/appointments'))).items).toMatchObject([
       { status: 'approved' },
     ])
+  })
+
+  it('carries out a request whose login the office has removed meanwhile', async () => {
+    const { owner, login, personal } = await livedIn()
+    const { id } = await ok(login.post('/deletion-requests'))
+    await ok(
+      owner.delete(`/clients/${login.profile.client_id}/logins/${login.id}`),
+    )
+    await runAt(DAY_30)
+    expect(await tablesHolding(login.email)).toEqual([])
+    expect(await tablesHolding(id)).toContain('erasure_log')
+    expect(await opens(owner, personal)).toBe(true)
   })
 
   it('closes a whole office, keeping only the log, and touches no other', async () => {
@@ -270,5 +289,14 @@ describe('erasure', { timeout: 120_000 }, () => {
       { closed_office: true, logins: 2 },
     ])
     expect(await opens(neighbour.login, neighbour.personal)).toBe(true)
+
+    for (const [now, holding] of [
+      ['2030-02-24T09:00:00Z', ['erasure_log']],
+      ['2030-02-25T09:00:00Z', []],
+    ]) {
+      server.setNow(now)
+      await server.jobs.runScheduled(pruneErasureLog)
+      expect(await tablesHolding(officeId)).toEqual(holding)
+    }
   })
 })

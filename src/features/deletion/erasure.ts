@@ -91,3 +91,9 @@ export const carryOutDeletions: Job = {
     }
   },
 }
+
+export const pruneErasureLog: Job = {
+  name: 'prune-erasure-log',
+  cron: '50 3 * * *',
+  run: ({ inScope }) => inScope(store.forgetOldErasures),
+}

@@ -5,7 +5,7 @@ import type { NotificationKind } from '@portal/contract/enums'
 import type { Scope } from '#/db/scope'
 
 /** `office` is the owner and the client's staff; `client` is the client's logins. */
-type Audience = 'office' | 'client' | 'owner'
+type Audience = 'office' | 'client' | 'owner' | 'everyone'
 
 interface Subject {
   id: string
