@@ -1,0 +1,83 @@
+import { readdirSync } from 'node:fs'
+import { expect, test } from 'vitest'
+import { useDemoOffice } from './support/demo-office'
+
+const { browser, owner, staff, client } = await useDemoOffice()
+
+// Taken from the route files, so that a new screen joins by itself.
+const screens = readdirSync(new URL('../mobile/app', import.meta.url), {
+  recursive: true,
+})
+  .map((file) => file.replaceAll('\\', '/'))
+  .filter((file) => file.endsWith('.tsx') && !/_layout|\+|^index/.test(file))
+  .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, ''))
+
+const firstId = async (user, list) => (await user.get(list)).body.items[0].id
+const { body: drafted } = await owner.post('/assistant', {
+  text: 'A-101;05.01.2027;Örnek Ticaret;100,00;20;20,00;125,00',
+})
+const ids = {
+  clients: client.profile.client_id,
+  inbox: client.profile.client_id,
+  staff: staff.profile.id,
+  assistant: drafted.id,
+  documents: await firstId(client, '/documents?category=invoice'),
+  requests: await firstId(client, '/requests?category=receipt'),
+  batches: await firstId(owner, '/request-batches'),
+  standing: await firstId(owner, '/standing-requests'),
+  tasks: await firstId(owner, '/tasks'),
+}
+
+function findSmallTargets() {
+  const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch']
+  return [
+    ...document.querySelectorAll(roles.map((role) => `[role=${role}]`).join()),
+  ]
+    .filter((control) => {
+      const { width, height } = control.getBoundingClientRect()
+      return width > 0 && Math.round(Math.min(width, height)) < 44
+    })
+    .map((control) => control.ariaLabel ?? control.textContent)
+}
+
+const sides = [
+  { side: 'office', as: owner },
+  { side: 'client', as: client },
+  { side: 'signed-out', as: undefined },
+]
+const devices = [
+  { width: 360, language: 'tr' },
+  { width: 1280, language: 'en' },
+]
+const sideOf = (screen) =>
+  /^\/(office|client)\b/.exec(screen)?.[1] ?? 'signed-out'
+
+test.each(
+  sides.flatMap((side) => devices.map((device) => ({ ...side, ...device }))),
+)(
+  'every $side screen loads, fits and is accessible at $width in $language',
+  async ({ side, ...device }) => {
+    const app = await browser.open(device)
+    for (const screen of screens.filter((each) => sideOf(each) === side)) {
+      await app.goto(
+        screen.replace(/(\w+)\/\[\w+\]/, (_, list) => `${list}/${ids[list]}`),
+      )
+      await app.role('heading').first().waitFor()
+      await app.screenshot(`every${screen.replace(/\W+/g, '-')}`)
+      await app
+        .expectAccessible()
+        .catch((error) => expect.soft(error.actual, screen).toEqual([]))
+      expect
+        .soft(await app.button(/^(Retry|Yeniden dene)$/).count(), screen)
+        .toBe(0)
+      expect
+        .soft(await app.page.evaluate('document.body.scrollWidth'), screen)
+        .toBe(device.width)
+      if (device.width === 360)
+        expect
+          .soft(await app.page.evaluate(findSmallTargets), screen)
+          .toEqual([])
+    }
+  },
+  900_000,
+)
