@@ -10,7 +10,7 @@ import type { Term } from './office-calendar'
 
 // Cheap ways to rule cells out before each is looked at. They may let too much through, never too little.
 
-export type Exception = Pick<Cell, 'client_id' | 'type' | 'period'>
+type Exception = Pick<Cell, 'client_id' | 'type' | 'period'>
 
 /** Cells that count as due although no obligation may say so. An office has few. */
 export function readExceptions({ db }: Scope): Promise<Array<Exception>> {

@@ -19,47 +19,41 @@ import type {
 } from '@portal/contract/returns'
 import type { Day, Period } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
-import type { Exception } from './narrowing-store'
 import type { DueSpan } from './worklist-store'
 
-async function spanOf(
-  scope: Scope,
-  from: Day,
-  to: Day,
-): Promise<DueSpan & { exceptions: Array<Exception> }> {
+interface Spans {
+  ofMonths: (first: Period, last?: Period) => DueSpan
+  /** What fell due before a day, since tracking began, for the clients who may still have some of it pending. */
+  backlogBefore: (day: Day) => Promise<DueSpan>
+}
+
+async function loadSpans(scope: Scope): Promise<Spans> {
   const [{ termsDue }, exceptions] = await Promise.all([
     loadOfficeCalendar(scope),
     readExceptions(scope),
   ])
   const excepted = new Set(exceptions.map(({ type, period }) => type + period))
-  const terms = termsDue(from, to).filter(
-    ({ type, period, longest }) => longest > 0 || excepted.has(type + period),
-  )
-  return { from, to, terms, exceptions }
-}
 
-function monthsSpan(
-  scope: Scope,
-  first: Period,
-  last = first,
-): Promise<DueSpan> {
-  return spanOf(scope, dayInPeriod(first, 1), dayInPeriod(last, 31))
-}
+  function between(from: Day, to: Day): DueSpan {
+    const terms = termsDue(from, to).filter(
+      ({ type, period, longest }) => longest > 0 || excepted.has(type + period),
+    )
+    return { from, to, terms }
+  }
 
-/** What fell due before a day, since tracking began, for the clients who may still have some of it pending. */
-async function backlogBefore(scope: Scope, day: Day): Promise<DueSpan> {
-  const first = (await firstTrackedPeriod(scope)) ?? periodOf(day)
-  const { exceptions, ...span } = await spanOf(
-    scope,
-    dayInPeriod(first, 1),
-    shiftDay(day, -1),
-  )
-  const behind = await findClientsBehind(scope, span.terms)
   return {
-    ...span,
-    clientIds: [
-      ...new Set([...behind, ...exceptions.map((each) => each.client_id)]),
-    ],
+    ofMonths: (first, last = first) =>
+      between(dayInPeriod(first, 1), dayInPeriod(last, 31)),
+    async backlogBefore(day) {
+      const first = (await firstTrackedPeriod(scope)) ?? periodOf(day)
+      const span = between(dayInPeriod(first, 1), shiftDay(day, -1))
+      const behind = await findClientsBehind(scope, span.terms)
+      const withExceptions = exceptions.map((each) => each.client_id)
+      return {
+        ...span,
+        clientIds: [...new Set([...behind, ...withExceptions])],
+      }
+    },
   }
 }
 
@@ -68,9 +62,11 @@ export async function listWorklist(
   query: WorklistFilters & PageQuery,
 ): Promise<Page<WorklistRow>> {
   const { today } = scope
-  const span = await (query.show === 'overdue'
-    ? backlogBefore(scope, today)
-    : monthsSpan(scope, query.month ?? periodOf(today)))
+  const { ofMonths, backlogBefore } = await loadSpans(scope)
+  const span =
+    query.show === 'overdue'
+      ? await backlogBefore(today)
+      : ofMonths(query.month ?? periodOf(today))
   const terms = span.terms.filter(
     (term) => term.type === (query.type ?? term.type),
   )
@@ -81,14 +77,11 @@ export async function readOutlook(
   scope: Scope,
 ): Promise<{ items: Array<Deadline> }> {
   const month = periodOf(scope.today)
-  const spans = [
-    backlogBefore(scope, dayInPeriod(month, 1)),
-    monthsSpan(scope, month, shiftPeriod(month, 1)),
-  ] as const
-  const [backlog, ahead] = await Promise.all(spans)
+  const { ofMonths, backlogBefore } = await loadSpans(scope)
+  const backlog = await backlogBefore(dayInPeriod(month, 1))
   const [earlier, coming] = await Promise.all([
     readDeadlines(scope, backlog),
-    readDeadlines(scope, ahead),
+    readDeadlines(scope, ofMonths(month, shiftPeriod(month, 1))),
   ])
   // The backlog leaves out clients who are up to date, so its count of filed returns would mislead.
   const overdue = earlier.flatMap((deadline) =>
@@ -99,9 +92,7 @@ export async function readOutlook(
 
 /** Pending cells whose due date falls in this month. */
 export async function countReturnsDue(scope: Scope): Promise<number> {
-  const deadlines = await readDeadlines(
-    scope,
-    await monthsSpan(scope, periodOf(scope.today)),
-  )
+  const { ofMonths } = await loadSpans(scope)
+  const deadlines = await readDeadlines(scope, ofMonths(periodOf(scope.today)))
   return deadlines.reduce((count, deadline) => count + deadline.pending, 0)
 }
