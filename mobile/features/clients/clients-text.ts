@@ -29,7 +29,7 @@ export const useClientsText = defineText('clients', {
   },
   tr: {
     client: 'Mükellef',
-    search: 'Ünvan, numara ya da ortak ara',
+    search: 'Unvan, numara ya da ortak ara',
     filters: 'Filtreler',
     clearFilters: 'Filtreleri temizle',
     removeFilter: 'Filtreyi kaldır: {{label}}',

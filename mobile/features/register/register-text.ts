@@ -119,7 +119,7 @@ export const useRegisterText = defineText('register', {
     officerRole: { partner: 'Ortak', manager: 'Yönetici' },
     share: '%{{share}}',
     field: {
-      name: 'Ünvan',
+      name: 'Unvan',
       kind: 'Mükellef türü',
       tax_office: 'Vergi dairesi',
       tax_no: 'Vergi numarası',

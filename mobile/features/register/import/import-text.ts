@@ -77,7 +77,7 @@ export const useImportText = defineText('clientImport', {
     chooseAnother: 'Başka dosya seç',
     dropTitle: 'Mükellef listeniz: xlsx ya da CSV',
     dropHint:
-      'Her satırda ünvan ile vergi ya da T.C. kimlik numarası olması yeterli. Önizlemeyi görmeden hiçbir şey kaydedilmez.',
+      'Her satırda unvan ile vergi ya da T.C. kimlik numarası olması yeterli. Önizlemeyi görmeden hiçbir şey kaydedilmez.',
     dropHere: 'Dosyayı buraya bırakın',
     limits: 'En çok 20.000 satır ve 20 MB',
     templateTitle: 'Hazır listeniz yok mu?',
@@ -99,7 +99,7 @@ export const useImportText = defineText('clientImport', {
     personBooks: 'Şahısların defteri',
     rows: 'Satırlar',
     row: '{{row}}. satır',
-    noName: 'Ünvan yok',
+    noName: 'Unvan yok',
     byDefault: '{{value}} (varsayılan)',
     status: {
       new: 'Yeni',
