@@ -32,7 +32,7 @@ export interface Register {
 
 const faults = {
   noNumber: { en: 'no number', tr: 'vergi ya da T.C. kimlik numarası yok' },
-  noName: { en: 'no name', tr: 'ad ya da ünvan yok' },
+  noName: { en: 'no name', tr: 'ad ya da unvan yok' },
   repeats: (row: number): Phrase => ({
     en: `same number as row ${row}`,
     tr: `${row}. satırla aynı numara`,

@@ -8,7 +8,7 @@ type Words = Phrase & { also: string }
 
 export const columnWords: Record<ImportField, Words> = {
   name: {
-    tr: 'Ünvan',
+    tr: 'Unvan',
     en: 'Name',
     also: 'ünvanı, uzun ad, uzun adı, uzun ünvan, ad soyad, adı soyadı, ad soyad ünvan, adı soyadı ünvanı, ünvan ad soyad, ünvanı adı soyadı, ad ünvan, adı ünvanı, ticaret ünvanı, ticari ünvan, firma, firma adı, firma ünvanı, şirket adı, şirket ünvanı, mükellef, mükellef adı, mükellef ünvanı, müşteri, müşteri adı, müşteri ünvanı, cari adı, cari ünvan, cari ünvanı, client, client name, company, company name, customer, customer name, full name, legal name',
   },
