@@ -41,7 +41,7 @@ export default [
   },
   {
     // Metro, Babel, Jest and Tailwind load these with require.
-    files: ['mobile/*.{js,ts}'],
+    files: ['mobile/*.{js,ts}', 'mobile/testing/*.js'],
     rules: { 'import/no-commonjs': 'off' },
   },
   {

@@ -55,7 +55,7 @@ export function PagedList<T>({
   const stalled = query.error && query.hasMore && !query.isLoadingMore
   return (
     <FlashList
-      data={items ?? (query.data as ReadonlyArray<T> | undefined)}
+      data={items ?? query.data}
       keyExtractor={keyOf}
       renderItem={({ item, index, target }) => (
         <View

@@ -27,7 +27,7 @@ focusManager.setEventListener((setFocused) => {
 
 export function RootLayout(): ReactNode {
   useEffect(watchNetwork, [])
-  useEffect(page.keepForOffline, [])
+  useEffect(() => page.keepForOffline(), [])
   if (!useTypeface()) return null
   return (
     <ThemeProvider value={theme}>

@@ -6,7 +6,7 @@ import type { LocalFile } from './local-file'
 export type Picked = Array<LocalFile> | 'denied'
 
 /** Whether the camera can be opened again without a tap. */
-export const cameraReopens: boolean = true
+export const cameraReopens = true as boolean
 
 function filesOf({ assets }: ImagePicker.ImagePickerResult): Array<LocalFile> {
   return (assets ?? []).map(({ uri, fileName, mimeType }) => {

@@ -3,7 +3,7 @@ import type { LocalFile } from './local-file'
 import type { Picked } from './pick-photos'
 
 // A browser opens a chooser only in answer to a tap.
-export const cameraReopens: boolean = false
+export const cameraReopens = false
 
 export function takePhoto(): Promise<Picked> {
   return pickFiles({ types: ['image/*'], capture: true })

@@ -1,4 +1,4 @@
-import { i18n, useLanguage, currentLanguage } from './language'
+import { currentLanguage, i18n, useLanguage } from './language'
 import type { Language } from '@portal/contract/phrase'
 
 interface Catalogue {

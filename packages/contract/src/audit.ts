@@ -10,12 +10,9 @@ const auditEvent = z.object({
   action: z.enum(auditActions),
   subject: z.enum(auditSubjects),
   subject_id: z.string().nullable(),
-  subject_name: z
-    .string()
-    .nullable()
-    .meta({
-      description: 'Of a file, person, task or invoice that still exists',
-    }),
+  subject_name: z.string().nullable().meta({
+    description: 'Of a file, person, task or invoice that still exists',
+  }),
   actor_id: z
     .string()
     .nullable()

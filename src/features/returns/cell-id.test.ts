@@ -9,7 +9,12 @@ it('gives every cell a uuid that leads back to it', () => {
   const cells = fc.record({
     client_id: fc.uuid({ version: 4 }),
     type: fc.constantFrom(...taxTypes),
-    period: fc.tuple(fc.integer({ min: 1900, max: 2199 }), fc.integer({ min: 1, max: 12 })).map(([year, month]) => periodFor(year, month)),
+    period: fc
+      .tuple(
+        fc.integer({ min: 1900, max: 2199 }),
+        fc.integer({ min: 1, max: 12 }),
+      )
+      .map(([year, month]) => periodFor(year, month)),
   })
   fc.assert(
     fc.property(cells, (cell) => {
@@ -21,6 +26,9 @@ it('gives every cell a uuid that leads back to it', () => {
   )
 })
 
-it.each(['0202701', '6202701', '1202713', '1000001', 'abcdef0'])('finds no cell at an id that ends in %s', (ending) => {
-  expect(addressOf(`00000000-0000-4000-8000-00000${ending}`)).toBeNull()
-})
+it.each(['0202701', '6202701', '1202713', '1000001', 'abcdef0'])(
+  'finds no cell at an id that ends in %s',
+  (ending) => {
+    expect(addressOf(`00000000-0000-4000-8000-00000${ending}`)).toBeNull()
+  },
+)

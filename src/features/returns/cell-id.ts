@@ -15,13 +15,30 @@ export interface CellAddress {
   period: Period
 }
 
-export function cellIdOf(cell: { client_id: string; type: TaxType; period: Period }): string {
-  return cell.client_id.slice(0, CLIENT_PART_LENGTH) + (taxTypes.indexOf(cell.type) + 1) + cell.period.replace('-', '')
+export function cellIdOf(cell: {
+  client_id: string
+  type: TaxType
+  period: Period
+}): string {
+  return (
+    cell.client_id.slice(0, CLIENT_PART_LENGTH) +
+    (taxTypes.indexOf(cell.type) + 1) +
+    cell.period.replace('-', '')
+  )
 }
 
 /** Null for an id that no cell can have. */
 export function addressOf(id: string): CellAddress | null {
-  const [, typeDigit, year, month] = /^(\d)((?:19|20|21)\d{2})(0[1-9]|1[0-2])$/.exec(id.slice(CLIENT_PART_LENGTH)) ?? []
+  const [, typeDigit, year, month] =
+    /^(\d)((?:19|20|21)\d{2})(0[1-9]|1[0-2])$/.exec(
+      id.slice(CLIENT_PART_LENGTH),
+    ) ?? []
   const type = taxTypes[Number(typeDigit) - 1]
-  return type ? { clientPart: id.slice(0, CLIENT_PART_LENGTH), type, period: `${year}-${month}` } : null
+  return type
+    ? {
+        clientPart: id.slice(0, CLIENT_PART_LENGTH),
+        type,
+        period: `${year}-${month}`,
+      }
+    : null
 }
