@@ -76,6 +76,6 @@ test.each(DATABASES)(
     )
     expect(await command(settings, 'check')).toMatchObject({ code: 0 })
     // The short form ends before memory has settled.
-    if (shortOrLong(false, true)) expect(peaks[4]).toBeLessThan(peaks[1] * 1.25)
+    if (shortOrLong(false, true)) expect(peaks[4]).toBeLessThan(peaks[1] * 1.1)
   },
 )

@@ -2,6 +2,8 @@ import { fdatasyncSync, readlinkSync } from 'node:fs'
 import { mkdir, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { setFlagsFromString } from 'node:v8'
+import { runInNewContext } from 'node:vm'
 import { afterAll, expect, test, vi } from 'vitest'
 import { openFolderDatabase } from './folder-database'
 import { lockFolder } from './folder-lock'
@@ -49,6 +51,19 @@ test('a commit that cannot be synced fails, and the database restarts itself', a
 
   await query('insert into notes values (4)')
   expect(await query('select n from notes where n in (2, 4)')).toHaveLength(2)
+})
+
+test('answers are not kept in memory', async () => {
+  setFlagsFromString('--expose-gc')
+  const collectGarbage = runInNewContext('gc')
+  async function heapMegabytesAfter(rows) {
+    await query(`select repeat('a', 10000) from generate_series(1, ${rows})`)
+    await query('select')
+    collectGarbage()
+    return process.memoryUsage().heapUsed / 2 ** 20
+  }
+  const before = await heapMegabytesAfter(1)
+  expect(await heapMegabytesAfter(4000)).toBeLessThan(before + 10)
 })
 
 test('upkeep vacuums, analyses and checkpoints', async () => {
