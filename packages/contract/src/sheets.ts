@@ -66,6 +66,11 @@ export const rowTooLong = refusal(413, 'row_too_long', (row: number) => ({
   tr: `${row}. satırda 32.767’den fazla karakter var. Kapatılmamış bir tırnak işareti olup olmadığına bakın.`,
 }))
 
+export const sheetTooHeavy = refusal(413, 'sheet_too_heavy', {
+  en: 'The file takes too much time or memory to read. Copy the list into a new workbook.',
+  tr: 'Dosyayı okumak çok fazla zaman ya da bellek gerektiriyor. Listeyi yeni bir çalışma kitabına kopyalayın.',
+})
+
 export const unpacksTooLarge = refusal(413, 'unpacks_too_large', {
   en: 'The workbook unpacks to more than 100 MB. Copy the list into a new workbook.',
   tr: 'Çalışma kitabı açıldığında 100 MB’ı aşıyor. Listeyi yeni bir çalışma kitabına kopyalayın.',

@@ -13,6 +13,8 @@ const source = `
   export const pid = () => process.pid
   export const refuse = () => { throw forbidden().at('file').with({ row: 3 }) }
   export const crash = () => process.exit(1)
+  export const hoard = (megabytes: number) =>
+    Array.from({ length: megabytes }, () => Array(2 ** 17).fill(0.5)).length
 `
 let folder
 
@@ -52,6 +54,14 @@ test('a crash fails one call and not those that wait', async () => {
   expect(crashed.reason).toBeInstanceOf(WorkerFailure)
   expect(next.value).not.toBe(process.pid)
   expect(next.status).toBe('fulfilled')
+}, 60_000)
+
+test('a call past the heap cap fails alone', async () => {
+  const run = worker('sample', 'caller.ts', { heapMegabytes: 64 })
+  const calls = await Promise.allSettled([run('hoard', 256), run('hoard', 8)])
+  expect(calls[0].reason).toBeInstanceOf(WorkerFailure)
+  expect(calls[0].reason.timedOut).toBe(false)
+  expect(calls[1].value).toBe(8)
 }, 60_000)
 
 test('a call that is no longer wanted at its turn is not run', async () => {

@@ -15,6 +15,8 @@ export interface WorkerSettings {
   /** Counted from a call's turn. Past it, the process is killed. */
   timeoutMs?: number
   idleMs?: number
+  /** Of the JavaScript heap. Past it, the process ends and its one call fails. */
+  heapMegabytes?: number
 }
 
 /** A call that ran out of time, ran out of memory or threw anything but a `Refusal`. */
@@ -40,6 +42,8 @@ export type RunInWorker<TModule> = <TName extends keyof TModule & string>(
   atTurn?: () => void,
 ) => Promise<Output<TModule[TName]>>
 
+const HEAP_MEGABYTES = 1024
+
 /** A worker with threads of its own would outlive the server. */
 const END_WITH_SERVER =
   'data:text/javascript,process.on("disconnect", () => process.exit())'
@@ -53,6 +57,7 @@ function startPool(settings: WorkerSettings, processes: number): Tinypool {
     runtime: 'child_process',
     serialization: 'advanced',
     execArgv: [
+      `--max-old-space-size=${settings.heapMegabytes ?? HEAP_MEGABYTES}`,
       ...['--import', END_WITH_SERVER],
       ...(fromSource ? ['--import', typeScriptLoader()] : []),
     ],

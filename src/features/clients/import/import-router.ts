@@ -3,12 +3,16 @@ import {
   importClients,
 } from '@portal/contract/client-import'
 import { exportClients } from '@portal/contract/clients'
-import { sheetLimits, sheetMediaTypes } from '@portal/contract/sheets'
+import {
+  sheetLimits,
+  sheetMediaTypes,
+  sheetTooHeavy,
+} from '@portal/contract/sheets'
 import { dayAt } from '@portal/domain/days'
 import { withFile } from '#/integrations/http/multipart'
 import { sendFile } from '#/integrations/http/send-file'
 import { writeWorkbook } from '#/integrations/sheets/workbook'
-import { defineWorker } from '#/integrations/workers/workers'
+import { WorkerFailure, defineWorker } from '#/integrations/workers/workers'
 import { readForExport } from '../client-service'
 import { clientTable, templateTable } from './client-cells'
 import { describePlan } from './describe-plan'
@@ -57,6 +61,8 @@ export function serveClientLists(
       const list = await inWorker('readClientList', {
         path,
         columns: options.columns,
+      }).catch((error: unknown) => {
+        throw error instanceof WorkerFailure ? sheetTooHeavy() : error
       })
       const [transaction, work] = query.dry_run
         ? [inScope, previewImport]
