@@ -7,12 +7,15 @@ import { useDemoOffice } from './support/demo-office'
 
 const { browser, owner, client } = await useDemoOffice()
 const GAP = 24
+const THUMBNAILS_MS = 3000
 
 async function picture(name, width, screens) {
   const shots = []
   for (const [as, path, language = 'en'] of screens) {
     const app = await browser.open({ as, path, width, language })
-    await app.page.waitForLoadState('networkidle')
+    await app.role('heading').first().waitFor()
+    await app.page.getByTestId('loading').first().waitFor({ state: 'hidden' })
+    await app.page.waitForTimeout(THUMBNAILS_MS)
     shots.push(await app.page.screenshot())
   }
   const { height } = await sharp(shots[0]).metadata()
