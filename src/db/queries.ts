@@ -8,6 +8,21 @@ export function arrayOf(values: ReadonlyArray<unknown>, type: string): SQL {
   return sql`${sql.param(values)}::${sql.raw(type)}[]`
 }
 
+/** One list for each named field of the rows, in the order named: the arguments of `unnest`. */
+export function columnsOf<T>(
+  rows: ReadonlyArray<T>,
+  types: { [TKey in keyof T]?: string },
+): SQL {
+  const lists = (Object.entries(types) as Array<[keyof T, string]>).map(
+    ([key, type]) =>
+      arrayOf(
+        rows.map((row) => row[key] ?? null),
+        type,
+      ),
+  )
+  return sql.join(lists, sql`, `)
+}
+
 export function isAnyId(column: SQLWrapper, ids: ReadonlyArray<string>): SQL {
   return sql`${column} = any(${arrayOf(ids, 'uuid')})`
 }

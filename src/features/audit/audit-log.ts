@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm'
-import { arrayOf } from '#/db/queries'
+import { columnsOf } from '#/db/queries'
 import type { AuditAction, AuditSubject } from '@portal/contract/enums'
 import type { Scope } from '#/db/scope'
 
@@ -16,14 +16,8 @@ export async function audit(
   rows: AuditedRow | Array<AuditedRow>,
   detail?: Record<string, unknown>,
 ): Promise<void> {
-  const list = [rows].flat()
-  const column = (key: keyof AuditedRow) =>
-    arrayOf(
-      list.map((row) => row[key] ?? null),
-      'uuid',
-    )
   await db.execute(sql`
     insert into audit_events (actor_id, action, subject, detail, at, subject_id, client_id)
     select ${caller.user_id}::uuid, ${action}, ${subject}, ${detail ?? null}::jsonb, ${now}::timestamptz, *
-    from unnest(${column('id')}, ${column('client_id')})`)
+    from unnest(${columnsOf([rows].flat(), { id: 'uuid', client_id: 'uuid' })})`)
 }

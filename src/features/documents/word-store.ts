@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm'
 import { searchWords } from '@portal/domain/search-words'
-import { arrayOf, found, isAnyId } from '#/db/queries'
+import { columnsOf, found, isAnyId } from '#/db/queries'
 import { documentWords, documents } from '#/db/schema/documents'
 import type { SQL } from 'drizzle-orm'
 import type { Scope } from '#/db/scope'
@@ -22,14 +22,9 @@ export async function addWords(
       word,
     })),
   )
-  const column = (key: 'id' | 'client_id' | 'word', type: string): SQL =>
-    arrayOf(
-      rows.map((row) => row[key]),
-      type,
-    )
   await db.execute(sql`
     insert into document_words (document_id, client_id, word)
-    select * from unnest(${column('id', 'uuid')}, ${column('client_id', 'uuid')}, ${column('word', 'text')})
+    select * from unnest(${columnsOf(rows, { id: 'uuid', client_id: 'uuid', word: 'text' })})
     on conflict do nothing`)
 }
 

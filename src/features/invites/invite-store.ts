@@ -1,5 +1,5 @@
 import { and, eq, gt, sql } from 'drizzle-orm'
-import { arrayOf, found, isAnyId } from '#/db/queries'
+import { arrayOf, columnsOf, found, isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { invites } from '#/db/schema/invites'
 import { offices } from '#/db/schema/offices'
@@ -65,20 +65,14 @@ export async function saveInvites(
   list: Array<NewInvite>,
   expiresAt: string,
 ): Promise<void> {
-  const column = (key: keyof NewInvite, type: string) =>
-    arrayOf(
-      list.map((invite) => invite[key]),
-      type,
-    )
-  const guests = sql`unnest(${column('client_id', 'uuid')}, ${column('email', 'text')})`
+  const guests = sql`unnest(${columnsOf(list, { client_id: 'uuid', email: 'text' })})`
   await db.execute(sql`
     delete from invites i using ${guests} as guest (client_id, email)
     where i.client_id = guest.client_id and i.email is not distinct from guest.email`)
   await db.execute(sql`
     insert into invites (invited_by, expires_at, id, client_id, staff_id, email, code_hash)
     select ${caller.user_id}::uuid, ${expiresAt}::timestamptz, * from unnest(
-      ${column('id', 'uuid')}, ${column('client_id', 'uuid')}, ${column('staff_id', 'uuid')},
-      ${column('email', 'text')}, ${column('code_hash', 'text')})`)
+      ${columnsOf(list, { id: 'uuid', client_id: 'uuid', staff_id: 'uuid', email: 'text', code_hash: 'text' })})`)
 }
 
 export async function deleteInvite(

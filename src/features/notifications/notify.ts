@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm'
-import { arrayOf } from '#/db/queries'
+import { arrayOf, columnsOf } from '#/db/queries'
 import type { SQL } from 'drizzle-orm'
 import type { NotificationKind } from '@portal/contract/enums'
 import type { Scope } from '#/db/scope'
@@ -13,13 +13,7 @@ interface Subject {
 }
 
 function clientsAndIds(subjects: Subject | Array<Subject>): SQL {
-  const list = [subjects].flat()
-  const column = (key: keyof Subject): SQL =>
-    arrayOf(
-      list.map((subject) => subject[key]),
-      'uuid',
-    )
-  return sql`${column('client_id')}, ${column('id')}`
+  return columnsOf([subjects].flat(), { client_id: 'uuid', id: 'uuid' })
 }
 
 /** One notification for each subject and recipient. The caller is never told of their own act. */

@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { id, instant } from '@portal/contract/fields'
 import { collectingStages, requestStates } from '@portal/domain/collection'
 import { readCursor, toPage } from '#/db/paging'
-import { arrayOf, found, isAnyId } from '#/db/queries'
+import { columnsOf, found, isAnyId } from '#/db/queries'
 import {
   requestBatches as batches,
   documentRequests as requests,
@@ -38,15 +38,10 @@ export async function insertRequests(
   dueDate: Day | null,
   rows: Array<Subject & { category: Category }>,
 ): Promise<void> {
-  const column = (key: keyof (typeof rows)[number], type: string): SQL =>
-    arrayOf(
-      rows.map((row) => row[key]),
-      type,
-    )
   await db.execute(sql`
     insert into document_requests (batch_id, period, note, due_date, created_by, created_at, id, client_id, category)
     select ${batch.id}::uuid, ${batch.period}, ${batch.note}, ${dueDate}::date, ${batch.created_by}::uuid, ${batch.created_at}::timestamptz, *
-    from unnest(${column('id', 'uuid')}, ${column('client_id', 'uuid')}, ${column('category', 'text')})`)
+    from unnest(${columnsOf(rows, { id: 'uuid', client_id: 'uuid', category: 'text' })})`)
 }
 
 /** The figures cover only the requests that the caller can see. */

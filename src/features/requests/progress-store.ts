@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm'
-import { arrayOf, isAnyId } from '#/db/queries'
+import { columnsOf, isAnyId } from '#/db/queries'
 import { documentRequests as requests } from '#/db/schema/requests'
 import { COUNTS_AS_SENT } from './papers-sql'
 import type { FileTally, Progress } from '@portal/domain/request-progress'
@@ -51,16 +51,11 @@ export async function saveProgress(
   rows: Array<Progress & { id: string }>,
 ): Promise<void> {
   if (rows.length === 0) return
-  const column = (key: keyof (typeof rows)[number], type: string) =>
-    arrayOf(
-      rows.map((row) => row[key]),
-      type,
-    )
   await db.execute(sql`
     update document_requests r
     set stage = next.stage, outcome = next.outcome, reopened = next.reopened,
       reason = case when next.reopened then r.reason end
-    from unnest(${column('id', 'uuid')}, ${column('stage', 'text')}, ${column('outcome', 'text')}, ${column('reopened', 'boolean')})
+    from unnest(${columnsOf(rows, { id: 'uuid', stage: 'text', outcome: 'text', reopened: 'boolean' })})
       as next (id, stage, outcome, reopened)
     where r.id = next.id`)
 }
