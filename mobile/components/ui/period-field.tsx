@@ -1,6 +1,12 @@
 import { useState } from 'react'
 import { View } from 'react-native'
-import { periodFor, periodOf, shiftPeriod, yearOf } from '@portal/domain/days'
+import {
+  MONTHS,
+  periodFor,
+  periodOf,
+  shiftPeriod,
+  yearOf,
+} from '@portal/domain/days'
 import { today, useFormat } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
 import { useKitText } from '../kit-text'
@@ -12,8 +18,6 @@ import { Touchable } from './touchable'
 import type { ReactNode } from 'react'
 import type { Period } from '@portal/domain/days'
 import type { FieldLabels } from './field'
-
-const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1)
 
 interface Choice {
   label: string

@@ -4,7 +4,7 @@ import {
   archiveTooLarge,
   getArchive,
   getArchiveSize,
-} from '@portal/contract/documents'
+} from '@portal/contract/document-archive'
 import { QueryState } from '@/components/data'
 import {
   Button,

@@ -1,21 +1,20 @@
 import { useQuery } from '@tanstack/react-query'
 import {
   acceptDocuments,
+  unacceptDocuments,
+} from '@portal/contract/document-review'
+import {
   getDocumentThumbnail,
   listDocuments,
   restoreDocument,
-  unacceptDocuments,
 } from '@portal/contract/documents'
 import { usePagedRead, useWrite } from '@/lib/api'
 import { dataUri } from '@/lib/data-uri'
 import { toast } from '@/lib/feedback'
 import { useApi } from '@/lib/session'
 import { useDocumentsText } from './documents-text'
-import type {
-  Acceptance,
-  ClientDocument,
-  DocumentFilter,
-} from '@portal/contract/documents'
+import type { Acceptance } from '@portal/contract/document-review'
+import type { ClientDocument, DocumentFilter } from '@portal/contract/documents'
 import type { PagedRead, ReadOptions } from '@/lib/api'
 
 /** A list and the viewer opened from it share one cached copy. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
 import { View } from 'react-native'
-import { listInbox } from '@portal/contract/documents'
+import { listInbox } from '@portal/contract/document-review'
 import { periodOf, shiftPeriod } from '@portal/domain/days'
 import { EmptyState, Row, Section, ShortcutGrid } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'
@@ -20,7 +20,7 @@ import { useDocumentsText } from './documents-text'
 import { Thumbnail } from './thumbnail'
 import { WaitingFiles } from './waiting-files-screen'
 import type { ReactNode } from 'react'
-import type { InboxEntry } from '@portal/contract/documents'
+import type { InboxEntry } from '@portal/contract/document-review'
 import type { Shortcut } from '@/components/data'
 
 const POLL_MS = 30_000

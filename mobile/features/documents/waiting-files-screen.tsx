@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import { View, useWindowDimensions } from 'react-native'
 import { getClient } from '@portal/contract/clients'
-import { getArchiveSize } from '@portal/contract/documents'
+import { getArchiveSize } from '@portal/contract/document-archive'
 import { listRequests } from '@portal/contract/requests'
 import { EmptyState } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'

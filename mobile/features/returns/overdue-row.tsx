@@ -3,7 +3,7 @@ import { today, useFormat } from '@/lib/i18n'
 import { useReturnsText } from './returns-text'
 import { STANDING_LOOK } from './standing'
 import type { ReactNode } from 'react'
-import type { Deadline } from '@portal/contract/returns'
+import type { Deadline } from '@portal/contract/return-table'
 
 /** Red for as long as any return of any month is overdue. */
 export function OverdueRow({

@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import { View } from 'react-native'
-import { getReturnOutlook } from '@portal/contract/returns'
+import { getReturnOutlook } from '@portal/contract/return-table'
 import { monthOf, periodOf } from '@portal/domain/days'
 import { standingOf } from '@portal/domain/return-periods'
 import { Card, EmptyState, QueryState, Row, Section } from '@/components/data'
@@ -12,7 +12,7 @@ import { useReturnsText } from './returns-text'
 import { STANDING_LOOK } from './standing'
 import { useReturnNames } from './use-return-names'
 import type { ReactNode } from 'react'
-import type { Deadline } from '@portal/contract/returns'
+import type { Deadline } from '@portal/contract/return-table'
 
 const WORKLIST = '/office/returns/worklist'
 const DEADLINES_SHOWN = 3

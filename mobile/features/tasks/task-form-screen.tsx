@@ -6,7 +6,7 @@ import {
   taskFields,
   updateTask,
 } from '@portal/contract/tasks'
-import { monthOf } from '@portal/domain/days'
+import { MONTHS, monthOf } from '@portal/domain/days'
 import { recurrenceRules } from '@portal/domain/recurrence'
 import { QueryState } from '@/components/data'
 import { FormScreen, StackScreen, useGoBack } from '@/components/layout'
@@ -20,8 +20,6 @@ import { ClientField } from '../clients/client-field'
 import { useTasksText } from './tasks-text'
 import type { ReactNode } from 'react'
 import type { Task } from '@portal/contract/tasks'
-
-const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1)
 
 export function TaskForm({ task }: { task?: Task }): ReactNode {
   const t = useTasksText()

@@ -1,14 +1,11 @@
 import { z } from 'zod'
 import { categories } from './enums'
-import { flag, id, idParams, ids, instant, period, text } from './fields'
-import { says } from './issues'
+import { flag, id, idParams, period, text } from './fields'
 import { pageOf, pageQuery } from './paging'
-import { refusal } from './refusal'
 import { OFFICE, SIGNED_IN, route } from './route'
 
 export const MAX_FILE_BYTES = 20 * 1024 * 1024
 export const TRASH_DAYS = 30
-export const MAX_ARCHIVE_FILES = 50_000
 
 export const storedTypes = [
   'image/jpeg',
@@ -156,76 +153,6 @@ export const restoreDocument = route({
   reply: clientDocument,
 })
 
-const reviewedIds = z.object({ ids: z.array(z.string()) })
-
-export const acceptance = z
-  .object({
-    ids: ids.optional(),
-    client_id: id.optional().describe("All of this client's waiting files"),
-    until: instant.optional().describe('Leaves out files that came later'),
-    close: z
-      .boolean()
-      .optional()
-      .describe('Completes their requests without waiting for "that is all"'),
-  })
-  .refine(
-    (body) => !body.ids !== !body.client_id,
-    says({
-      en: 'give either ids or client_id',
-      tr: 'ids ya da client_id alanlarından birini verin',
-    }),
-  )
-export type Acceptance = z.output<typeof acceptance>
-
-export const acceptDocuments = route({
-  method: 'POST',
-  path: '/documents/accept',
-  summary: 'Accept some documents, or all that a client has waiting',
-  access: OFFICE,
-  body: acceptance,
-  reply: reviewedIds,
-})
-
-export const unacceptDocuments = route({
-  method: 'POST',
-  path: '/documents/unaccept',
-  summary: 'Put accepted documents back in the inbox',
-  access: OFFICE,
-  body: z.object({ ids }),
-  reply: reviewedIds,
-})
-
-export const rejection = z.object({ reason: text(300).min(1) })
-
-export const rejectDocument = route({
-  method: 'POST',
-  path: '/documents/{id}/reject',
-  summary: 'Reject a document: its request reopens and the client is told why',
-  access: OFFICE,
-  params: idParams,
-  body: rejection,
-  reply: clientDocument,
-})
-
-export const inboxEntry = z.object({
-  client_id: z.string(),
-  client_name: z.string(),
-  waiting: z.number(),
-  unseen: z.number(),
-  last_uploaded_at: z.string(),
-  latest: z.array(clientDocument.pick({ id: true, mime: true, preview: true })),
-})
-export type InboxEntry = z.infer<typeof inboxEntry>
-
-export const listInbox = route({
-  method: 'GET',
-  path: '/documents/inbox',
-  summary: 'The clients whose files wait for review, by name',
-  access: OFFICE,
-  query: pageQuery,
-  reply: pageOf(inboxEntry),
-})
-
 /** How a client's documents are grouped. Returns stand apart from other certificates. */
 export const shelves = [...categories, 'return'] as const
 export type Shelf = (typeof shelves)[number]
@@ -251,88 +178,4 @@ export const getShelves = route({
   access: SIGNED_IN,
   query: z.object({ client_id: id.optional().describe('For office users') }),
   reply: clientShelves,
-})
-
-export const archiveFilter = documentFilter.extend({
-  only_new: flag.optional().describe('Only files that I have not exported'),
-})
-export type ArchiveFilter = z.output<typeof archiveFilter>
-
-export const getArchive = route({
-  method: 'GET',
-  path: '/documents/archive',
-  summary: 'A ZIP in folders by client, period and category, with an index',
-  access: SIGNED_IN,
-  query: archiveFilter,
-  file: ['application/zip'],
-})
-
-const amount = z.object({ files: z.number(), bytes: z.number() })
-export const archiveSize = z.object({ all: amount, new: amount })
-export type ArchiveSize = z.infer<typeof archiveSize>
-
-export const getArchiveSize = route({
-  method: 'GET',
-  path: '/documents/archive/size',
-  summary: 'How much a ZIP of this filter would hold',
-  access: SIGNED_IN,
-  query: documentFilter,
-  reply: archiveSize,
-})
-
-export const wrongFileKind = refusal(415, 'file_kind', (name: string) => ({
-  en: `“${name}” is not a JPEG, PNG, HEIC or PDF file.`,
-  tr: `“${name}” JPEG, PNG, HEIC ya da PDF dosyası değil.`,
-}))
-
-export const storageFull = refusal(413, 'storage_full', {
-  en: "The office's storage is full. The office must make room before more files can be sent.",
-  tr: 'Ofisin depolama alanı doldu. Yeni dosya gönderilebilmesi için ofisin yer açması gerekiyor.',
-})
-
-export const clientNeeded = refusal(422, 'client_needed', {
-  en: 'Choose the client (client_id).',
-  tr: 'Mükellefi seçin.',
-})
-
-export const requestOfAnotherClient = refusal(422, 'request_mismatch', {
-  en: 'This request was sent to another client.',
-  tr: 'Bu talep başka bir mükellefe gönderilmiş.',
-})
-
-export const alreadySeen = refusal(409, 'already_seen', {
-  en: 'The office already has this file, so it cannot be withdrawn. Ask the office to delete it.',
-  tr: 'Ofis bu dosyayı gördüğü için geri çekilemez. Silinmesini ofisten isteyebilirsiniz.',
-})
-
-export const inTrash = refusal(409, 'in_trash', {
-  en: 'This file is in the trash. Restore it first.',
-  tr: 'Bu dosya çöp kutusunda. Önce geri yükleyin.',
-})
-
-export const belongsToReturn = refusal(409, 'belongs_to_return', {
-  en: 'This file is attached to a return. Change it from the return table.',
-  tr: 'Bu dosya bir beyannameye ekli. Beyanname tablosundan değiştirin.',
-})
-
-export const noPreview = refusal(404, 'no_preview', (why: PreviewState) =>
-  why === 'locked'
-    ? {
-        en: 'This PDF is locked with a password, so it has no preview.',
-        tr: 'Bu PDF parolayla korunduğu için önizlemesi yok.',
-      }
-    : {
-        en: 'This file is stored, but could not be read for a preview.',
-        tr: 'Dosya saklandı ancak okunamadığı için önizlemesi yok.',
-      },
-)
-
-export const archiveTooLarge = refusal(413, 'archive_too_large', {
-  en: `A ZIP holds at most ${MAX_ARCHIVE_FILES} files. Choose a period or a client.`,
-  tr: `Bir ZIP en çok ${MAX_ARCHIVE_FILES} dosya alır. Dönem ya da mükellef seçin.`,
-})
-
-export const fileLost = refusal(410, 'file_lost', {
-  en: "This file is missing from the server's storage. The office can restore it from a backup.",
-  tr: 'Bu dosya sunucunun deposunda bulunamadı. Ofis dosyayı yedekten geri yükleyebilir.',
 })

@@ -12,6 +12,8 @@ export type Period = string
 
 export const OFFICE_ZONE = 'Europe/Istanbul'
 
+export const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1)
+
 const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd')
 
 // Not @date-fns/tz, which needs parts of Intl that Hermes lacks.

@@ -1,4 +1,11 @@
-import { daysBetween, monthOf, periodFor, periodOf, shiftPeriod } from './days'
+import {
+  MONTHS,
+  daysBetween,
+  monthOf,
+  periodFor,
+  periodOf,
+  shiftPeriod,
+} from './days'
 import type { Day, Period } from './days'
 
 export const taxTypes = [
@@ -54,7 +61,7 @@ export function endsPeriod(
 }
 
 export function periodsOfYear(year: number): Array<Period> {
-  return Array.from({ length: 12 }, (_, index) => periodFor(year, index + 1))
+  return MONTHS.map((month) => periodFor(year, month))
 }
 
 /** Every month from the first to the last, both included. */

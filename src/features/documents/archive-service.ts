@@ -1,5 +1,8 @@
 import { Readable } from 'node:stream'
-import { MAX_ARCHIVE_FILES, archiveTooLarge } from '@portal/contract/documents'
+import {
+  MAX_ARCHIVE_FILES,
+  archiveTooLarge,
+} from '@portal/contract/document-archive'
 import { audit } from '#/features/audit/audit-log'
 import { unlessFileMissing } from '#/integrations/files/file-store'
 import { streamZip } from '#/integrations/http/zip-stream'
@@ -11,8 +14,8 @@ import { pageDocuments } from './document-store'
 import type {
   ArchiveFilter,
   ArchiveSize,
-  DocumentFilter,
-} from '@portal/contract/documents'
+} from '@portal/contract/document-archive'
+import type { DocumentFilter } from '@portal/contract/documents'
 import type { Language } from '@portal/contract/phrase'
 import type { InScope, UserScope } from '#/db/scope'
 import type { FileStore } from '#/integrations/files/file-store'

@@ -1,9 +1,12 @@
 import { sql } from 'drizzle-orm'
-import { MAX_ARCHIVE_FILES } from '@portal/contract/documents'
+import { MAX_ARCHIVE_FILES } from '@portal/contract/document-archive'
 import { arrayOf, found } from '#/db/queries'
 import { documents } from '#/db/schema/documents'
 import { EXPORT_FOLDER, matching } from './document-filter-sql'
-import type { ArchiveFilter, ArchiveSize } from '@portal/contract/documents'
+import type {
+  ArchiveFilter,
+  ArchiveSize,
+} from '@portal/contract/document-archive'
 import type { UserScope } from '#/db/scope'
 
 /** Counts no further than one past the limit of a ZIP. */

@@ -2,7 +2,8 @@ import { and, eq, sql } from 'drizzle-orm'
 import { documents } from '#/db/schema/documents'
 import { containsWords } from './word-store'
 import type { SQL } from 'drizzle-orm'
-import type { ArchiveFilter, Review } from '@portal/contract/documents'
+import type { ArchiveFilter } from '@portal/contract/document-archive'
+import type { Review } from '@portal/contract/documents'
 import type { Scope } from '#/db/scope'
 
 // Values stand in the text where a partial index must recognise them.

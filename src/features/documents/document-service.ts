@@ -1,5 +1,6 @@
 import { forbidden } from '@portal/contract/common-refusals'
-import { clientNeeded, fileLost, shelves } from '@portal/contract/documents'
+import { clientNeeded, fileLost } from '@portal/contract/document-refusals'
+import { shelves } from '@portal/contract/documents'
 import { audit } from '#/features/audit/audit-log'
 import { requireClients } from '#/features/clients/client-access'
 import { requestForFile } from '#/features/requests/request-progress'

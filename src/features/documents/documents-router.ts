@@ -1,3 +1,5 @@
+import * as review from '@portal/contract/document-review'
+import * as archive from '@portal/contract/document-archive'
 import * as api from '@portal/contract/documents'
 import { createDownloadTicket } from '@portal/contract/downloads'
 import {
@@ -32,16 +34,18 @@ import type { Services } from '#/integrations/services'
 function rowRoutes({ serve }: Router): void {
   serve(api.listDocuments, ({ scope, query }) => listDocuments(scope, query))
   serve(api.getDocument, ({ scope, params }) => readDocument(scope, params.id))
-  serve(api.listInbox, ({ scope, query }) => pageInbox(scope, query))
+  serve(review.listInbox, ({ scope, query }) => pageInbox(scope, query))
   serve(api.getShelves, ({ scope, query }) =>
     readShelves(scope, query.client_id),
   )
-  serve(api.getArchiveSize, ({ scope, query }) => sizeArchive(scope, query))
-  serve(api.acceptDocuments, ({ scope, body }) => acceptDocuments(scope, body))
-  serve(api.unacceptDocuments, ({ scope, body }) =>
+  serve(archive.getArchiveSize, ({ scope, query }) => sizeArchive(scope, query))
+  serve(review.acceptDocuments, ({ scope, body }) =>
+    acceptDocuments(scope, body),
+  )
+  serve(review.unacceptDocuments, ({ scope, body }) =>
     unacceptDocuments(scope, body.ids),
   )
-  serve(api.rejectDocument, ({ scope, params, body }) =>
+  serve(review.rejectDocument, ({ scope, params, body }) =>
     rejectDocument(scope, params.id, body.reason),
   )
   serve(api.updateDocument, ({ scope, params, body }) =>
@@ -79,7 +83,7 @@ function fileRoutes({ serve, serveOpen }: Router, services: Services): void {
     const body = await thumbnailOf(files, row).catch(refuseLostFile)
     return sendFile(reply, { body, type: 'image/jpeg' })
   })
-  serveOpen(api.getArchive, async ({ inScope, query, language, reply }) => {
+  serveOpen(archive.getArchive, async ({ inScope, query, language, reply }) => {
     const zip = await streamArchive({ inScope, files, filter: query, language })
     return sendFile(reply, { ...zip, type: 'application/zip' })
   })

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { storageFull } from '@portal/contract/documents'
+import { storageFull } from '@portal/contract/document-refusals'
 import { splitExtension } from '@portal/domain/file-names'
 import { audit } from '#/features/audit/audit-log'
 import {

@@ -1,4 +1,4 @@
-import { noPreview } from '@portal/contract/documents'
+import { noPreview } from '@portal/contract/document-refusals'
 import { FileMissingError, derivedKey } from '#/integrations/files/file-store'
 import { previewOf } from '#/integrations/media/media'
 import { WorkerFailure } from '#/integrations/workers/workers'

@@ -1,5 +1,5 @@
 import { forbidden } from '@portal/contract/common-refusals'
-import { belongsToReturn, inTrash } from '@portal/contract/documents'
+import { belongsToReturn, inTrash } from '@portal/contract/document-refusals'
 import { audit } from '#/features/audit/audit-log'
 import { requireClients } from '#/features/clients/client-access'
 import { notify, withdraw } from '#/features/notifications/notify'
@@ -10,7 +10,8 @@ import {
 } from '#/features/requests/request-progress'
 import { changeDocuments, lockByIds, readDocument } from './document-store'
 import { lockWaiting } from './inbox-store'
-import type { Acceptance, ClientDocument } from '@portal/contract/documents'
+import type { Acceptance } from '@portal/contract/document-review'
+import type { ClientDocument } from '@portal/contract/documents'
 import type { UserScope } from '#/db/scope'
 import type { DocumentRow } from './document-store'
 

@@ -1,4 +1,4 @@
-import { alreadySeen } from '@portal/contract/documents'
+import { alreadySeen } from '@portal/contract/document-refusals'
 import { audit } from '#/features/audit/audit-log'
 import { withdraw } from '#/features/notifications/notify'
 import { settleRequests } from '#/features/requests/request-progress'

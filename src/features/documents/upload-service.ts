@@ -3,7 +3,7 @@ import { forbidden } from '@portal/contract/common-refusals'
 import {
   requestOfAnotherClient,
   wrongFileKind,
-} from '@portal/contract/documents'
+} from '@portal/contract/document-refusals'
 import { Refusal } from '@portal/contract/refusal'
 import { cleanFileName, nameForType } from '@portal/domain/file-names'
 import { notify } from '#/features/notifications/notify'

@@ -1,6 +1,6 @@
 import { Refusal } from '@portal/contract/refusal'
 import { anotherReturnsPaper } from '@portal/contract/return-import'
-import { notFiled } from '@portal/contract/returns'
+import { notFiled } from '@portal/contract/return-marking'
 import { found } from '#/db/queries'
 import { holdCells } from '../returns/marking-service'
 import { readAndKeep } from './drop-service'

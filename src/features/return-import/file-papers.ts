@@ -3,8 +3,8 @@ import { fileReturnPapers } from '../documents/filing'
 import { applyEdits } from '../returns/apply-edits'
 import { readAttachments } from '../returns/attachment-store'
 import { groupBy } from '../returns/group-by'
+import type { Change } from '@portal/contract/return-marking'
 import type {
-  Change,
   ChangeCause,
   PaperKind,
   ReturnFile,

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays'
 import { forbidden } from '@portal/contract/common-refusals'
 import { notAPdf } from '@portal/contract/return-import'
-import { notTracked } from '@portal/contract/returns'
+import { notTracked } from '@portal/contract/return-marking'
 import { found } from '#/db/queries'
 import { audit } from '../audit/audit-log'
 import { readAttachments } from '../returns/attachment-store'

@@ -1,17 +1,18 @@
 import { Decimal } from 'decimal.js'
 import { changedMeanwhile, forbidden } from '@portal/contract/common-refusals'
 import {
-  cell as cellSchema,
   futureFilingDate,
   notFiled,
   notTracked,
-} from '@portal/contract/returns'
+} from '@portal/contract/return-marking'
+import { cell as cellSchema } from '@portal/contract/returns'
 import { found } from '#/db/queries'
 import { applyEdits, stateOf } from './apply-edits'
 import { readAttachments } from './attachment-store'
 import { requireCells } from './cell-store'
 import { readOwnChange, takeTurn } from './change-store'
-import type { Cell, Change } from '@portal/contract/returns'
+import type { Change } from '@portal/contract/return-marking'
+import type { Cell } from '@portal/contract/returns'
 import type { Day } from '@portal/domain/days'
 import type { ReturnStatus } from '@portal/domain/return-periods'
 import type { Scope, UserScope } from '#/db/scope'

@@ -1,4 +1,6 @@
 import * as rules from '@portal/contract/return-rules'
+import * as table from '@portal/contract/return-table'
+import * as marking from '@portal/contract/return-marking'
 import * as api from '@portal/contract/returns'
 import { sheetMediaTypes } from '@portal/contract/sheets'
 import { dayAt } from '@portal/domain/days'
@@ -20,10 +22,10 @@ import type { Feature } from '#/integrations/feature'
 export const returnsFeature: Feature = {
   name: 'returns',
   routes({ serve, serveOpen }, { clock }) {
-    serve(api.listReturns, ({ scope, query }) => listTable(scope, query))
-    serve(api.getReturnTotals, ({ scope, query }) => totalTable(scope, query))
+    serve(table.listReturns, ({ scope, query }) => listTable(scope, query))
+    serve(table.getReturnTotals, ({ scope, query }) => totalTable(scope, query))
     serveOpen(
-      api.exportReturns,
+      table.exportReturns,
       async ({ inScope, query, language, reply }) => {
         const rows = await readWholeTable(inScope, query)
         const sheet = tableSheet(rows, query, dayAt(clock()), language)
@@ -35,23 +37,23 @@ export const returnsFeature: Feature = {
       },
     )
 
-    serve(api.listWorklist, ({ scope, query }) => listWorklist(scope, query))
-    serve(api.getReturnOutlook, ({ scope }) => readOutlook(scope))
+    serve(table.listWorklist, ({ scope, query }) => listWorklist(scope, query))
+    serve(table.getReturnOutlook, ({ scope }) => readOutlook(scope))
     serve(api.listClientReturns, ({ scope, params, query }) =>
       listClientReturns(scope, params.id, query.year),
     )
 
     serve(api.getReturn, ({ scope, params }) => readReturn(scope, params.id))
-    serve(api.setReturn, ({ scope, params, body }) =>
+    serve(marking.setReturn, ({ scope, params, body }) =>
       markCell(scope, params.id, body),
     )
-    serve(api.markReturns, ({ scope, body }) =>
+    serve(marking.markReturns, ({ scope, body }) =>
       markCells(scope, body.cells, body),
     )
-    serve(api.undoReturnChange, ({ scope, params }) =>
+    serve(marking.undoReturnChange, ({ scope, params }) =>
       undoChange(scope, params.id),
     )
-    serve(api.detachReturnFile, ({ scope, params }) =>
+    serve(marking.detachReturnFile, ({ scope, params }) =>
       detachFile(scope, params.id, params.document_id),
     )
 

@@ -9,7 +9,7 @@ import type {
   MonthTotal,
   TableFilters,
   TableRow,
-} from '@portal/contract/returns'
+} from '@portal/contract/return-table'
 import type { InScope, Scope } from '#/db/scope'
 import type { Term } from './office-calendar'
 

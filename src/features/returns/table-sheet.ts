@@ -1,7 +1,8 @@
 import { taxTypeNames } from '@portal/contract/returns'
 import { periodsOfYear, standingOf } from '@portal/domain/return-periods'
 import type { Language, Phrase } from '@portal/contract/phrase'
-import type { Cell, TableFilters } from '@portal/contract/returns'
+import type { TableFilters } from '@portal/contract/return-table'
+import type { Cell } from '@portal/contract/returns'
 import type { Day } from '@portal/domain/days'
 import type { Standing } from '@portal/domain/return-periods'
 import type {

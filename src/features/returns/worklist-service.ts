@@ -16,7 +16,7 @@ import type {
   Deadline,
   WorklistFilters,
   WorklistRow,
-} from '@portal/contract/returns'
+} from '@portal/contract/return-table'
 import type { Day, Period } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
 import type { DueSpan } from './worklist-store'

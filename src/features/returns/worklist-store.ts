@@ -22,7 +22,7 @@ import type {
   WorklistFilters,
   WorklistRow,
   WorklistView,
-} from '@portal/contract/returns'
+} from '@portal/contract/return-table'
 import type { Day } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
 import type { CellRow } from './cell-sql'

@@ -3,10 +3,10 @@ import { detect } from 'jschardet'
 import {
   notASheet,
   rowTooLong,
-  sheetLimits,
   unclosedQuote,
   unreadableLetters,
-} from '@portal/contract/sheets'
+} from '@portal/contract/sheet-refusals'
+import { sheetLimits } from '@portal/contract/sheets'
 import { unshieldText } from './csv-text'
 import { addRow } from './sheet-rows'
 import type { SheetRow } from './sheet-rows'

@@ -1,4 +1,4 @@
-import { emptySheet, oldWorkbook } from '@portal/contract/sheets'
+import { emptySheet, oldWorkbook } from '@portal/contract/sheet-refusals'
 import type { SheetRow } from './sheet-rows'
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04')

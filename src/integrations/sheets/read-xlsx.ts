@@ -5,11 +5,11 @@ import { fromBufferPromise } from 'yauzl'
 import { Refusal } from '@portal/contract/refusal'
 import {
   damagedWorkbook,
-  sheetLimits,
   tooManyColumns,
   tooManyRows,
   unpacksTooLarge,
-} from '@portal/contract/sheets'
+} from '@portal/contract/sheet-refusals'
+import { sheetLimits } from '@portal/contract/sheets'
 import { LAST_FILLED_ROW, addRow } from './sheet-rows'
 import type { SheetRow } from './sheet-rows'
 

@@ -1,9 +1,9 @@
 import {
   rowTooLong,
-  sheetLimits,
   tooManyColumns,
   tooManyRows,
-} from '@portal/contract/sheets'
+} from '@portal/contract/sheet-refusals'
+import { sheetLimits } from '@portal/contract/sheets'
 
 export interface SheetRow {
   /** As Excel shows it, from 1. */

@@ -1,4 +1,4 @@
-import { rejectDocument, rejection } from '@portal/contract/documents'
+import { rejectDocument, rejection } from '@portal/contract/document-review'
 import { FormSheet } from '@/components/layout'
 import { Chips, TextField } from '@/components/ui'
 import { useWrite } from '@/lib/api'

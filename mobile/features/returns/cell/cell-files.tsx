@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import { attachReturnFile } from '@portal/contract/return-import'
-import { detachReturnFile } from '@portal/contract/returns'
+import { detachReturnFile } from '@portal/contract/return-marking'
 import { Row, Section } from '@/components/data'
 import { Button, IconButton } from '@/components/ui'
 import { useWrite } from '@/lib/api'

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { View } from 'react-native'
-import { getReturn, setReturn } from '@portal/contract/returns'
+import { setReturn } from '@portal/contract/return-marking'
+import { getReturn } from '@portal/contract/returns'
 import { ErrorState } from '@/components/data'
 import { FormSheet } from '@/components/layout'
 import { DateField, Notice, Text, TextField } from '@/components/ui'

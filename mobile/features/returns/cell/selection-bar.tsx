@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { View } from 'react-native'
-import { markReturns } from '@portal/contract/returns'
+import { markReturns } from '@portal/contract/return-marking'
 import { FormSheet } from '@/components/layout'
 import { Button, Notice, Text } from '@/components/ui'
 import { useWrite } from '@/lib/api'

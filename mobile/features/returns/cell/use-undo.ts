@@ -1,6 +1,6 @@
 import { ApiError } from '@portal/api-client'
 import { changedMeanwhile } from '@portal/contract/common-refusals'
-import { undoReturnChange } from '@portal/contract/returns'
+import { undoReturnChange } from '@portal/contract/return-marking'
 import { useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { useCellText } from './cell-text'

@@ -5,7 +5,7 @@ import { useFormat } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
 import { useTableText } from './table-text'
 import type { ReactNode } from 'react'
-import type { MonthTotal } from '@portal/contract/returns'
+import type { MonthTotal } from '@portal/contract/return-table'
 import type { Period } from '@portal/domain/days'
 import type { TableView } from './use-table-view'
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
 import { View } from 'react-native'
-import { exportReturns } from '@portal/contract/returns'
+import { exportReturns } from '@portal/contract/return-table'
 import { monthOf, periodFor, yearOf } from '@portal/domain/days'
 import { EmptyState } from '@/components/data'
 import { TabScreen, useIsWide } from '@/components/layout'

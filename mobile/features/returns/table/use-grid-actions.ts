@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import { useEffect, useRef, useState } from 'react'
-import { setReturn } from '@portal/contract/returns'
+import { setReturn } from '@portal/contract/return-marking'
 import { useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { today } from '@/lib/i18n'

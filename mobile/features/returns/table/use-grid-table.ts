@@ -7,7 +7,7 @@ import { useMemo } from 'react'
 import { monthOf, yearOf } from '@portal/domain/days'
 import { periodsOfYear } from '@portal/domain/return-periods'
 import type { Table } from '@tanstack/react-table'
-import type { TableRow } from '@portal/contract/returns'
+import type { TableRow } from '@portal/contract/return-table'
 import type { Period } from '@portal/domain/days'
 
 const column = createColumnHelper<TableRow>()

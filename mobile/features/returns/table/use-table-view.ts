@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import { period as periodSchema } from '@portal/contract/fields'
-import { getReturnTotals, taxType } from '@portal/contract/returns'
+import { getReturnTotals } from '@portal/contract/return-table'
+import { taxType } from '@portal/contract/returns'
 import { periodOf, yearOf } from '@portal/domain/days'
 import { periodNowDue } from '@portal/domain/return-periods'
 import { useRead } from '@/lib/api'

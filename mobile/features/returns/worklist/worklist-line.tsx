@@ -7,7 +7,7 @@ import { StandingBadge } from '../standing'
 import { useReturnNames } from '../use-return-names'
 import { useWorklistText } from './worklist-text'
 import type { ReactNode } from 'react'
-import type { WorklistRow } from '@portal/contract/returns'
+import type { WorklistRow } from '@portal/contract/return-table'
 import type { IconName, Tone } from '@/components/ui'
 
 const PAPERS_LOOK: Record<

@@ -6,9 +6,9 @@ import { period } from '@portal/contract/fields'
 import {
   getReturnOutlook,
   listWorklist,
-  taxType,
   worklistViews,
-} from '@portal/contract/returns'
+} from '@portal/contract/return-table'
+import { taxType } from '@portal/contract/returns'
 import { periodOf } from '@portal/domain/days'
 import { PagedList } from '@/components/data/paged-list'
 import { StackScreen } from '@/components/layout'
@@ -30,7 +30,7 @@ import { useReturnNames } from '../use-return-names'
 import { WorklistLine } from './worklist-line'
 import { useWorklistText } from './worklist-text'
 import type { ReactNode } from 'react'
-import type { WorklistRow } from '@portal/contract/returns'
+import type { WorklistRow } from '@portal/contract/return-table'
 
 const address = z.object({
   month: period.catch(() => periodOf(today())),

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises'
 import { noClientRows, noNumberColumn } from '@portal/contract/client-import'
-import { sheetLimits, tooManyRows } from '@portal/contract/sheets'
+import { tooManyRows } from '@portal/contract/sheet-refusals'
+import { sheetLimits } from '@portal/contract/sheets'
 import { readSheets } from '#/integrations/sheets/read-sheets'
 import { findLayout, hasNumberColumn } from './find-columns'
 import { readRow } from './read-row'

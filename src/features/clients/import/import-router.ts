@@ -3,11 +3,8 @@ import {
   importClients,
 } from '@portal/contract/client-import'
 import { exportClients } from '@portal/contract/clients'
-import {
-  sheetLimits,
-  sheetMediaTypes,
-  sheetTooHeavy,
-} from '@portal/contract/sheets'
+import { sheetTooHeavy } from '@portal/contract/sheet-refusals'
+import { sheetLimits, sheetMediaTypes } from '@portal/contract/sheets'
 import { dayAt } from '@portal/domain/days'
 import { withFile } from '#/integrations/http/multipart'
 import { sendFile } from '#/integrations/http/send-file'

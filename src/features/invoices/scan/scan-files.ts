@@ -1,4 +1,4 @@
-import { wrongFileKind } from '@portal/contract/documents'
+import { wrongFileKind } from '@portal/contract/document-refusals'
 import {
   MAX_SCANNED_PAGES,
   pdfLocked,
