@@ -35,7 +35,7 @@ export async function claimDigests(
     with unread as (
       select n.id, n.user_id, n.created_at, n.mailed_at
       from notifications n
-      join profiles p on p.id = n.user_id and p.active
+      join profiles p on p.id = n.user_id and p.active and p.email is not null
       left join notification_settings s on s.user_id = n.user_id
       where not n.read and n.day >= ${since} and coalesce(s.mail and n.kind <> all(s.muted), true)
         and (n.client_id is null or p.role = 'owner'

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { eq } from 'drizzle-orm'
 import { expect, test } from 'vitest'
-import { staffAccess } from '#/db/schema/people'
+import { profiles, staffAccess } from '#/db/schema/people'
 import { createOffice } from '#/testing/builders'
 import { useServer } from '#/testing/use-server'
 import { digestJob, forgetJob } from './notifications-router'
@@ -137,6 +137,19 @@ test('no mail for someone who has read it, turned mail off or lost the client', 
   const mails = await digestsFor(owner, reader, quiet, moved)
   expect(mails.map((each) => each.length)).toEqual([1, 0, 0, 0])
   expect(await listOf(moved)).toEqual([])
+})
+
+test('a login that joined without an address gets no mail', async () => {
+  const { owner, client, login } = await arrange()
+  await server.db
+    .update(profiles)
+    .set({ email: null })
+    .where(eq(profiles.id, login.id))
+  await owner.post('/requests', { client_ids: [client.id], category: 'other' })
+  at('09:10')
+  await server.jobs.runScheduled(digestJob)
+  expect((await server.takeMail()).filter(({ to }) => !to)).toEqual([])
+  expect(await listOf(login)).toHaveLength(1)
 })
 
 test('notifications are forgotten after 90 days', async () => {
