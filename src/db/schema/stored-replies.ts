@@ -16,6 +16,8 @@ export const storedReplies = pgTable(
     sealed_reply: text().notNull(),
     /** The clients that the call named, whose access is checked again on a repeat. */
     client_ids: uuid().array().notNull(),
+    /** While the reply holds a code: when that is to be taken out. */
+    code_expires_at: instant(),
     created_at: instant().notNull(),
   },
   (t) => [

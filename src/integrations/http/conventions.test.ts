@@ -88,6 +88,27 @@ test('a repeated key gives the first result, to its own user only', async () => 
   expect((await send(office.owner)).body.id).not.toBe(a.body.id)
 })
 
+test('a remembered invite loses its code once that has expired', async () => {
+  const { owner, addClient } = await createOffice(server)
+  const { id } = await addClient()
+  const invite = async () =>
+    (
+      await owner.post(
+        `/clients/${id}/invite`,
+        {},
+        { 'idempotency-key': 'one' },
+      )
+    ).body
+  const first = await invite()
+  const after = async (days) => {
+    server.setNow(new Date(Date.now() + days * 86_400_000).toISOString())
+    await server.jobs.runScheduled(forgetOldReplies)
+    return invite()
+  }
+  expect(await after(13)).toEqual(first)
+  expect(await after(15)).toEqual({ ...first, code: '', link: '' })
+})
+
 test('a repeated key is refused once its client is out of reach', async () => {
   const office = await createOffice(server)
   const client = await office.addClient()

@@ -1,0 +1,1 @@
+ALTER TABLE "stored_replies" ADD COLUMN "code_expires_at" timestamp(3) with time zone;
