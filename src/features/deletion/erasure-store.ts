@@ -1,29 +1,28 @@
 import { and, eq, isNull, sql } from 'drizzle-orm'
-import { found } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
-import { erasureLog } from '#/db/schema/deletion'
+import { deletionRequests, erasureLog } from '#/db/schema/deletion'
 import { documents } from '#/db/schema/documents'
 import { offices } from '#/db/schema/offices'
 import { clientLogins, profiles } from '#/db/schema/people'
 import type { Scope } from '#/db/scope'
 import type { RequestRow } from './deletion-store'
 
-export type Person = Pick<
+export type Requester = Pick<
   typeof profiles.$inferSelect,
-  'id' | 'email' | 'language'
->
+  'email' | 'language'
+> & { reference: string }
 
-export async function readPerson(
+/** Who made this request, or else all who have asked and are not erased yet. */
+export function readRequesters(
   { db }: Scope,
-  userId: string,
-): Promise<Person> {
-  const { id, email, language } = profiles
-  return found(
-    await db
-      .select({ id, email, language })
-      .from(profiles)
-      .where(eq(id, userId)),
-  )
+  requestId?: string,
+): Promise<Array<Requester>> {
+  const { email, language } = profiles
+  return db
+    .select({ email, language, reference: deletionRequests.id })
+    .from(deletionRequests)
+    .innerJoin(profiles, eq(profiles.id, deletionRequests.user_id))
+    .where(requestId ? eq(deletionRequests.id, requestId) : undefined)
 }
 
 /** The unrequested `other` files of each person-client whose only login this is. */

@@ -270,8 +270,15 @@ describe('erasure', { timeout: 120_000 }, () => {
       password: PASSWORD,
     }
     await ok(login.post('/deletion-requests'))
-    await ok(owner.post('/deletion-requests', { close_office }))
-    await runAt(DAY_30)
+    const { id } = await ok(owner.post('/deletion-requests', { close_office }))
+    server.setNow('2027-01-28T09:00:00Z')
+    await ok(staff.post('/deletion-requests'))
+    const mail = await runAt(DAY_30)
+
+    expect(mail.map(({ to }) => to).sort()).toEqual(
+      [owner.email, staff.email, login.email].sort(),
+    )
+    expect(mail.find(({ to }) => to === owner.email).text).toContain(id)
 
     expect(await tablesHolding(officeId)).toEqual(['erasure_log'])
     expect(await filesOf(officeId)).toEqual([])

@@ -1,22 +1,13 @@
 import { eraseLogins } from '../accounts/account-service'
 import { audit } from '../audit/audit-log'
 import { eraseDocuments, removeFilesOf } from '../documents/erasure'
+import { deletionLetter } from './deletion-letter'
 import { dueRequestIds, markDone, officeName } from './deletion-store'
 import * as store from './erasure-store'
-import type { Phrase } from '@portal/contract/phrase'
 import type { Scope } from '#/db/scope'
 import type { Job } from '#/integrations/jobs/job'
 import type { Services } from '#/integrations/services'
 import type { RequestRow } from './deletion-store'
-
-const doneSubject: Phrase = {
-  en: 'Your account has been deleted',
-  tr: 'Hesabınız silindi',
-}
-const doneText = (office: string, reference: string): Phrase => ({
-  en: `As you asked, your login, profile, messages and notifications at ${office} have been deleted. Records that the law requires to be kept stay with the office, no longer linked to your login.\n\nReference: ${reference}`,
-  tr: `Talebiniz üzerine ${office} nezdindeki giriş hesabınız, profiliniz, yazışmalarınız ve bildirimleriniz silindi. Yasa gereği saklanması gereken kayıtlar, hesabınızla bağı kaldırılarak ofiste kalır.\n\nKayıt numarası: ${reference}`,
-})
 
 /** Queued with the erasure, so that no crash leaves its files behind. */
 export const removeErasedFiles: Job<Array<{ file_key: string }> | 'all'> = {
@@ -41,7 +32,7 @@ async function erasePerson(
   scope: Scope,
   services: Services,
   request: RequestRow,
-  { id, email, language }: store.Person,
+  id: string,
 ): Promise<void> {
   const erased = await eraseDocuments(
     scope,
@@ -52,16 +43,26 @@ async function erasePerson(
   await eraseLogins(scope, [id])
   await store.logErasure(scope, request, { logins: 1, documents: keys.length })
   await audit(scope, 'update', 'deletion_request', request, { status: 'done' })
-  if (!email) return
+}
+
+/** Closing the office also carries out the requests that still wait. */
+async function tellRequesters(
+  scope: Scope,
+  { mail }: Services,
+  { id, closes_office }: RequestRow,
+): Promise<void> {
   const office = await officeName(scope)
-  await services.mail.send(scope, [
-    {
-      to: email,
-      fromName: office,
-      subject: doneSubject[language],
-      text: doneText(office, request.id)[language],
-    },
-  ])
+  const requesters = await store.readRequesters(
+    scope,
+    closes_office ? undefined : id,
+  )
+  for (const { email, ...requester } of requesters) {
+    if (email)
+      await mail.sendLast(
+        scope,
+        deletionLetter(email, requester, office, closes_office),
+      )
+  }
 }
 
 async function carryOut(
@@ -71,14 +72,10 @@ async function carryOut(
 ): Promise<void> {
   const request = await markDone(scope, id)
   if (!request) return
-  if (request.closes_office) return closeOffice(scope, services, request)
-  if (!request.user_id) return
-  await erasePerson(
-    scope,
-    services,
-    request,
-    await store.readPerson(scope, request.user_id),
-  )
+  await tellRequesters(scope, services, request)
+  if (request.closes_office) await closeOffice(scope, services, request)
+  else if (request.user_id)
+    await erasePerson(scope, services, request, request.user_id)
 }
 
 /** Hourly, so that a server that was off at night still keeps the day. */

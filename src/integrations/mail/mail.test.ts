@@ -107,3 +107,13 @@ test('an unknown address holds up none of a large batch', async () => {
   expect(received).toHaveLength(52)
   expect(await waiting()).toEqual([])
 })
+
+test('a last mail is tried again while the mail server is down', async () => {
+  down = true
+  await login.inScope((scope) => server.services.mail.sendLast(scope, mail))
+  await server.jobs.runQueued()
+  down = false
+  await server.database.pool.query('update pgboss.job set start_after = now()')
+  await server.jobs.runQueued()
+  expect(received).toHaveLength(1)
+})

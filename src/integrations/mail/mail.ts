@@ -16,6 +16,8 @@ export interface Mailer {
   enabled: boolean
   /** Queued in the caller's transaction, so a rollback takes the mail back. */
   send: (scope: Scope, mails: Array<Mail>) => Promise<void>
+  /** The same, for a mail that must go even if the office is erased first. */
+  sendLast: (scope: Scope, mail: Mail) => Promise<void>
 }
 
 export type OutgoingMail = Omit<Mail, 'expiresAt'> & { id: string }
