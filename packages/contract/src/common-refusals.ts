@@ -26,6 +26,11 @@ export const bodyTooLarge = refusal(413, 'too_large', {
   tr: 'İstek çok büyük.',
 })
 
+export const tooHeavy = refusal(413, 'too_heavy', {
+  en: 'This takes more time or memory than the server allows. Try again with a smaller file or fewer rows.',
+  tr: 'Bu işlem için sunucunun süresi ya da belleği yetmedi. Daha küçük bir dosyayla ya da daha az satırla yeniden deneyin.',
+})
+
 export const wrongBodyType = refusal(415, 'unsupported_media_type', {
   en: 'This call does not take that content type.',
   tr: 'Bu işlem bu içerik türünü kabul etmiyor.',

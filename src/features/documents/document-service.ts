@@ -1,10 +1,9 @@
 import { forbidden } from '@portal/contract/common-refusals'
-import { clientNeeded, fileLost } from '@portal/contract/document-refusals'
+import { clientNeeded } from '@portal/contract/document-refusals'
 import { shelves } from '@portal/contract/documents'
 import { audit } from '#/features/audit/audit-log'
 import { requireClients } from '#/features/clients/client-access'
 import { requestForFile } from '#/features/requests/request-progress'
-import { FileMissingError } from '#/integrations/files/file-store'
 import {
   changeDocuments,
   latestByShelf,
@@ -90,8 +89,4 @@ export async function openDocument(
     audit(scope, 'download', 'document', row),
   ])
   return row
-}
-
-export function refuseLostFile(error: unknown): never {
-  throw error instanceof FileMissingError ? fileLost() : error
 }

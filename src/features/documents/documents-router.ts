@@ -9,12 +9,7 @@ import {
 import { withFile } from '#/integrations/http/multipart'
 import { sendFile } from '#/integrations/http/send-file'
 import { sizeArchive, streamArchive } from './archive-service'
-import {
-  listDocuments,
-  openDocument,
-  readShelves,
-  refuseLostFile,
-} from './document-service'
+import { listDocuments, openDocument, readShelves } from './document-service'
 import { readDocument } from './document-store'
 import { emptyTrash, removeFilesOf } from './erasure'
 import { pageInbox } from './inbox-store'
@@ -72,7 +67,7 @@ function fileRoutes({ serve, serveOpen }: Router, services: Services): void {
   serveOpen(api.getDocumentFile, async ({ inScope, params, reply }) => {
     const row = await inScope((scope) => openDocument(scope, params.id))
     return sendFile(reply, {
-      body: await files.read(row.file_key).catch(refuseLostFile),
+      body: await files.read(row.file_key),
       type: row.mime,
       name: row.file_name,
       size: row.size_bytes,
@@ -80,7 +75,7 @@ function fileRoutes({ serve, serveOpen }: Router, services: Services): void {
   })
   serveOpen(api.getDocumentThumbnail, async ({ inScope, params, reply }) => {
     const row = await inScope((scope) => readDocument(scope, params.id))
-    const body = await thumbnailOf(files, row).catch(refuseLostFile)
+    const body = await thumbnailOf(files, row)
     return sendFile(reply, { body, type: 'image/jpeg' })
   })
   serveOpen(archive.getArchive, async ({ inScope, query, language, reply }) => {

@@ -1,5 +1,5 @@
 import { noPreview } from '@portal/contract/document-refusals'
-import { FileMissingError, derivedKey } from '#/integrations/files/file-store'
+import { derivedKey, unlessFileMissing } from '#/integrations/files/file-store'
 import { previewOf } from '#/integrations/media/media'
 import { WorkerFailure } from '#/integrations/workers/workers'
 import { changeDocuments, findDocuments, lockByIds } from './document-store'
@@ -55,17 +55,13 @@ function savePreview(
   })
 }
 
-function unlessLost(error: unknown): undefined {
-  if (!(error instanceof FileMissingError)) throw error
-}
-
 export const previewDocuments: Job<{ ids: Array<string> }> = {
   name: 'preview-documents',
   async run({ inScope, services }, { ids }) {
     for (const row of await inScope((scope) => findDocuments(scope, ids))) {
       if (row.preview !== 'pending') continue
       // A file that was withdrawn meanwhile must not hold up the others.
-      const preview = await makePreview(services.files, row).catch(unlessLost)
+      const preview = await unlessFileMissing(makePreview(services.files, row))
       if (preview) await savePreview(inScope, row.id, preview)
     }
   },
@@ -79,7 +75,7 @@ export async function thumbnailOf(
   if (row.preview === 'locked' || row.preview === 'damaged') {
     throw noPreview(row.preview)
   }
-  const stored = await files.read(thumbnailKey(row.file_key)).catch(unlessLost)
+  const stored = await unlessFileMissing(files.read(thumbnailKey(row.file_key)))
   if (stored) return stored
   const preview = await makePreview(files, row)
   if (preview.state !== 'read') throw noPreview(preview.state)

@@ -52,6 +52,13 @@ async function storedFiles() {
 }
 
 describe('a dropped folder', () => {
+  it('says so when the store has lost one of its files', async () => {
+    const [{ id }] = await drop(owner, await slipOf(x))
+    for (const key of await storedFiles())
+      await server.services.files.remove(key)
+    expect((await owner.get(`/returns/import/${id}/file`)).status).toBe(410)
+  })
+
   it('reaches no client and changes no cell', async () => {
     const login = await office.addLogin(x)
     const [item] = await drop(owner, await slipOf(x))

@@ -3,12 +3,16 @@ import {
   bodyTooLarge,
   forbidden,
   serverFault,
+  tooHeavy,
   unavailable,
   unreadableRequest,
   wrongBodyType,
 } from '@portal/contract/common-refusals'
+import { fileLost } from '@portal/contract/document-refusals'
 import { Refusal } from '@portal/contract/refusal'
 import { databaseErrorOf } from '#/db/queries'
+import { FileMissingError } from '../files/file-store'
+import { WorkerFailure } from '../workers/workers'
 import { languageOf } from './language'
 import type { FastifyReply, FastifyRequest } from 'fastify'
 
@@ -30,6 +34,8 @@ interface Fault {
 
 function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error
+  if (error instanceof WorkerFailure) return tooHeavy()
+  if (error instanceof FileMissingError) return fileLost()
   const { code = '', message = '', statusCode = 500 } = error as Fault
   const state = databaseErrorOf(error)?.code ?? ''
   if (state === ROW_SECURITY_VIOLATION) return forbidden()
@@ -53,7 +59,7 @@ export function sendError(
   // Drizzle's wrapper quotes the query's values, which must not reach the log.
   const error = thrown instanceof DrizzleQueryError ? thrown.cause : thrown
   const refusal = toRefusal(error)
-  if (refusal.status >= 500) {
+  if (refusal.status >= 500 || error instanceof WorkerFailure) {
     request.log.error(
       { err: error, route: request.routeOptions.url },
       'A request failed.',

@@ -32,8 +32,14 @@ const heic = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic')
 
 test.each([
   ['a HEIC', (owner, client_id) => upload(owner, { client_id, bytes: heic })],
-  ['a scan', (owner) => owner.post('/assistant', formOf({}, ['a.pdf', '%PDF-1.7']))],
-  ['a paste', (owner) => owner.post('/assistant', { text: '100;20\n'.repeat(1000) })],
+  [
+    'a scan',
+    (owner) => owner.post('/assistant', formOf({}, ['a.pdf', '%PDF-1.7'])),
+  ],
+  [
+    'a paste',
+    (owner) => owner.post('/assistant', { text: '100;20\n'.repeat(1000) }),
+  ],
   ['an export', (owner) => owner.get('/clients/export')],
 ])('%s that exhausts its worker is refused, and logged', async (_, send) => {
   const { owner, addClient } = await createOffice(server)
