@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 import { cn } from '@/lib/theme/cn'
+import { isTextLarge } from '@/lib/theme/large-text'
 import { Icon } from '../ui/icon'
 import { Heading, Text } from '../ui/text'
 import type { ReactNode } from 'react'
@@ -31,17 +32,26 @@ export function LabelValue({
   value: ReactNode
 }): ReactNode {
   const isPlain = typeof value !== 'object' || value === null
+  const inLine = !isTextLarge()
   return (
-    <View className="flex-row items-start justify-between gap-4">
-      <Text tone="quiet" className="max-w-[50%]">
+    <View
+      className={cn(inLine && 'flex-row items-start justify-between gap-4')}
+    >
+      <Text tone="quiet" className={cn(inLine && 'max-w-[50%]')}>
         {label}
       </Text>
       {isPlain ? (
-        <Text selectable variant="strong" className="flex-1 text-right">
+        <Text
+          selectable
+          variant="strong"
+          className={cn(inLine && 'flex-1 text-right')}
+        >
           {value === 0 ? value : value || '—'}
         </Text>
       ) : (
-        <View className="flex-1 flex-row justify-end">{value}</View>
+        <View className={cn('flex-row', inLine && 'flex-1 justify-end')}>
+          {value}
+        </View>
       )}
     </View>
   )
@@ -68,9 +78,18 @@ export function Section({
   return (
     <View className={cn('gap-3', className)}>
       <View className="gap-0.5">
-        <View className="flex-row items-center gap-2">
+        <View
+          className={cn(
+            'flex-row items-center gap-2',
+            isTextLarge() && action ? 'flex-wrap' : null,
+          )}
+        >
           {icon && <Icon name={icon} size={18} />}
-          <Heading level={2} variant="section" className="flex-1">
+          <Heading
+            level={2}
+            variant="section"
+            className="max-w-[90%] shrink grow"
+          >
             {title}
           </Heading>
           {action ? (

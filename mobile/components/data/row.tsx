@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 import { cn } from '@/lib/theme/cn'
+import { isTextLarge } from '@/lib/theme/large-text'
 import { Icon, IconBox } from '../ui/icon'
 import { Text } from '../ui/text'
 import { CheckMark } from '../ui/toggles'
@@ -50,10 +51,18 @@ export function Row({
   testID,
 }: RowProps): ReactNode {
   const isCheckbox = checked !== undefined
+  // Large text gets the row's whole width.
+  const isStacked = isTextLarge()
+  const shownValue =
+    typeof value === 'string' || typeof value === 'number' ? (
+      <Text variant="strong">{value}</Text>
+    ) : value ? (
+      <View className={cn(isStacked && 'items-start')}>{value}</View>
+    ) : null
   const content = (
     <>
       {isCheckbox && <CheckMark value={checked} />}
-      {leading ?? (icon && <IconBox name={icon} tone={tone} />)}
+      {leading ?? (icon && !isStacked && <IconBox name={icon} tone={tone} />)}
       <View className="flex-1 gap-0.5">
         <Text variant="strong" numberOfLines={2}>
           {title}
@@ -63,15 +72,12 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && shownValue}
         {badges ? (
           <View className="flex-row flex-wrap gap-1.5 pt-1">{badges}</View>
         ) : null}
       </View>
-      {typeof value === 'string' || typeof value === 'number' ? (
-        <Text variant="strong">{value}</Text>
-      ) : value ? (
-        <View>{value}</View>
-      ) : null}
+      {!isStacked && shownValue}
       {onPress && !isCheckbox && !trailing && (
         <Icon name="chevron-forward" size={16} tone="quiet" />
       )}

@@ -1,6 +1,7 @@
 import { Children } from 'react'
 import { View } from 'react-native'
 import { cn } from '@/lib/theme/cn'
+import { isTextLarge } from '@/lib/theme/large-text'
 import { tintClass } from '@/lib/theme/tones'
 import { useIsWide } from '@/lib/theme/use-is-wide'
 import { CountDot } from '../ui/badge'
@@ -24,7 +25,9 @@ export function Grid({
   wideColumns = 3,
   children,
 }: GridProps): ReactNode {
-  const width = `${100 / (useIsWide() ? wideColumns : columns)}%` as const
+  const usual = useIsWide() ? wideColumns : columns
+  const count = isTextLarge() ? Math.ceil(usual / 2) : usual
+  const width = `${100 / count}%` as const
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {Children.map(
@@ -105,6 +108,7 @@ export function ShortcutGrid({
           className={cn(
             'items-center gap-1.5 rounded-control py-1 web:hover:bg-canvas',
             isWide ? 'w-28' : 'w-1/4',
+            isTextLarge() && (isWide ? 'w-48' : 'w-1/2'),
           )}
         >
           <View>

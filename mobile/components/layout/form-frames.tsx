@@ -28,7 +28,7 @@ export function FormFooter({
   return (
     <>
       {error ? <Notice tone="bad" message={error} /> : null}
-      <View className="flex-row justify-end gap-3">
+      <View className="flex-row flex-wrap justify-end gap-x-3 gap-y-2">
         {secondary && (
           <Button variant="secondary" className="shrink" {...secondary} />
         )}

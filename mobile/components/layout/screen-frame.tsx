@@ -1,12 +1,14 @@
 import { useFocusEffect } from 'expo-router'
 import { use, useCallback } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { page } from '@/lib/device/page'
 import { cn } from '@/lib/theme/cn'
 import { useIsWide } from '@/lib/theme/use-is-wide'
 import { usePullToRefresh } from '../data/use-pull-to-refresh'
 import { AddButton } from '../ui/add-button'
+import { Scroller } from '../ui/scroller'
+import { useIsShort } from '../ui/use-is-short'
 import { BesideListContext, ChromeContext } from './chrome'
 import { OfflineBanner } from './offline-banner'
 import type { ReactNode } from 'react'
@@ -35,6 +37,8 @@ export interface ScreenProps {
 
 interface FrameProps extends ScreenProps {
   header: ReactNode
+  /** Under the header, for as long as it leaves a list some room. */
+  subheader?: ReactNode
   /** The header's ground, which runs under the status bar. */
   headerClassName?: string
   /** Takes the bottom safe area over. */
@@ -47,6 +51,7 @@ interface FrameProps extends ScreenProps {
 export function ScreenFrame({
   title,
   header,
+  subheader,
   headerClassName,
   add,
   footer,
@@ -62,32 +67,42 @@ export function ScreenFrame({
   const { status } = use(ChromeContext)
   const refreshControl = usePullToRefresh()
   const column = cn('w-full self-center', widths[width], isWide && 'px-2')
+  const [isShort, measure] = useIsShort()
+  const headerScrolls = isShort && scroll
   useFocusEffect(useCallback(() => page.setTitle(title), [title]))
 
+  const top = (
+    <View className={headerClassName}>
+      {!isBesideList && <OfflineBanner />}
+      <View className={column}>
+        {header}
+        {(scroll || !isShort) && subheader}
+      </View>
+    </View>
+  )
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View
-        className="flex-1 bg-paper"
-        style={{
-          paddingBottom: bar ? 0 : insets.bottom,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-        }}
-      >
-        <View role={isBesideList ? undefined : 'main'} className="flex-1">
-          <View className={headerClassName} style={{ paddingTop: insets.top }}>
-            {!isBesideList && <OfflineBanner />}
-            <View className={column}>{header}</View>
-          </View>
+    <View
+      className="flex-1 bg-paper"
+      style={{
+        paddingBottom: bar ? 0 : insets.bottom,
+        paddingLeft: isWide ? 0 : insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      {/* It pads by as much as the keyboard overlaps it, so what follows goes under the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View
+          role={isBesideList ? undefined : 'main'}
+          className="flex-1"
+          onLayout={measure}
+        >
+          <View className={headerClassName} style={{ height: insets.top }} />
+          {!headerScrolls && top}
           <View className="flex-1">
             {scroll ? (
-              <ScrollView
-                key={scrollKey}
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                refreshControl={refreshControl}
-                className="web:outline-none"
-              >
+              <Scroller key={scrollKey} refreshControl={refreshControl}>
+                {headerScrolls && top}
                 <View className={column}>
                   <View
                     className={cn('gap-6 px-4 pt-2', add ? 'pb-24' : 'pb-6')}
@@ -95,7 +110,7 @@ export function ScreenFrame({
                     {children}
                   </View>
                 </View>
-              </ScrollView>
+              </Scroller>
             ) : (
               <View className={cn('flex-1', column)}>{children}</View>
             )}
@@ -109,9 +124,9 @@ export function ScreenFrame({
             </View>
           ) : null}
         </View>
-        {!isWide && !footer && status}
-        {bar}
-      </View>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+      {!isWide && !footer && status}
+      {bar}
+    </View>
   )
 }

@@ -3,6 +3,7 @@ import { use, useState } from 'react'
 import { View } from 'react-native'
 import { useCommonText } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
+import { isTextLarge } from '@/lib/theme/large-text'
 import { useIsWide } from '@/lib/theme/use-is-wide'
 import { AddButton } from '../ui/add-button'
 import { IconButton } from '../ui/button'
@@ -44,6 +45,8 @@ export function ScreenHeader({
         'flex-row items-center gap-1 py-2',
         isWide ? 'min-h-[72px] pr-4' : 'min-h-16 pr-2',
         onBack ? 'pl-1' : 'pl-4',
+        // The actions go under a title that they would crush.
+        isTextLarge() && 'flex-wrap justify-end',
       )}
     >
       {onBack && (
@@ -54,7 +57,7 @@ export function ScreenHeader({
           onPress={onBack}
         />
       )}
-      <View className="flex-1">
+      <View className={cn('flex-1', isTextLarge() && 'min-w-[60%]')}>
         {heading ?? (
           <>
             <Heading

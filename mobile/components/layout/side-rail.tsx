@@ -1,13 +1,17 @@
 import { usePathname } from 'expo-router'
 import { use } from 'react'
 import { ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { cn } from '@/lib/theme/cn'
+import { textScale } from '@/lib/theme/text-scale'
 import { useKitText } from '../kit-text'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
 import { Touchable } from '../ui/touchable'
 import { ChromeContext, destinationOf, iconOf, openDestination } from './chrome'
 import type { ReactNode } from 'react'
+
+const WIDTH = { usual: 240, most: 340 }
 
 export function SideRail({
   title,
@@ -19,11 +23,18 @@ export function SideRail({
   const t = useKitText()
   const { rail, actions, status } = use(ChromeContext)
   const open = destinationOf(rail.flat(), usePathname())
+  const insets = useSafeAreaInsets()
   return (
     <View
       role="navigation"
       aria-label={t('navigation')}
-      className="w-60 border-r border-line bg-canvas"
+      className="border-r border-line bg-canvas"
+      style={{
+        width: Math.min(WIDTH.usual * textScale(), WIDTH.most) + insets.left,
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+      }}
     >
       <View className="min-h-[72px] flex-row items-center gap-1 py-3 pl-5 pr-2">
         <View className="flex-1">

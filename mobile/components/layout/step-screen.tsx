@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { useUnsavedChanges } from '@/lib/form/unsaved-changes'
 import { useCommonText } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
+import { isTextLarge } from '@/lib/theme/large-text'
 import { useKitText } from '../kit-text'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
@@ -52,9 +53,8 @@ function StepMarks({ steps, step }: Steps): ReactNode {
                 <Icon name="checkmark" size={16} tone="inverse" />
               ) : (
                 <Text
-                  variant="label"
+                  variant="tight"
                   tone={index === step ? 'brand' : 'inverse'}
-                  maxFontSizeMultiplier={1.3}
                 >
                   {index + 1}
                 </Text>
@@ -63,7 +63,9 @@ function StepMarks({ steps, step }: Steps): ReactNode {
             {rule(index === steps.length - 1)}
           </View>
           <Text
-            variant={index === step ? 'label' : 'small'}
+            variant={
+              isTextLarge() ? 'tight' : index === step ? 'label' : 'small'
+            }
             tone="inverse"
             className="text-center"
           >
@@ -114,9 +116,9 @@ export function StepScreen({
         <>
           {isFocused && <StatusBar style="light" />}
           <ScreenHeader {...screen} inverse onBack={goBack} />
-          <StepMarks steps={steps} step={step} />
         </>
       }
+      subheader={<StepMarks steps={steps} step={step} />}
       footer={
         <>
           {summary}

@@ -34,13 +34,7 @@ export function TabBar(): ReactNode {
             className="min-h-14 flex-1 items-center justify-center gap-0.5"
           >
             <Icon name={iconOf(tab, isOpen)} size={22} tone={tone} />
-            <Text
-              variant="caption"
-              tone={tone}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              className="font-strong"
-            >
+            <Text variant="tight" tone={tone} numberOfLines={1}>
               {tab.label}
             </Text>
           </Touchable>

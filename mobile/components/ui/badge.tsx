@@ -53,12 +53,7 @@ export function CountDot({
         className,
       )}
     >
-      <Text
-        variant="caption"
-        tone="inverse"
-        className="font-strong"
-        maxFontSizeMultiplier={1.2}
-      >
+      <Text variant="tight" tone="inverse">
         {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </Text>
     </View>

@@ -3,7 +3,6 @@ import {
   Modal,
   Platform,
   Pressable,
-  ScrollView,
   View,
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -12,8 +11,10 @@ import { createStore } from '@/lib/store'
 import { cn } from '@/lib/theme/cn'
 import { useIsWide } from '@/lib/theme/use-is-wide'
 import { IconButton } from './button'
+import { Scroller } from './scroller'
 import { Heading, Text } from './text'
 import { useIsCovered } from './use-is-covered'
+import { useIsShort } from './use-is-short'
 import type { ReactNode } from 'react'
 
 const dialogs = createStore<ReadonlyArray<string>>([])
@@ -44,18 +45,48 @@ export function DialogFrame({
   const isWide = useIsWide()
   const isCovered = useIsCovered(dialogs)
   const insets = useSafeAreaInsets()
+  const [isShort, measure] = useIsShort()
+  const headerScrolls = isShort && scroll
+  const header = (
+    <View className="flex-row items-start gap-2 py-2 pl-4 pr-2">
+      <View className="min-h-11 flex-1 justify-center">
+        <Heading level={2} variant="sheet">
+          {title}
+        </Heading>
+        {subtitle ? <Text tone="quiet">{subtitle}</Text> : null}
+      </View>
+      <IconButton
+        icon="close"
+        tone="quiet"
+        label={t('close')}
+        onPress={onClose}
+      />
+    </View>
+  )
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       aria-hidden={Platform.OS === 'web' && isCovered}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The room kept for the home bar goes under the keyboard.
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1 }}
+      >
         <View
+          onLayout={measure}
+          style={{
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          }}
           className={cn(
             'flex-1 items-center bg-scrim',
             isWide ? 'justify-center' : 'justify-end',
@@ -70,38 +101,22 @@ export function DialogFrame({
           <View
             style={{ paddingBottom: isWide ? 8 : insets.bottom }}
             className={cn(
-              'max-h-[88%] w-full overflow-hidden bg-paper',
+              'w-full overflow-hidden bg-paper',
               isWide ? 'rounded-sheet px-2 pt-2' : 'rounded-t-sheet',
               size === 'large' ? 'max-w-[760px]' : 'max-w-[520px]',
-              !scroll && 'h-[88%]',
+              isShort ? 'max-h-full' : 'max-h-[92%]',
+              !scroll && 'h-full',
             )}
           >
-            {!isWide && (
+            {!isWide && !isShort && (
               <View className="mt-2 h-1 w-10 self-center rounded-full bg-line-strong" />
             )}
-            <View className="flex-row items-start gap-2 py-2 pl-4 pr-2">
-              <View className="min-h-11 flex-1 justify-center">
-                <Heading level={2} variant="sheet">
-                  {title}
-                </Heading>
-                {subtitle ? <Text tone="quiet">{subtitle}</Text> : null}
-              </View>
-              <IconButton
-                icon="close"
-                tone="quiet"
-                label={t('close')}
-                onPress={onClose}
-              />
-            </View>
+            {!headerScrolls && header}
             {scroll ? (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                className="shrink grow-0 web:outline-none"
-                contentContainerClassName="gap-4 px-4 pb-4 pt-1"
-              >
-                {children}
-              </ScrollView>
+              <Scroller className="shrink grow-0">
+                {headerScrolls && header}
+                <View className="gap-4 px-4 pb-4 pt-1">{children}</View>
+              </Scroller>
             ) : (
               <View className="flex-1">{children}</View>
             )}

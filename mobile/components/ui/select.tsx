@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker'
 import { useState } from 'react'
 import { Platform, View } from 'react-native'
 import { useCommonText } from '@/lib/i18n'
-import { colors, fonts, typeScale } from '@/lib/theme/tokens'
+import { REM, colors, fonts, typeScale } from '@/lib/theme/tokens'
 import { Button } from './button'
 import { Field, PickerField, boxClass } from './field'
 import { Icon } from './icon'
@@ -32,6 +32,7 @@ const inlineStyle = {
   ...Platform.select({
     web: {
       appearance: 'none',
+      fontSize: `${typeScale.input[0] / REM}rem` as unknown as number,
       marginHorizontal: 0,
       paddingLeft: 12,
       paddingRight: 36,

@@ -1,5 +1,7 @@
 import { Text as NativeText } from 'react-native'
 import { cn } from '@/lib/theme/cn'
+import { textScale } from '@/lib/theme/text-scale'
+import { typeScale } from '@/lib/theme/tokens'
 import { inkClass } from '@/lib/theme/tones'
 import type { ReactNode } from 'react'
 import type { TextProps as NativeTextProps } from 'react-native'
@@ -15,7 +17,11 @@ const variants = {
   label: 'font-strong text-label',
   small: 'font-sans text-label',
   caption: 'font-sans text-caption',
+  tight: 'font-strong text-tight',
 }
+
+const sizes: Partial<Record<string, readonly [number, number, number?]>> =
+  typeScale
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants
@@ -26,11 +32,17 @@ export function Text({
   variant = 'body',
   tone = 'ink',
   className,
+  numberOfLines,
   ...props
 }: TextProps): ReactNode {
+  const mostGrowth = sizes[variant]?.[2]
+  const growth = Math.max(1, Math.min(textScale(), mostGrowth ?? Infinity))
   return (
     <NativeText
       className={cn(variants[variant], inkClass[tone], className)}
+      maxFontSizeMultiplier={mostGrowth}
+      // Larger text gets more lines, so that as much of it shows.
+      numberOfLines={numberOfLines && Math.round(numberOfLines * growth)}
       {...props}
     />
   )

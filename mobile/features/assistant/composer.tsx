@@ -2,6 +2,7 @@ import { Platform, View } from 'react-native'
 import { useIsWide } from '@/components/layout'
 import { IconButton, TextField } from '@/components/ui'
 import { useCommonText } from '@/lib/i18n'
+import { textScale } from '@/lib/theme/text-scale'
 import { typeScale } from '@/lib/theme/tokens'
 import { useAssistantText } from './assistant-text'
 import type { ReactNode } from 'react'
@@ -9,6 +10,7 @@ import type { TextInputKeyPressEvent } from 'react-native'
 
 const MAX_ROWS = 5
 const PADDING = 24
+/** With large text it holds fewer rows, so that the thread keeps its room. */
 const MAX_HEIGHT = MAX_ROWS * typeScale.input[1] + PADDING
 /** A browser's text area does not grow by itself, so its wrapping is estimated. */
 const ROW_LENGTH = { phone: 26, desk: 64 }
@@ -33,11 +35,12 @@ export function Composer({
   const common = useCommonText()
   const atDesk = useIsWide() && Platform.OS === 'web'
   const canSend = text.trim() !== '' && !busy
-  const rowLength = ROW_LENGTH[atDesk ? 'desk' : 'phone']
+  const rowLength = ROW_LENGTH[atDesk ? 'desk' : 'phone'] / textScale()
   const rows = text
     .split('\n', MAX_ROWS)
     .reduce((sum, line) => sum + (Math.ceil(line.length / rowLength) || 1), 0)
-  const height = Math.min(rows * typeScale.input[1] + PADDING, MAX_HEIGHT)
+  const rowHeight = typeScale.input[1] * textScale()
+  const height = Math.min(rows * rowHeight + PADDING, MAX_HEIGHT)
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
     const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent

@@ -1,8 +1,9 @@
 import { router } from 'expo-router'
 import { useEffect } from 'react'
-import { Image, KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { Image, KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button, Heading, Notice, Text } from '@/components/ui'
+import { Scroller } from '@/components/ui/scroller'
 import { page } from '@/lib/device/page'
 import { setLanguage, useLanguage } from '@/lib/i18n'
 import { useIsWide } from '@/lib/theme/use-is-wide'
@@ -30,16 +31,22 @@ export function AuthFrame({
   useEffect(() => page.setTitle(title), [title])
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={{ flex: 1 }}
+    >
       <View
         role="main"
         className={cn('flex-1', isWide ? 'bg-canvas' : 'bg-paper')}
-        style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+        style={{
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        }}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow px-4 pb-6 pt-2"
-        >
+        <Scroller contentContainerClassName="grow px-4 pb-6 pt-2">
           <Button
             variant="ghost"
             size="small"
@@ -71,7 +78,7 @@ export function AuthFrame({
             </View>
             {children}
           </View>
-        </ScrollView>
+        </Scroller>
       </View>
     </KeyboardAvoidingView>
   )

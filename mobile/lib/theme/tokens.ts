@@ -39,17 +39,21 @@ export const fonts = {
   strong: 'IBMPlexSans_600SemiBold',
 } as const
 
-/** Size and line height. */
+/** A browser's usual font size. */
+export const REM = 16
+
+/** Size, line height and, for text that is large already or has no room, how many times the user's setting may enlarge it. */
 export const typeScale = {
-  title: [24, 32],
-  heading: [20, 26],
-  sheet: [19, 26],
+  title: [24, 32, 1.4],
+  heading: [20, 26, 1.5],
+  sheet: [19, 26, 1.6],
   // Safari on a phone zooms the page when a smaller field takes the focus.
   input: [16, 22],
   section: [15, 22],
   body: [14, 20],
   label: [12, 16],
   caption: [11, 15],
+  tight: [11, 15, 1.15],
 } as const
 
 export const radii = { control: 12, tile: 14, sheet: 28 } as const
