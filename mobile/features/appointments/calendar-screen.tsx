@@ -11,7 +11,7 @@ import { QueryState, Section } from '@/components/data'
 import { StackScreen, useIsWide } from '@/components/layout'
 import { PeriodStepper } from '@/components/ui'
 import { usePagedRead } from '@/lib/api'
-import { today, useFormat } from '@/lib/i18n'
+import { thisMonth, today, useFormat } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
 import { AppointmentList } from './appointment-list'
 import { useAppointmentsText } from './appointments-text'
@@ -81,9 +81,7 @@ export function CalendarScreen(): ReactNode {
             label={t('calendar')}
             value={periodOf(day)}
             onChange={(month) =>
-              setDay(
-                month === periodOf(today()) ? today() : dayInPeriod(month, 1),
-              )
+              setDay(month === thisMonth() ? today() : dayInPeriod(month, 1))
             }
           />
           <MonthGrid

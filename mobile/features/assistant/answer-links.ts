@@ -1,19 +1,11 @@
+import { withQuery } from '@/lib/address'
 import type { AnswerLink } from '@portal/contract/assistant'
-
-function withQuery(
-  path: string,
-  query: Record<string, string | undefined>,
-): string {
-  const pairs = Object.entries(query).flatMap(([name, value]) =>
-    value ? `${name}=${value}` : [],
-  )
-  return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path
-}
+import type { Side } from '@/lib/address'
 
 /** The address of the screen that an answer points to, on the reader's side of the app. */
 export function addressOf(
   { opens, id, client_id }: AnswerLink,
-  home: '/office' | '/client',
+  home: Side,
 ): string {
   const isClient = home === '/client'
   switch (opens) {

@@ -3,12 +3,15 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { listAuditEvents } from '@portal/contract/audit'
 import { auditActions } from '@portal/contract/enums'
-import { listStaff } from '@portal/contract/staff'
 import { PagedList } from '@/components/data/paged-list'
 import { StackScreen } from '@/components/layout'
 import { Chips, Select } from '@/components/ui'
 import { ClientField } from '@/features/clients/client-field'
-import { usePagedRead, useRead } from '@/lib/api'
+import {
+  personOption,
+  useColleagues,
+} from '@/features/colleagues/use-colleagues'
+import { usePagedRead } from '@/lib/api'
 import { useCommonText } from '@/lib/i18n'
 import { useAuditText } from './audit-text'
 import { EventRow } from './event-row'
@@ -25,12 +28,9 @@ export function AuditScreen(): ReactNode {
   const events = usePagedRead(listAuditEvents, {
     query: { client_id, actor_id, action },
   })
-  const staff = useRead(listStaff, { query: { limit: 500 } }).data?.items ?? []
+  const staff = useColleagues().data ?? []
 
-  const people = staff.map(({ id, display_name }) => ({
-    value: id,
-    label: display_name,
-  }))
+  const people = staff.map(personOption)
   // A client's login is chosen from one of its rows.
   if (actor_id && !staff.some(({ id }) => id === actor_id)) {
     const own = events.items.find((event) => event.actor_id === actor_id)

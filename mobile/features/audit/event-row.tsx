@@ -1,7 +1,7 @@
 import { taxTypeNames } from '@portal/contract/returns'
 import { Row } from '@/components/data'
 import { Badge, IconButton } from '@/components/ui'
-import { useCommonText, useFormat, useLanguage } from '@/lib/i18n'
+import { dotted, useCommonText, useFormat, useLanguage } from '@/lib/i18n'
 import { useAuditText } from './audit-text'
 import { factsOf } from './event-facts'
 import type { ReactNode } from 'react'
@@ -18,9 +18,6 @@ const looks: Record<AuditAction, [IconName, Tone]> = {
   delete: ['trash-outline', 'bad'],
 }
 
-const line = (...parts: Array<string | null | undefined>): string =>
-  parts.filter(Boolean).join(' · ')
-
 export function EventRow({
   event,
   onPerson,
@@ -36,8 +33,8 @@ export function EventRow({
   const { type, category, period, file_name, outcome } = factsOf(event)
   const [icon, tone] = looks[event.action]
   const name = event.actor_name
-  const who = line(format.relativeInstant(event.at), name ?? t('nobody'))
-  const what = line(
+  const who = dotted(format.relativeInstant(event.at), name ?? t('nobody'))
+  const what = dotted(
     event.subject_name ?? file_name,
     type && taxTypeNames[type][language],
     category && common(`category.${category}`),

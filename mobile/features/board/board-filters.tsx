@@ -1,11 +1,12 @@
 import { View } from 'react-native'
-import { listStaff } from '@portal/contract/staff'
 import { collectionStates, missingStates } from '@portal/domain/collection'
 import { useIsWide } from '@/components/layout'
 import { Chips, PeriodStepper, SearchField, Select } from '@/components/ui'
-import { useRead } from '@/lib/api'
+import {
+  personOption,
+  useActiveStaff,
+} from '@/features/colleagues/use-colleagues'
 import { useCommonText } from '@/lib/i18n'
-import { useProfile } from '@/lib/session'
 import { cn } from '@/lib/theme/cn'
 import { stateLooks } from '../requests/request-looks'
 import { useRequestsText } from '../requests/requests-text'
@@ -16,11 +17,8 @@ import type { Board } from './use-board'
 
 function StaffSelect({ board }: { board: Board }): ReactNode {
   const t = useBoardText()
-  const enabled = useProfile().role === 'owner'
-  const staff = useRead(listStaff, {}, { enabled }).data?.items.filter(
-    ({ role, active }) => role === 'staff' && active,
-  )
-  if (!staff?.length) return null
+  const staff = useActiveStaff()
+  if (staff.length === 0) return null
   return (
     <Select<string | null>
       hideLabel
@@ -28,10 +26,7 @@ function StaffSelect({ board }: { board: Board }): ReactNode {
       label={t('staff')}
       options={[
         { value: null, label: t('allStaff') },
-        ...staff.map(({ id, display_name }) => ({
-          value: id,
-          label: display_name,
-        })),
+        ...staff.map(personOption),
       ]}
       value={board.staff_id ?? null}
       onChange={(id) => board.narrow({ staff_id: id ?? undefined })}

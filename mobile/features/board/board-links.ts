@@ -1,4 +1,5 @@
 import { categories } from '@portal/contract/enums'
+import { withQuery } from '@/lib/address'
 import type { BoardCell, BoardRow, BoardTotals } from '@portal/contract/board'
 import type { Category } from '@portal/contract/enums'
 
@@ -19,9 +20,9 @@ export function cellAddress(
   { category, file_count, request_id }: BoardCell,
   period: string,
 ): string {
-  const query = `client_id=${client_id}&period=${period}&category=${category}`
-  if (file_count > 0) return `/office/documents/search?${query}`
+  const query = { client_id, period, category }
+  if (file_count > 0) return withQuery('/office/documents/search', query)
   return request_id
     ? `/office/requests/${request_id}`
-    : `/office/requests/new?${query}`
+    : withQuery('/office/requests/new', query)
 }

@@ -2,9 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { boardFilters, getBoard, getBoardTotals } from '@portal/contract/board'
 import { period as periodField } from '@portal/contract/fields'
-import { periodOf, shiftPeriod } from '@portal/domain/days'
 import { usePagedRead, useRead } from '@/lib/api'
-import { today } from '@/lib/i18n'
+import { lastMonth } from '@/lib/i18n'
 import { useDebounced } from '@/lib/use-debounced'
 import type { BoardQuery, BoardRow, BoardTotals } from '@portal/contract/board'
 import type { PagedRead } from '@/lib/api'
@@ -23,9 +22,7 @@ export interface Board extends Narrowing {
 
 export function useBoard(): Board {
   const params = useLocalSearchParams<{ period?: string; state?: string }>()
-  const period =
-    periodField.safeParse(params.period).data ??
-    shiftPeriod(periodOf(today()), -1)
+  const period = periodField.safeParse(params.period).data ?? lastMonth()
   const state = boardFilters.find((each) => each === params.state)
   const [narrowing, setNarrowing] = useState<Narrowing>({ search: '' })
   const { search, ...chosen } = narrowing

@@ -1,10 +1,9 @@
 import { useState } from 'react'
-import { getClient } from '@portal/contract/clients'
 import { PickerField } from '@/components/ui'
-import { useRead } from '@/lib/api'
 import { errorMessage, useCommonText } from '@/lib/i18n'
 import { ClientSheet } from './client-sheet'
 import { useClientsText } from './clients-text'
+import { useClient } from './use-client'
 import type { ReactNode } from 'react'
 import type { ClientSummary } from '@portal/contract/clients'
 import type { FieldLabels } from '@/components/ui/field'
@@ -28,11 +27,7 @@ export function ClientField({
   const [open, setOpen] = useState(false)
   const [picked, setPicked] = useState<ClientSummary>()
   const known = picked?.id === value ? picked : undefined
-  const given = useRead(
-    getClient,
-    { params: { id: value ?? '' } },
-    { enabled: Boolean(value) && !known },
-  )
+  const given = useClient(known ? null : value)
   const name = (known ?? given.data)?.name
   const failure = !name && given.error ? errorMessage(given.error) : undefined
 

@@ -1,5 +1,5 @@
 import { Row } from '@/components/data'
-import { useCommonText } from '@/lib/i18n'
+import { dotted, useCommonText } from '@/lib/i18n'
 import { useClientsText } from './clients-text'
 import type { ReactNode } from 'react'
 import type { ClientSummary } from '@portal/contract/clients'
@@ -21,11 +21,5 @@ export function ClientRow({
     client.tax_office,
     common(`bookType.${client.book_type}`),
   ]
-  return (
-    <Row
-      title={client.name}
-      subtitle={facts.filter(Boolean).join(' · ')}
-      {...row}
-    />
-  )
+  return <Row title={client.name} subtitle={dotted(...facts)} {...row} />
 }

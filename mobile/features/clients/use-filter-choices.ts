@@ -1,8 +1,9 @@
 import { bookTypes, clientKinds } from '@portal/contract/enums'
-import { listStaff } from '@portal/contract/staff'
-import { useRead } from '@/lib/api'
+import {
+  personOption,
+  useActiveStaff,
+} from '@/features/colleagues/use-colleagues'
 import { useCommonText } from '@/lib/i18n'
-import { useProfile } from '@/lib/session'
 import { useClientsText } from './clients-text'
 import type { Option } from '@/components/ui'
 import type { ClientFilters } from './use-client-search'
@@ -21,14 +22,7 @@ export function useFilterChoices(withArchive: boolean): {
 } {
   const t = useClientsText()
   const common = useCommonText()
-  const isOwner = useProfile().role === 'owner'
-  const { data } = useRead(
-    listStaff,
-    { query: { limit: 500 } },
-    { enabled: isOwner },
-  )
-  const staff =
-    data?.items.filter(({ role, active }) => role === 'staff' && active) ?? []
+  const staff = useActiveStaff()
   const all = { value: undefined, label: common('all') }
 
   const others: Array<FilterChoice> = [
@@ -53,17 +47,14 @@ export function useFilterChoices(withArchive: boolean): {
       ],
     },
   ]
-  if (isOwner && staff.length > 0) {
+  if (staff.length > 0) {
     others.push({
       name: 'staff_id',
       label: t('staff'),
       options: [
         all,
         { value: 'none', label: t('unassigned') },
-        ...staff.map(({ id, display_name }) => ({
-          value: id,
-          label: display_name,
-        })),
+        ...staff.map(personOption),
       ],
     })
   }

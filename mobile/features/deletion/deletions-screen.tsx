@@ -5,7 +5,7 @@ import { PagedList } from '@/components/data/paged-list'
 import { StackScreen } from '@/components/layout'
 import { Badge } from '@/components/ui'
 import { usePagedRead } from '@/lib/api'
-import { useCommonText, useFormat } from '@/lib/i18n'
+import { stacked, useCommonText, useFormat } from '@/lib/i18n'
 import { useDeletionText } from './deletion-text'
 import type { ReactNode } from 'react'
 import type { DeletionRequest } from '@portal/contract/deletion'
@@ -21,15 +21,13 @@ function DeletionRow({ request }: { request: DeletionRequest }): ReactNode {
       title={
         closes_office ? t('list.office') : (display_name ?? t('list.erased'))
       }
-      subtitle={[
+      subtitle={stacked(
         request.email,
         t('list.asked', {
           role: common(`role.${request.role}`),
           date: format.day(dayAt(request.created_at)),
         }),
-      ]
-        .filter(Boolean)
-        .join('\n')}
+      )}
       badges={
         <Badge
           tone={done_at ? 'good' : 'waiting'}

@@ -17,9 +17,14 @@ import {
 import { useRead } from '@/lib/api'
 import { useDownload } from '@/lib/api/use-download'
 import { toast } from '@/lib/feedback'
-import { today, useCommonText, useFormat, useLanguage } from '@/lib/i18n'
+import {
+  dotted,
+  today,
+  useCommonText,
+  useFormat,
+  useLanguage,
+} from '@/lib/i18n'
 import { useRefresh } from '@/lib/session'
-import { dotted } from './document-words'
 import { useDocumentsText } from './documents-text'
 import type { ReactNode } from 'react'
 import type { DocumentFilter } from '@portal/contract/documents'

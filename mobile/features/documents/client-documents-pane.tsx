@@ -6,6 +6,7 @@ import { Button } from '@/components/ui'
 import { useRead } from '@/lib/api'
 import { useCommonText } from '@/lib/i18n'
 import { useHome } from '@/lib/session'
+import { categoryIcons } from './category-icons'
 import { searchHref, shelfFilter } from './document-links'
 import { DocumentRow } from './document-row'
 import { useDocumentWords } from './document-words'
@@ -16,11 +17,7 @@ import type { ClientShelves, Shelf } from '@portal/contract/documents'
 import type { IconName } from '@/components/ui'
 
 const icons: Record<Shelf, IconName> = {
-  receipt: 'receipt-outline',
-  invoice: 'document-text-outline',
-  bank_slip: 'card-outline',
-  certificate: 'ribbon-outline',
-  other: 'folder-outline',
+  ...categoryIcons,
   return: 'checkmark-done-outline',
 }
 

@@ -1,21 +1,14 @@
 import { documentFilter } from '@portal/contract/documents'
+import { withQuery } from '@/lib/address'
 import type {
   ClientDocument,
   DocumentFilter,
   Shelf,
 } from '@portal/contract/documents'
-
-type Side = '/office' | '/client'
-
-function queryOf(values: Record<string, string | boolean | undefined>): string {
-  return Object.entries(values)
-    .filter(([, value]) => value !== undefined && value !== '')
-    .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
-    .join('&')
-}
+import type { Side } from '@/lib/address'
 
 export function searchHref(side: Side, filter: DocumentFilter): string {
-  return `${side}/documents/search?${queryOf(filter)}`
+  return withQuery(`${side}/documents/search`, filter)
 }
 
 /** With the filter of the list that it was opened from, for next and previous. */
@@ -24,7 +17,7 @@ export function viewerHref(
   id: string,
   filter: DocumentFilter,
 ): string {
-  return `${side}/documents/${id}?${queryOf({ ...filter, listed: true })}`
+  return withQuery(`${side}/documents/${id}`, { ...filter, listed: true })
 }
 
 /** The filter that an address holds. A part that makes no sense is left out. */

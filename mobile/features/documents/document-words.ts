@@ -1,4 +1,4 @@
-import { useCommonText, useFormat } from '@/lib/i18n'
+import { dotted, useCommonText, useFormat } from '@/lib/i18n'
 import { useHome } from '@/lib/session'
 import { useDocumentsText } from './documents-text'
 import type { ClientDocument, Shelf } from '@portal/contract/documents'
@@ -15,12 +15,6 @@ interface DocumentWords {
   filing: (document: ClientDocument) => string
   /** What is worth a badge. */
   marks: (document: ClientDocument) => Array<Mark>
-}
-
-export function dotted(
-  ...parts: Array<string | false | null | undefined>
-): string {
-  return parts.filter(Boolean).join(' · ')
 }
 
 export function useDocumentWords(): DocumentWords {

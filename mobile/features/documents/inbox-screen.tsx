@@ -2,7 +2,6 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { listInbox } from '@portal/contract/document-review'
-import { periodOf, shiftPeriod } from '@portal/domain/days'
 import { EmptyState, Row, Section, ShortcutGrid } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'
 import {
@@ -13,9 +12,8 @@ import {
 } from '@/components/layout'
 import { Badge, Button, IconButton } from '@/components/ui'
 import { usePagedRead } from '@/lib/api'
-import { today, useFormat } from '@/lib/i18n'
+import { dotted, lastMonth, useFormat } from '@/lib/i18n'
 import { ArchiveSheet } from './archive-sheet'
-import { dotted } from './document-words'
 import { useDocumentsText } from './documents-text'
 import { Thumbnail } from './thumbnail'
 import { WaitingFiles } from './waiting-files-screen'
@@ -160,7 +158,7 @@ export function InboxScreen(): ReactNode {
         {exporting && (
           <ArchiveSheet
             filter={{
-              period: shiftPeriod(periodOf(today()), -1),
+              period: lastMonth(),
               of_returns: false,
             }}
             onClose={() => setExporting(false)}

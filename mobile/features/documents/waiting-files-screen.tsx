@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import { View, useWindowDimensions } from 'react-native'
-import { getClient } from '@portal/contract/clients'
 import { getArchiveSize } from '@portal/contract/document-archive'
 import { listRequests } from '@portal/contract/requests'
 import { EmptyState } from '@/components/data'
@@ -19,6 +18,7 @@ import {
   Text,
   Touchable,
 } from '@/components/ui'
+import { useClient } from '@/features/clients/use-client'
 import { useRead } from '@/lib/api'
 import { searchHref, viewerHref } from './document-links'
 import { useDocumentWords } from './document-words'
@@ -77,7 +77,7 @@ export function WaitingFiles({
 }): ReactNode {
   const t = useDocumentsText()
   const filter = { client_id: clientId, review: 'pending' } as const
-  const client = useRead(getClient, { params: { id: clientId } })
+  const client = useClient(clientId)
   const files = useDocuments(filter)
   const total = useRead(
     getArchiveSize,

@@ -4,7 +4,6 @@ import { FormFooter } from '@/components/layout'
 import { IconButton, Notice, Sheet, Text } from '@/components/ui'
 import { copyText } from '@/lib/device/clipboard'
 import { shareText } from '@/lib/device/share'
-import { toast } from '@/lib/feedback'
 import { useCommonText, useFormat } from '@/lib/i18n'
 import { useProfile } from '@/lib/session'
 import { useInvitesText } from './invites-text'
@@ -32,15 +31,8 @@ export function CodeSheet({
   const format = useFormat()
   const office = useProfile().office_name
 
-  async function copy(text: string): Promise<void> {
-    await copyText(text)
-    toast.show(common('copied'))
-  }
-
-  async function share(): Promise<void> {
-    const how = await shareText(t(`code.${kind}Message`, { office, link }))
-    if (how === 'copied') toast.show(common('copied'))
-  }
+  const share = (): Promise<void> =>
+    shareText(t(`code.${kind}Message`, { office, link }))
 
   return (
     <Sheet
@@ -49,7 +41,10 @@ export function CodeSheet({
       onClose={onClose}
       footer={
         <FormFooter
-          secondary={{ label: t('code.copyLink'), onPress: () => copy(link) }}
+          secondary={{
+            label: t('code.copyLink'),
+            onPress: () => copyText(link),
+          }}
           primary={{
             label: common('share'),
             icon: 'share-outline',
@@ -69,7 +64,7 @@ export function CodeSheet({
             icon="copy-outline"
             tone="brand"
             label={t('code.copyCode')}
-            onPress={() => copy(code)}
+            onPress={() => copyText(code)}
           />
         </View>
         <Text

@@ -1,8 +1,8 @@
 import type { NotificationKind } from '@portal/contract/enums'
 import type { Notification } from '@portal/contract/notifications'
+import type { Side } from '@/lib/address'
 
-type Home = '/office' | '/client'
-type Link = (notification: Notification, home: Home) => string
+type Link = (notification: Notification, home: Side) => string
 
 const request: Link = ({ count, ref_id }, home) =>
   count > 1 ? home : `${home}/requests/${ref_id}`
@@ -40,6 +40,6 @@ const links: Record<NotificationKind, Link> = {
   office_closing: (_, home) => `${home}/documents`,
 }
 
-export function addressOf(notification: Notification, home: Home): string {
+export function addressOf(notification: Notification, home: Side): string {
   return links[notification.kind](notification, home)
 }

@@ -1,15 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router'
-import { getClient } from '@portal/contract/clients'
 import { QueryState, Row, ShortcutGrid } from '@/components/data'
 import { StackScreen } from '@/components/layout'
 import { Tabs } from '@/components/ui'
 import { ClientAppointmentsPane } from '@/features/appointments/client-appointments-pane'
 import { useClientsText } from '@/features/clients/clients-text'
+import { useClient } from '@/features/clients/use-client'
 import { ClientDocumentsPane } from '@/features/documents/client-documents-pane'
 import { ClientLoginsPane } from '@/features/invites/client-logins-pane'
 import { ClientReturnsPane } from '@/features/returns/client-returns-pane'
 import { openUploadSheet } from '@/features/uploads'
-import { useRead } from '@/lib/api'
 import { useCommonText } from '@/lib/i18n'
 import { useProfile } from '@/lib/session'
 import { AddedNotice } from './added-notice'
@@ -103,7 +102,7 @@ export function ClientDetail({ id }: { id: string }): ReactNode {
   const t = useRegisterText()
   const shared = useClientsText()
   const common = useCommonText()
-  const query = useRead(getClient, { params: { id } })
+  const query = useClient(id)
   const { data } = query
   // In the address, so that it stays open from one client to the next.
   const params = useLocalSearchParams<{ tab?: string; added?: string }>()

@@ -4,7 +4,6 @@ import { Card, LabelValue, Section } from '@/components/data'
 import { Icon, Text, Touchable } from '@/components/ui'
 import { copyText } from '@/lib/device/clipboard'
 import { toast } from '@/lib/feedback'
-import { useCommonText } from '@/lib/i18n'
 import { useRegisterText } from './register-text'
 import { useFieldWords } from './use-field-words'
 import type { ReactNode } from 'react'
@@ -41,7 +40,6 @@ function TappableValue({
 
 export function ClientInfo({ client }: { client: Client }): ReactNode {
   const t = useRegisterText()
-  const common = useCommonText()
   const { valueOf, standingOf } = useFieldWords()
 
   function actionOn(
@@ -55,7 +53,7 @@ export function ClientInfo({ client }: { client: Client }): ReactNode {
         return {
           icon: 'copy-outline',
           label: t('copy', { label, value }),
-          run: () => copyText(value).then(() => toast.show(common('copied'))),
+          run: () => copyText(value),
         }
       case 'phone':
         return {

@@ -9,16 +9,11 @@ import { Button, Chips, Sheet, TextField } from '@/components/ui'
 import { useRead, useWrite } from '@/lib/api'
 import { shareText } from '@/lib/device/share'
 import { toast } from '@/lib/feedback'
-import { useCommonText } from '@/lib/i18n'
+import { languageOptions, useCommonText } from '@/lib/i18n'
 import { useRemindersText } from './reminders-text'
 import { whatsAppLink } from './whatsapp-link'
 import type { ReactNode } from 'react'
 import type { Language, Phrase } from '@portal/contract/phrase'
-
-const languageOptions = [
-  { value: 'tr', label: 'Türkçe' },
-  { value: 'en', label: 'English' },
-] as const
 
 interface MessageSheetProps {
   client: { id: string; name: string }
@@ -42,12 +37,6 @@ export function MessageSheet({
 
   const finish = (): Promise<void> => markShared.fire({ params }, onClose)
 
-  async function share(words: string): Promise<void> {
-    const how = await shareText(words)
-    await finish()
-    if (how === 'copied') toast.show(common('copied'))
-  }
-
   return (
     <Sheet
       title={t('message.title')}
@@ -59,7 +48,7 @@ export function MessageSheet({
             <Button
               icon="share-outline"
               label={common('share')}
-              onPress={() => share(text)}
+              onPress={() => shareText(text).then(finish)}
             />
             {link && (
               <Button

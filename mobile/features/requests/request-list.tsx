@@ -51,7 +51,6 @@ export function RequestList({
   })
 
   function labelOf(value: (typeof views)[number]): string {
-    if (value === 'open') return common('requestStatus.open')
     return value === 'all' ? common('all') : t(`state.${value}`)
   }
 

@@ -17,14 +17,6 @@ export const stateLooks: Record<
   cancelled: { icon: 'close', tone: 'quiet' },
 }
 
-export const categoryIcons: Record<Category, IconName> = {
-  receipt: 'receipt-outline',
-  invoice: 'document-text-outline',
-  bank_slip: 'card-outline',
-  certificate: 'ribbon-outline',
-  other: 'folder-outline',
-}
-
 /** "Receipts, Bank slips · December 2026" */
 export function useSubject(): (
   categories: Category | Array<Category>,

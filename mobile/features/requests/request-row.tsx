@@ -1,6 +1,7 @@
 import { Row } from '@/components/data'
+import { categoryIcons } from '@/features/documents/category-icons'
 import { RequestBadges } from './request-badges'
-import { categoryIcons, useSubject } from './request-looks'
+import { useSubject } from './request-looks'
 import type { ReactNode } from 'react'
 import type { DocumentRequest } from '@portal/contract/requests'
 import type { RowProps } from '@/components/data/row'

@@ -8,6 +8,7 @@ export const useRequestsText = defineText('requests', {
     tabs: { requests: 'Requests', batches: 'Batches' },
     search: 'Search by client or tax number',
     state: {
+      open: 'Open',
       not_asked: 'Not asked',
       waiting: 'Waiting',
       overdue: 'Overdue',
@@ -100,6 +101,7 @@ export const useRequestsText = defineText('requests', {
     tabs: { requests: 'Talepler', batches: 'Gönderimler' },
     search: 'Mükellef adı ya da vergi no ara',
     state: {
+      open: 'Açık',
       not_asked: 'İstenmedi',
       waiting: 'Bekleniyor',
       overdue: 'Gecikti',

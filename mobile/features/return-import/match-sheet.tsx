@@ -20,7 +20,7 @@ import { useReturnsText } from '@/features/returns/returns-text'
 import { useReturnNames } from '@/features/returns/use-return-names'
 import { useWrite } from '@/lib/api'
 import { useForm } from '@/lib/form'
-import { today, useFormat } from '@/lib/i18n'
+import { dotted, today, useFormat } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
 import { useFolderText } from './folder-text'
 import type { ReactNode } from 'react'
@@ -65,9 +65,7 @@ export function MatchSheet({
     },
   })
   const client = form.field('client_id')
-  const read = [item.tax_id, item.amount && format.money(item.amount)]
-    .filter(Boolean)
-    .join(' · ')
+  const read = dotted(item.tax_id, item.amount && format.money(item.amount))
 
   return (
     <FormSheet

@@ -10,7 +10,7 @@ import { Badge, IconButton, Tabs, Text } from '@/components/ui'
 import { useReturnsText } from '@/features/returns/returns-text'
 import { useReturnNames } from '@/features/returns/use-return-names'
 import { useWrite } from '@/lib/api'
-import { useFormat } from '@/lib/i18n'
+import { dotted, useFormat } from '@/lib/i18n'
 import { useFolderText } from './folder-text'
 import { MatchSheet } from './match-sheet'
 import type { ReactNode } from 'react'
@@ -41,7 +41,7 @@ function ReviewRow({
   return (
     <Row
       title={client ?? file_name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={dotted(...facts)}
       badges={
         reason && (
           <Badge

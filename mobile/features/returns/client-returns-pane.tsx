@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 import { Row } from '@/components/data'
-import { useFormat } from '@/lib/i18n'
+import { dotted, useFormat } from '@/lib/i18n'
 import { CellSheet } from './cell/cell-sheet'
 import { ReturnsByYear } from './returns-by-year'
 
@@ -30,9 +30,10 @@ export function ClientReturnsPane({
         renderCell={(cell) => (
           <Row
             title={names.title(cell)}
-            subtitle={[dateLine(cell), cell.amount && format.money(cell.amount)]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={dotted(
+              dateLine(cell),
+              cell.amount && format.money(cell.amount),
+            )}
             value={<StandingBadge cell={cell} />}
             onPress={() => setOpened(cell)}
           />

@@ -1,12 +1,12 @@
 import { Fragment, useState } from 'react'
 import { View } from 'react-native'
 import { listClientReturns } from '@portal/contract/returns'
-import { periodOf, yearOf } from '@portal/domain/days'
+import { yearOf } from '@portal/domain/days'
 import { periodNowDue } from '@portal/domain/return-periods'
 import { EmptyState, QueryState, Section } from '@/components/data'
 import { YearStepper } from '@/components/ui'
 import { useRead } from '@/lib/api'
-import { today } from '@/lib/i18n'
+import { thisMonth, today } from '@/lib/i18n'
 import { useReturnsText } from './returns-text'
 import type { ReactNode } from 'react'
 import type { CellWithFiles } from '@portal/contract/returns'
@@ -23,7 +23,7 @@ export function ReturnsByYear({
   renderCell,
 }: ReturnsByYearProps): ReactNode {
   const t = useReturnsText()
-  const month = periodOf(today())
+  const month = thisMonth()
   const params = { id: clientId }
   // In January the work is on last year, unless the client is newer than that.
   const dueYear = yearOf(periodNowDue('vat', today()))

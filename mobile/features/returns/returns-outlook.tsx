@@ -6,7 +6,7 @@ import { standingOf } from '@portal/domain/return-periods'
 import { Card, EmptyState, QueryState, Row, Section } from '@/components/data'
 import { Badge, Button, Progress, Text } from '@/components/ui'
 import { useRead } from '@/lib/api'
-import { today, useFormat } from '@/lib/i18n'
+import { thisMonth, today, useFormat } from '@/lib/i18n'
 import { OverdueRow } from './overdue-row'
 import { useReturnsText } from './returns-text'
 import { STANDING_LOOK } from './standing'
@@ -27,7 +27,7 @@ function MonthProgress({
 }): ReactNode {
   const t = useReturnsText()
   const format = useFormat()
-  const month = periodOf(today())
+  const month = thisMonth()
   const ofMonth = deadlines.filter(
     (deadline) => periodOf(deadline.due_date) === month,
   )

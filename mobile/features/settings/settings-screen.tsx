@@ -1,7 +1,6 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 import { changeMe } from '@portal/contract/me'
-import { languages } from '@portal/contract/phrase'
 import { Row, Section } from '@/components/data'
 import { StackScreen } from '@/components/layout'
 import { Button, Chips } from '@/components/ui'
@@ -13,15 +12,19 @@ import { OfficeExportRow } from '@/features/office-export/office-export-row'
 import { ReminderScheduleRow } from '@/features/reminders/reminder-schedule-row'
 import { useConfirmSignOut } from '@/features/uploads'
 import { useWrite } from '@/lib/api'
-import { setLanguage, useCommonText, useLanguage } from '@/lib/i18n'
+import {
+  languageOptions,
+  setLanguage,
+  stacked,
+  useCommonText,
+  useLanguage,
+} from '@/lib/i18n'
 import { useProfile } from '@/lib/session'
 import { NameSheet, OfficeNameSheet, PasswordSheet } from './edit-sheets'
 import { useSettingsText } from './settings-text'
 import { SignInsSheet } from './sign-ins-sheet'
 import type { ReactNode } from 'react'
 import type { RowProps } from '@/components/data/row'
-
-const languageNames = { tr: 'Türkçe', en: 'English' }
 
 function SheetRow({
   sheet: OpenSheet,
@@ -45,10 +48,7 @@ function LanguageChoice(): ReactNode {
     <Chips
       label={t('language')}
       hint={t('languageHint')}
-      options={languages.map((value) => ({
-        value,
-        label: languageNames[value],
-      }))}
+      options={languageOptions}
       value={useLanguage()}
       onChange={(language) => {
         setLanguage(language)
@@ -93,9 +93,7 @@ export function SettingsScreen(): ReactNode {
             icon="person-outline"
             tone="brand"
             title={display_name}
-            subtitle={[common(`role.${role}`), email]
-              .filter(Boolean)
-              .join('\n')}
+            subtitle={stacked(common(`role.${role}`), email)}
             sheet={NameSheet}
           />
           {role === 'client' && <CompanyRow />}

@@ -3,7 +3,7 @@ import { endOtherSignIns, endSignIn, listSignIns } from '@portal/contract/me'
 import { QueryState, Row } from '@/components/data'
 import { Badge, Button, Sheet } from '@/components/ui'
 import { useRead, useWrite } from '@/lib/api'
-import { useFormat } from '@/lib/i18n'
+import { stacked, useFormat } from '@/lib/i18n'
 import { deviceOf } from './device-name'
 import { useSettingsText } from './settings-text'
 import type { ReactNode } from 'react'
@@ -22,9 +22,7 @@ function SignInRow({ signIn }: { signIn: SignIn }): ReactNode {
     <Row
       icon={isPhone ? 'phone-portrait-outline' : 'desktop-outline'}
       title={device}
-      subtitle={[!current && t('signIns.lastSeen', { when }), address]
-        .filter(Boolean)
-        .join('\n')}
+      subtitle={stacked(!current && t('signIns.lastSeen', { when }), address)}
       badges={current && <Badge tone="good" label={t('signIns.current')} />}
       trailing={
         !current && (

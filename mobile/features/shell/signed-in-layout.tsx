@@ -16,6 +16,7 @@ import { wantedAddress } from './landing'
 import { useMenus } from './menus'
 
 import type { ReactNode } from 'react'
+import type { Side } from '@/lib/address'
 
 /** A day at the desk is hundreds of visits. Older screens are drawn afresh when Back reaches them. */
 const SCREENS_KEPT = 8
@@ -71,11 +72,7 @@ function Shell(): ReactNode {
 }
 
 /** Guards one side of the app, and gives its screens the account and the navigation. */
-export function SignedInLayout({
-  side,
-}: {
-  side: '/office' | '/client'
-}): ReactNode {
+export function SignedInLayout({ side }: { side: Side }): ReactNode {
   const signedIn = useSession()
   const address = useUnstableGlobalHref()
   useState(() => wantedAddress.set(signedIn ? null : address))

@@ -6,12 +6,15 @@ import {
 } from '@portal/contract/staff'
 import { FormSheet } from '@/components/layout'
 import { Notice, Select, Text, TextField } from '@/components/ui'
+import {
+  personOption,
+  useColleagues,
+} from '@/features/colleagues/use-colleagues'
 import { useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { useForm } from '@/lib/form'
 import { updateProfile, useProfile } from '@/lib/session'
 import { useStaffText } from './staff-text'
-import { useColleagues } from './use-colleagues'
 import type { ReactNode } from 'react'
 import type { Colleague } from '@portal/contract/staff'
 
@@ -47,10 +50,7 @@ export function DeactivateSheet({ member, onClose }: Props): ReactNode {
       <Text>{t('deactivateMessage')}</Text>
       <Select
         label={t('successor')}
-        options={others.map((other) => ({
-          value: other.id,
-          label: other.display_name,
-        }))}
+        options={others.map(personOption)}
         {...form.field('successor_id')}
       />
     </FormSheet>

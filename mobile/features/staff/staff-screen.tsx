@@ -3,13 +3,16 @@ import { View } from 'react-native'
 import { EmptyState, QueryState, Row } from '@/components/data'
 import { ListDetail, StackScreen, useSelection } from '@/components/layout'
 import { Badge } from '@/components/ui'
+import {
+  useActiveStaff,
+  useColleagues,
+} from '@/features/colleagues/use-colleagues'
 import { InviteStaffSheet } from './invite-staff-sheet'
 import { MemberDetail } from './member-screen'
 import { ReviewRow } from './review-row'
 import { useStaffText } from './staff-text'
 import { StatusBadge } from './status-badge'
 import { UnassignedRow } from './unassigned-row'
-import { useColleagues } from './use-colleagues'
 import type { ReactNode } from 'react'
 
 export function StaffScreen(): ReactNode {
@@ -18,9 +21,7 @@ export function StaffScreen(): ReactNode {
   const { selectedId, open } = useSelection((id) => `/office/staff/${id}`)
   const [inviting, setInviting] = useState(false)
   const invite = { label: t('invite'), onPress: () => setInviting(true) }
-  const staff = colleagues.data?.filter(
-    ({ role, active }) => role === 'staff' && active,
-  )
+  const staff = useActiveStaff()
 
   return (
     <ListDetail
@@ -30,7 +31,7 @@ export function StaffScreen(): ReactNode {
       <StackScreen title={t('title')} add={invite}>
         <View className="gap-2">
           <ReviewRow />
-          {staff && staff.length > 0 && <UnassignedRow staff={staff} />}
+          {staff.length > 0 && <UnassignedRow staff={staff} />}
           <QueryState query={colleagues}>
             {(members) =>
               members.map((member) => {

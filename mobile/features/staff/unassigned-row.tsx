@@ -5,6 +5,7 @@ import { Row } from '@/components/data'
 import { FormFooter } from '@/components/layout'
 import { Select, Sheet } from '@/components/ui'
 import { ClientPicker } from '@/features/clients/client-picker'
+import { personOption } from '@/features/colleagues/use-colleagues'
 import { useRead, useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { useCommonText } from '@/lib/i18n'
@@ -50,10 +51,7 @@ function UnassignedSheet({
         <>
           <Select
             label={t('assignTo')}
-            options={staff.map(({ id, display_name }) => ({
-              value: id,
-              label: display_name,
-            }))}
+            options={staff.map(personOption)}
             value={staffId}
             onChange={setStaffId}
           />

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router'
-import { listStaff } from '@portal/contract/staff'
 import {
   createTask,
   getTask,
@@ -11,6 +10,10 @@ import { recurrenceRules } from '@portal/domain/recurrence'
 import { QueryState } from '@/components/data'
 import { FormScreen, StackScreen, useGoBack } from '@/components/layout'
 import { Chips, NumberField, Select, Switch, TextField } from '@/components/ui'
+import {
+  personOption,
+  useColleagues,
+} from '@/features/colleagues/use-colleagues'
 import { useRead, useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { useForm } from '@/lib/form'
@@ -26,7 +29,7 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
   const format = useFormat()
   const goBack = useGoBack()
   const me = useProfile()
-  const colleagues = useRead(listStaff, { query: { limit: 500 } })
+  const colleagues = useColleagues()
   const create = useWrite(createTask)
   const update = useWrite(updateTask)
 
@@ -84,12 +87,12 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
       />
       <Select
         label={t('assignee')}
-        options={(colleagues.data?.items ?? [me])
+        options={(colleagues.data ?? [me])
           .filter(
             (person) =>
               person.id === assignee || ('active' in person && person.active),
           )
-          .map((person) => ({ value: person.id, label: person.display_name }))}
+          .map(personOption)}
         {...form.field('assignee')}
       />
       {task && <Switch label={t('active')} {...form.field('active')} />}

@@ -4,7 +4,7 @@ import { Row } from '@/components/data'
 import { Badge, Button } from '@/components/ui'
 import { useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
-import { useFormat } from '@/lib/i18n'
+import { dotted, useFormat } from '@/lib/i18n'
 import { useTasksText } from './tasks-text'
 import type { ReactNode } from 'react'
 import type { Task } from '@portal/contract/tasks'
@@ -24,9 +24,11 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
   return (
     <Row
       title={task.title}
-      subtitle={[t(`rules.${task.rule}`), task.client_name, task.assignee_name]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={dotted(
+        t(`rules.${task.rule}`),
+        task.client_name,
+        task.assignee_name,
+      )}
       onPress={() => router.push(`/office/tasks/${task.id}`)}
       badges={
         task.active && (

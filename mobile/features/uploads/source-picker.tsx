@@ -8,7 +8,7 @@ import { cn } from '@/lib/theme/cn'
 import { useUploadsText } from './uploads-text'
 import type { ReactNode } from 'react'
 import type { IconName } from '@/components/ui'
-import type { Source } from './gather'
+import type { Denied, Source } from './pick-from'
 
 const sources: Array<[Source, IconName]> = [
   ['camera', 'camera-outline'],
@@ -20,7 +20,7 @@ interface SourcePickerProps {
   onPick: (source: Source) => Promise<void>
   /** Makes room for the files already chosen. */
   compact: boolean
-  denied: Exclude<Source, 'files'> | null
+  denied: Denied | undefined
   isDropping: boolean
 }
 

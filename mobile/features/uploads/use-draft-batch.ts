@@ -2,12 +2,13 @@ import { useState } from 'react'
 import { useDroppedFiles } from '@/lib/device/use-dropped-files'
 import { errorMessage } from '@/lib/i18n'
 import { useAccount } from '@/lib/session'
-import { gather, timestampName } from './gather'
+import { gather } from './gather'
+import { timestampName } from './pick-from'
 import { photosToPdf } from './queue/photos-to-pdf'
 import { draftBatchOf } from './queue/upload'
 import { useQueue, useUploads } from './use-queue'
 import type { LocalFile } from '@/lib/device/local-file'
-import type { Source } from './gather'
+import type { Denied, Source } from './pick-from'
 import type { Target, Upload } from './queue/upload'
 
 interface DraftBatch {
@@ -16,7 +17,7 @@ interface DraftBatch {
   copying: number
   /** Why files of the last choice were not added. */
   refusals: Array<string>
-  denied: Exclude<Source, 'files'> | null
+  denied: Denied | undefined
   isDropping: boolean
   addFrom: (source: Source) => Promise<void>
   send: (asOnePdf: boolean) => Promise<void>
@@ -31,7 +32,7 @@ export function useDraftBatch(target: Target): DraftBatch {
   )
   const [copying, setCopying] = useState(0)
   const [refusals, setRefusals] = useState<Array<string>>([])
-  const [denied, setDenied] = useState<DraftBatch['denied']>(null)
+  const [denied, setDenied] = useState<Denied>()
 
   async function keep(
     files: Array<LocalFile>,
@@ -67,9 +68,8 @@ export function useDraftBatch(target: Target): DraftBatch {
     denied,
     isDropping: useDroppedFiles((files) => void keep(files, 'file')),
     async addFrom(source) {
-      setDenied(null)
-      const outcome = await gather(source, { account, target }, keep)
-      if (outcome === 'denied' && source !== 'files') setDenied(source)
+      setDenied(undefined)
+      setDenied(await gather(source, { account, target }, keep))
     },
     async send(asOnePdf) {
       await ledger.submit(asOnePdf ? [await combine()] : drafts, target)

@@ -1,4 +1,4 @@
-import { useCommonText, useFormat } from '@/lib/i18n'
+import { dotted, useCommonText, useFormat } from '@/lib/i18n'
 import { useProfile } from '@/lib/session'
 import type { Target } from './queue/upload'
 
@@ -8,11 +8,9 @@ export function useTargetLabel(): (target: Target) => string {
   const format = useFormat()
   const profile = useProfile()
   return ({ client_name, category, period }) =>
-    [
+    dotted(
       profile.client_name ?? client_name,
       category && common(`categories.${category}`),
       period && format.period(period),
-    ]
-      .filter(Boolean)
-      .join(' · ')
+    )
 }

@@ -1,6 +1,7 @@
-import { Directory, File, Paths } from 'expo-file-system'
+import { File } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { Share } from 'react-native'
+import { freshCacheFolder } from './cache-folder'
 
 export interface FileContents {
   name: string
@@ -13,10 +14,7 @@ export async function shareFile({
   mime,
   bytes,
 }: FileContents): Promise<void> {
-  // Only the latest shared file stays on the phone.
-  const folder = new Directory(Paths.cache, 'shared')
-  if (folder.exists) folder.delete()
-  folder.create()
+  const folder = freshCacheFolder('shared')
   const file = new File(folder, name.replace(/[/\\]/g, '-'))
   file.write(new Uint8Array(bytes))
   await shareAsync(file.uri, { mimeType: mime, dialogTitle: name })
@@ -27,8 +25,7 @@ export function saveFile(contents: FileContents): Promise<void> {
   return shareFile(contents)
 }
 
-/** `copied` where there is no share sheet, so that the caller can say so. */
-export async function shareText(message: string): Promise<'shared' | 'copied'> {
+/** A browser without a share sheet copies it instead. */
+export async function shareText(message: string): Promise<void> {
   await Share.share({ message })
-  return 'shared'
 }

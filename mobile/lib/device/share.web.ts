@@ -1,13 +1,13 @@
 import { copyText } from './clipboard'
+import { download } from './download'
 import type { FileContents } from './share'
 
 const DOWNLOAD_START_MS = 60_000
 
 export function saveFile({ name, mime, bytes }: FileContents): Promise<void> {
   const href = URL.createObjectURL(new Blob([bytes], { type: mime }))
-  Object.assign(document.createElement('a'), { href, download: name }).click()
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS)
-  return Promise.resolve()
+  return download(href, name)
 }
 
 /** False where the browser has no share sheet for this. */
@@ -28,8 +28,6 @@ export async function shareFile(contents: FileContents): Promise<void> {
   if (!(await offer({ files: [file] }))) await saveFile(contents)
 }
 
-export async function shareText(text: string): Promise<'shared' | 'copied'> {
-  if (await offer({ text })) return 'shared'
-  await copyText(text)
-  return 'copied'
+export async function shareText(text: string): Promise<void> {
+  if (!(await offer({ text }))) await copyText(text)
 }

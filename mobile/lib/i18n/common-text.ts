@@ -54,11 +54,6 @@ export const useCommonText = defineText('common', {
       certificate: 'Certificates',
       other: 'Other',
     },
-    requestStatus: {
-      open: 'Open',
-      fulfilled: 'Fulfilled',
-      cancelled: 'Cancelled',
-    },
     error: {
       offline: 'You are offline. This can be done once the connection is back.',
       network:
@@ -119,11 +114,6 @@ export const useCommonText = defineText('common', {
       bank_slip: 'Dekontlar',
       certificate: 'Resmî belgeler',
       other: 'Diğer',
-    },
-    requestStatus: {
-      open: 'Açık',
-      fulfilled: 'Karşılandı',
-      cancelled: 'İptal edildi',
     },
     error: {
       offline: 'Çevrimdışısınız. Bu işlemi bağlantı gelince yapabilirsiniz.',

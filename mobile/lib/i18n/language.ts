@@ -8,6 +8,12 @@ import type { Language } from '@portal/contract/phrase'
 
 const KEY = 'language'
 
+/** Each in its own language. */
+export const languageOptions = [
+  { value: 'tr', label: 'Türkçe' },
+  { value: 'en', label: 'English' },
+] as const
+
 function startingLanguage(): Language {
   const wanted = secureStore.get(KEY) ?? getLocales()[0].languageCode
   return languages.find((language) => language === wanted) ?? 'tr'

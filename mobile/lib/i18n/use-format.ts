@@ -1,9 +1,9 @@
-import { dayAt, daysBetween } from '@portal/domain/days'
+import { dayAt, daysBetween, periodOf, shiftPeriod } from '@portal/domain/days'
 import { useCommonText } from './common-text'
 import { createFormats } from './formats'
 import { useLanguage } from './language'
 import type { Language } from '@portal/contract/phrase'
-import type { Day } from '@portal/domain/days'
+import type { Day, Period } from '@portal/domain/days'
 import type { Formats } from './formats'
 
 export interface Format extends Formats {
@@ -16,6 +16,15 @@ export interface Format extends Formats {
 /** The day in Istanbul. */
 export function today(): Day {
   return dayAt(new Date())
+}
+
+export function thisMonth(): Period {
+  return periodOf(today())
+}
+
+/** The month whose papers are being collected. */
+export function lastMonth(): Period {
+  return shiftPeriod(thisMonth(), -1)
 }
 
 const nearDays = ['yesterday', 'today', 'tomorrow'] as const

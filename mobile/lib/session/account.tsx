@@ -14,6 +14,7 @@ import type { ReactNode } from 'react'
 import type { ApiClient } from '@portal/api-client'
 import type { Profile } from '@portal/contract/session'
 import type { Session } from './session-store'
+import type { Side } from '@/lib/address'
 
 export interface Account extends Session {
   key: string
@@ -77,11 +78,11 @@ export function useProfile(): Profile {
 }
 
 /** Where this user's screens live, for links in screens that serve both sides. */
-export function useHome(): '/office' | '/client' {
+export function useHome(): Side {
   return homeOf(useProfile())
 }
 
-export function homeOf({ role }: Profile): '/office' | '/client' {
+export function homeOf({ role }: Profile): Side {
   return role === 'client' ? '/client' : '/office'
 }
 

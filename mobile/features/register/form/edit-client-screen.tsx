@@ -2,11 +2,12 @@ import { useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { ApiError } from '@portal/api-client'
 import { newClient } from '@portal/contract/client-fields'
-import { clientDetail, getClient, updateClient } from '@portal/contract/clients'
+import { clientDetail, updateClient } from '@portal/contract/clients'
 import { QueryState } from '@/components/data'
 import { FormScreen, StackScreen, useGoBack } from '@/components/layout'
 import { Button, Sheet, Text } from '@/components/ui'
-import { useRead, useWrite } from '@/lib/api'
+import { useClient } from '@/features/clients/use-client'
+import { useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { useForm } from '@/lib/form'
 import { useCommonText } from '@/lib/i18n'
@@ -116,7 +117,7 @@ function EditForm({ client }: { client: Client }): ReactNode {
 export function EditClientScreen(): ReactNode {
   const t = useFormText()
   const { id } = useLocalSearchParams<{ id: string }>()
-  const query = useRead(getClient, { params: { id } })
+  const query = useClient(id)
   if (query.data) return <EditForm key={id} client={query.data} />
   return (
     <StackScreen title={t('editTitle')} width="narrow">

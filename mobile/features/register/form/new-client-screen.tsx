@@ -2,11 +2,10 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 import { newClient, usualBookType } from '@portal/contract/client-fields'
 import { createClient } from '@portal/contract/clients'
-import { periodOf } from '@portal/domain/days'
 import { FormScreen, useIsWide } from '@/components/layout'
 import { useWrite } from '@/lib/api'
 import { useForm } from '@/lib/form'
-import { today } from '@/lib/i18n'
+import { thisMonth } from '@/lib/i18n'
 import { ClientFormFields } from './client-form-fields'
 import { blankValues, toInput } from './client-form-values'
 import { useFormText } from './form-text'
@@ -17,7 +16,7 @@ export function NewClientScreen(): ReactNode {
   const t = useFormText()
   const isWide = useIsWide()
   const create = useWrite(createClient)
-  const [initial] = useState(() => blankValues(periodOf(today())))
+  const [initial] = useState(() => blankValues(thisMonth()))
   const form = useForm({
     schema: newClient,
     initial,

@@ -1,7 +1,7 @@
 import { Row } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'
 import { Badge, Text } from '@/components/ui'
-import { useCommonText } from '@/lib/i18n'
+import { dotted, useCommonText } from '@/lib/i18n'
 import { useImportText } from './import-text'
 import { useImportFieldName } from './use-import-field-name'
 import type { ReactNode } from 'react'
@@ -33,7 +33,7 @@ function ListedRow({ row }: { row: ImportRow }): ReactNode {
   return (
     <Row
       title={row.name || t('noName')}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={dotted(...facts)}
       value={
         <Badge tone={tones[row.status]} label={t(`status.${row.status}`)} />
       }

@@ -4,9 +4,8 @@ import { usualBookType } from '@portal/contract/client-fields'
 import { importClients, noNumberColumn } from '@portal/contract/client-import'
 import { sheetLimits } from '@portal/contract/sheets'
 import { fileTooLarge } from '@portal/contract/upload-refusals'
-import { periodOf } from '@portal/domain/days'
 import { useWrite } from '@/lib/api'
-import { errorMessage, today } from '@/lib/i18n'
+import { errorMessage, thisMonth } from '@/lib/i18n'
 import type {
   ImportColumn,
   ImportOptions,
@@ -62,7 +61,7 @@ export function useClientImport(): ClientImport {
     defaults: {
       company_book_type: usualBookType.company,
       person_book_type: usualBookType.person,
-      track_from: periodOf(today()),
+      track_from: thisMonth(),
     },
   }))
   const patch = (changes: Partial<ImportState>): void =>

@@ -1,12 +1,11 @@
 import { useState } from 'react'
-import { getClient } from '@portal/contract/clients'
 import { categories } from '@portal/contract/enums'
 import { Card, LabelValue } from '@/components/data'
 import { StepScreen } from '@/components/layout'
 import { MultiChips, TextField } from '@/components/ui'
-import { useRead } from '@/lib/api'
+import { useClient } from '@/features/clients/use-client'
+import { categoryIcons } from '@/features/documents/category-icons'
 import { useCommonText } from '@/lib/i18n'
-import { categoryIcons } from '../request-looks'
 import { useRequestsText } from '../requests-text'
 import { useAskText } from './form-text'
 import type { ReactNode } from 'react'
@@ -119,11 +118,7 @@ export function ReviewLines({
 /** One client by name, several by number. */
 export function useChosenClients(ids: Array<string>): string | undefined {
   const t = useRequestsText()
-  const client = useRead(
-    getClient,
-    { params: { id: ids[0] ?? '' } },
-    { enabled: ids.length === 1 },
-  )
+  const client = useClient(ids.length === 1 ? ids[0] : null)
   if (ids.length === 0) return undefined
   const name = ids.length === 1 ? client.data?.name : undefined
   return name ?? t('clients', { count: ids.length })

@@ -2,13 +2,12 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { categories } from '@portal/contract/enums'
 import { period as periodField } from '@portal/contract/fields'
 import { createRequests, newRequests } from '@portal/contract/requests'
-import { periodOf, shiftPeriod } from '@portal/domain/days'
 import { useGoBack } from '@/components/layout'
 import { DateField, Notice, PeriodField } from '@/components/ui'
 import { useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { useForm } from '@/lib/form'
-import { today, useFormat } from '@/lib/i18n'
+import { lastMonth, today, useFormat } from '@/lib/i18n'
 import { ClientPicker } from '../../clients/client-picker'
 import { useSubject } from '../request-looks'
 import { useRequestsText } from '../requests-text'
@@ -40,9 +39,7 @@ export function NewRequestScreen(): ReactNode {
     initial: {
       client_ids: given.client_id ? [given.client_id] : [],
       categories: categories.filter((each) => each === given.category),
-      period:
-        periodField.safeParse(given.period).data ??
-        shiftPeriod(periodOf(today()), -1),
+      period: periodField.safeParse(given.period).data ?? lastMonth(),
       due_date: '',
       note: '',
     },

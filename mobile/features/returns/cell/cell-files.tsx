@@ -6,7 +6,7 @@ import { Button, IconButton } from '@/components/ui'
 import { useWrite } from '@/lib/api'
 import { pickFiles } from '@/lib/device/pick-files'
 import { toast } from '@/lib/feedback'
-import { useFormat } from '@/lib/i18n'
+import { dotted, useFormat } from '@/lib/i18n'
 import { useReturnsText } from '../returns-text'
 import { useCellText } from './cell-text'
 import { useUndo } from './use-undo'
@@ -76,13 +76,11 @@ export function CellFiles({
         ({ document_id, file_name, kind, corrected, filed_at }) => (
           <Row
             key={document_id}
-            title={[
+            title={dotted(
               shared(`kind.${kind}`),
               corrected && shared('corrected'),
               filed_at && format.day(filed_at),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            )}
             subtitle={file_name}
             onPress={() => {
               onLeave()

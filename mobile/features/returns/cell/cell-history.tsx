@@ -1,14 +1,11 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 import { Button, Text } from '@/components/ui'
-import { useFormat } from '@/lib/i18n'
+import { dotted, useFormat } from '@/lib/i18n'
 import { useReturnsText } from '../returns-text'
 import { useCellText } from './cell-text'
 import type { ReactNode } from 'react'
 import type { HistoryEntry } from '@portal/contract/returns'
-
-const line = (...parts: Array<string | null>): string =>
-  parts.filter(Boolean).join(' · ')
 
 export function CellHistory({
   entries,
@@ -43,14 +40,14 @@ export function CellHistory({
           }) => (
             <View key={version} className="border-l-2 border-line pl-3">
               <Text>
-                {line(
+                {dotted(
                   status ? shared(`standing.${status}`) : t('usual'),
                   filed_at && format.day(filed_at),
                   amount && format.money(amount),
                 )}
               </Text>
               <Text variant="small" tone="quiet">
-                {line(
+                {dotted(
                   format.relativeInstant(changed_at),
                   changed_by_name,
                   t(`cause.${cause}`),

@@ -7,7 +7,7 @@ import { FormSheet } from '@/components/layout'
 import { DateField, Notice, Text, TextField } from '@/components/ui'
 import { useRead, useWrite } from '@/lib/api'
 import { useForm } from '@/lib/form'
-import { today, useCommonText, useFormat } from '@/lib/i18n'
+import { dotted, today, useCommonText, useFormat } from '@/lib/i18n'
 import { StandingBadge, useDateLine } from '../standing'
 import { useReturnNames } from '../use-return-names'
 import { CellFiles } from './cell-files'
@@ -94,9 +94,10 @@ function CellForm({
       <View className="flex-row flex-wrap items-center gap-2">
         <StandingBadge cell={current} />
         <Text variant="small" tone="quiet">
-          {[dateLine(current), current.amount && format.money(current.amount)]
-            .filter(Boolean)
-            .join(' · ')}
+          {dotted(
+            dateLine(current),
+            current.amount && format.money(current.amount),
+          )}
         </Text>
       </View>
       <MarkingFields

@@ -2,10 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { period as periodSchema } from '@portal/contract/fields'
 import { getReturnTotals } from '@portal/contract/return-table'
 import { taxType } from '@portal/contract/returns'
-import { periodOf, yearOf } from '@portal/domain/days'
+import { yearOf } from '@portal/domain/days'
 import { periodNowDue } from '@portal/domain/return-periods'
 import { useRead } from '@/lib/api'
-import { today } from '@/lib/i18n'
+import { thisMonth, today } from '@/lib/i18n'
 import type { Period } from '@portal/domain/days'
 import type { TaxType } from '@portal/domain/return-periods'
 
@@ -34,7 +34,7 @@ export function useTableView(): TableView {
   return {
     type,
     due,
-    period: chosen ?? (isNew ? periodOf(today()) : due),
+    period: chosen ?? (isNew ? thisMonth() : due),
     showType: (next) => router.setParams({ type: next }),
     showPeriod: (period) => router.setParams({ period }),
   }

@@ -9,7 +9,6 @@ import {
   worklistViews,
 } from '@portal/contract/return-table'
 import { taxType } from '@portal/contract/returns'
-import { periodOf } from '@portal/domain/days'
 import { PagedList } from '@/components/data/paged-list'
 import { StackScreen } from '@/components/layout'
 import { Button, Checkbox, PeriodStepper, Select, Tabs } from '@/components/ui'
@@ -18,7 +17,7 @@ import { useClientSearch } from '@/features/clients/use-client-search'
 import { RemindSheet } from '@/features/reminders/remind-sheet'
 import { usePagedRead, useRead } from '@/lib/api'
 import { toast } from '@/lib/feedback'
-import { today } from '@/lib/i18n'
+import { thisMonth } from '@/lib/i18n'
 import { useApi } from '@/lib/session'
 import { CellSheet } from '../cell/cell-sheet'
 import { SelectionBar } from '../cell/selection-bar'
@@ -33,7 +32,7 @@ import type { ReactNode } from 'react'
 import type { WorklistRow } from '@portal/contract/return-table'
 
 const address = z.object({
-  month: period.catch(() => periodOf(today())),
+  month: period.catch(thisMonth),
   show: z.enum(worklistViews).catch('pending'),
   type: taxType.optional().catch(undefined),
 })
