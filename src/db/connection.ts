@@ -1,5 +1,8 @@
-import { drizzle } from 'drizzle-orm/node-postgres'
-import type { NodePgDatabase } from 'drizzle-orm/node-postgres'
+import { NodePgDatabase, NodePgSession } from 'drizzle-orm/node-postgres'
+import { PgDialect } from 'drizzle-orm/pg-core'
+import { gatherWrites } from './gather-writes'
+import { flatRowReader } from './row-reader'
+import type { PgPreparedQuery, PreparedQueryConfig } from 'drizzle-orm/pg-core'
 import type pg from 'pg'
 
 export type Db = NodePgDatabase
@@ -23,16 +26,18 @@ function nameFor(text: string, parameters: number): string | undefined {
   return name
 }
 
-/** Holds what is sent until `release` calls back, so that statements sent together cost one system call. */
-export function gatherWrites(
-  client: pg.PoolClient,
-  release: (send: () => void) => unknown,
-): void {
-  const { stream } = (client as unknown as pg.Client).connection
-  stream.cork()
-  release(() => stream.uncork())
+class Session extends NodePgSession<Record<string, never>, never> {
+  override prepareQuery<T extends PreparedQueryConfig>(
+    ...[query, fields, name, asArrays, readRows, ...rest]: Parameters<
+      NodePgSession<Record<string, never>, never>['prepareQuery']
+    >
+  ): PgPreparedQuery<T> {
+    const reader = readRows ?? (fields && flatRowReader(fields))
+    return super.prepareQuery(query, fields, name, asArrays, reader, ...rest)
+  }
 }
 
+const dialect = new PgDialect()
 const connections = new WeakMap<Db, () => pg.PoolClient>()
 
 /** Drizzle on a connection that is asked for anew at each query, and may be refused. */
@@ -40,11 +45,12 @@ export function dbOver(connection: () => pg.PoolClient): Db {
   const client = {
     query(config: pg.QueryConfig, values: Array<unknown> = []) {
       const name = nameFor(config.text, values.length)
-      gatherWrites(connection(), process.nextTick)
+      gatherWrites(connection())
       return connection().query({ ...config, name }, values)
     },
   }
-  const db = drizzle({ client: client as pg.PoolClient })
+  const session = new Session(client as pg.PoolClient, dialect, undefined)
+  const db: Db = new NodePgDatabase(dialect, session, undefined)
   connections.set(db, connection)
   return db
 }

@@ -17,6 +17,15 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
   return pool
 }
 
+export const SESSION_SETTINGS = [
+  'timezone=UTC',
+  // The policies' sub-selects inflate cost estimates until short queries get compiled.
+  'jit=off',
+  // The planner takes every office for an average one. This has it walk an index
+  // for a page, where it would sort all of a large office's rows.
+  'random_page_cost=1.1',
+]
+
 /** How our connections show in `pg_stat_activity`. */
 export const APPLICATION_NAME = 'accounting-office'
 
@@ -28,8 +37,7 @@ export function connectPostgres(url: string): Database {
     max: 16,
     idleTimeoutMillis: 300_000,
     connectionTimeoutMillis: 10_000,
-    // The policies' sub-selects inflate cost estimates until short queries get compiled.
-    options: '-c jit=off -c timezone=UTC',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   })
   return { pool, embedded: false, close: () => pool.end() }
 }

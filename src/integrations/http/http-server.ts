@@ -2,12 +2,12 @@ import multipart from '@fastify/multipart'
 import swagger from '@fastify/swagger'
 import Fastify, { LogController } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
+import { z } from 'zod'
 import { noSuchRoute } from '@portal/contract/common-refusals'
 import { sendError } from './errors'
 import { readCertificate, secureEveryReply } from './transport-security'
 import type { AddressInfo } from 'node:net'
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify'
-import type { z } from 'zod'
 import type { Settings } from '#/env'
 
 const MAX_JSON_BYTES = 2 * 1024 * 1024
@@ -61,11 +61,11 @@ export async function createHttpServer(
   // The router validates, once it knows the caller.
   app.setValidatorCompiler(() => () => true)
   // Parsing drops every member that the contract does not name.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  )
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined
+    return (data) =>
+      JSON.stringify((compiled ??= z.compile(schema)).parse(data))
+  })
   app.setErrorHandler(sendError)
   app.setNotFoundHandler((request, reply) =>
     sendError(noSuchRoute(), request, reply),
