@@ -24,10 +24,6 @@ export async function fileDocuments(
   { jobs, settings }: Services,
   files: Array<Filed>,
 ): Promise<void> {
-  const bytes = files.reduce((sum, file) => sum + file.size_bytes, 0)
-  if (await storesMoreThan(scope, settings.officeStorageBytes - bytes)) {
-    throw storageFull()
-  }
   const stamp = {
     uploaded_by: scope.caller.user_id,
     uploaded_at: scope.now.toISOString(),
@@ -37,7 +33,8 @@ export async function fileDocuments(
       .slice(start, start + BATCH)
       .map((file) => ({ ...file, ...stamp }))
     await insertDocuments(scope, rows)
-    await Promise.all([
+    const [full] = await Promise.all([
+      storesMoreThan(scope, settings.officeStorageBytes),
       addWords(
         scope,
         rows.map((row) => ({ ...row, text: splitExtension(row.file_name)[0] })),
@@ -45,6 +42,7 @@ export async function fileDocuments(
       audit(scope, 'create', 'document', rows),
       jobs.add(scope, previewDocuments, { ids: rows.map(({ id }) => id) }),
     ])
+    if (full) throw storageFull()
   }
 }
 
