@@ -25,6 +25,7 @@ export const auditEvents = pgTable(
   (t) => [
     belongsToOffice(t),
     index().on(t.office_id, t.at, t.id),
+    index().on(t.office_id, t.action, t.at, t.id),
     index().on(t.client_id, t.at, t.id),
     index().on(t.actor_id, t.at, t.id),
     index()

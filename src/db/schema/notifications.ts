@@ -34,7 +34,7 @@ export const notifications = pgTable(
     read: boolean().notNull().default(false),
     mailed_at: instant(),
     created_at: instant().notNull(),
-    /** Leads the index, so that grouping a page reads only the days on it. */
+    /** A group never spans two days. */
     day: date()
       .notNull()
       .generatedAlwaysAs(
@@ -44,8 +44,17 @@ export const notifications = pgTable(
   (t) => [
     index().on(t.user_id, t.day, t.created_at, t.id),
     index('notifications_unread')
-      .on(t.office_id, t.user_id, t.day)
+      .on(t.office_id, t.user_id, t.day, t.created_at, t.id)
       .where(sql`not read`),
+    index('notifications_by_group').on(
+      t.user_id,
+      t.day,
+      t.client_id,
+      t.kind,
+      t.read,
+      t.created_at,
+      t.id,
+    ),
     index().on(t.client_id, t.ref_id),
     refersTo(t, t.user_id, profiles),
     refersTo(t, t.client_id, clients),

@@ -123,7 +123,16 @@ export const documentRequests = pgTable(
   },
   (t) => [
     unique().on(t.office_id, t.id),
-    index().on(t.client_id, t.period),
+    // It holds all that a client's progress is read from.
+    index('document_requests_of_clients').on(
+      t.client_id,
+      t.period,
+      t.batch_id,
+      t.category,
+      t.stage,
+      t.due_date,
+      t.office_id,
+    ),
     index().on(t.batch_id, t.created_at, t.id),
     index().on(t.office_id, t.period, t.created_at, t.id),
     index().on(t.office_id, t.created_at, t.id),
@@ -143,5 +152,29 @@ export const documentRequests = pgTable(
     allow('select', reaches()),
     allow('insert', `${IS_OFFICE} and ${reaches()}`),
     allow('update', reaches()),
+  ],
+)
+
+/**
+ * A batch's requests, counted by triggers. Its rows add up to the figures: a
+ * writer merges those that nobody holds and adds its own, so it never waits.
+ */
+export const batchTallies = pgTable(
+  'batch_tallies',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    office_id: officeId(),
+    /** No foreign key, since its check could wait for the batch's row. */
+    batch_id: uuid().notNull(),
+    stage: text({ enum: requestStages }).notNull(),
+    due_date: date(),
+    requests: integer().notNull(),
+    /** Only its sum over the whole batch has a meaning. */
+    clients: integer().notNull(),
+  },
+  (t) => [
+    belongsToOffice(t),
+    index().on(t.office_id, t.batch_id),
+    allow('select', IS_OWNER),
   ],
 )

@@ -3,7 +3,7 @@ import { slotTaken } from '@portal/contract/appointments'
 import { toPage } from '#/db/paging'
 import { found, onViolation } from '#/db/queries'
 import { appointments } from '#/db/schema/appointments'
-import { clients } from '#/db/schema/clients'
+import { clientNameOf } from '../clients/client-name-sql'
 import { inWindow, timeKey } from './time-paging'
 import type { SQL } from 'drizzle-orm'
 import type {
@@ -22,16 +22,24 @@ function statusAt(now: Date): SQL<AppointmentStatus> {
   return sql`case when ${isLapsed(now)} then 'cancelled' else ${appointments.status} end`
 }
 
+/** In a form that lets the index skip the past, which holds no pending one. */
+function isPending(now: Date): SQL {
+  return sql`(${appointments.status} = 'pending' and ${appointments.starts_at} > ${now})`
+}
+
+function hasStatus(status: AppointmentStatus, now: Date): SQL {
+  return status === 'pending' ? isPending(now) : eq(statusAt(now), status)
+}
+
 function selectAppointments({ db, now }: Scope) {
   return db
     .select({
       ...getTableColumns(appointments),
-      client_name: clients.name,
+      client_name: clientNameOf('appointments'),
       status: statusAt(now),
       lapsed: isLapsed(now),
     })
     .from(appointments)
-    .innerJoin(clients, eq(clients.id, appointments.client_id))
 }
 
 export async function listAppointments(
@@ -44,7 +52,7 @@ export async function listAppointments(
     .where(
       and(
         inWindow(appointments, filter),
-        status && eq(statusAt(scope.now), status),
+        status && hasStatus(status, scope.now),
         client_id ? eq(appointments.client_id, client_id) : undefined,
       ),
     )
@@ -54,10 +62,7 @@ export async function listAppointments(
 }
 
 export function countPendingAppointments({ db, now }: Scope): Promise<number> {
-  return db.$count(
-    appointments,
-    sql`${appointments.status} = 'pending' and ${appointments.starts_at} > ${now}`,
-  )
+  return db.$count(appointments, isPending(now))
 }
 
 export async function lockAppointment(
@@ -67,7 +72,7 @@ export async function lockAppointment(
   return found(
     await selectAppointments(scope)
       .where(eq(appointments.id, id))
-      .for('update', { of: appointments }),
+      .for('update'),
   )
 }
 

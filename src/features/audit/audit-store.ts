@@ -6,6 +6,7 @@ import { found } from '#/db/queries'
 import { auditEvents as events } from '#/db/schema/audit'
 import { clients } from '#/db/schema/clients'
 import { profiles } from '#/db/schema/people'
+import { clientNameOf } from '../clients/client-name-sql'
 import type { AuditEvent, AuditFilter } from '@portal/contract/audit'
 import type { Page } from '@portal/contract/paging'
 import type { Scope } from '#/db/scope'
@@ -37,9 +38,6 @@ const detail = sql<
 const actorName = sql<string | null>`
   (select p.display_name from profiles p where p.id = audit_events.actor_id)`
 
-const clientName = sql<string | null>`
-  (select c.name from clients c where c.id = audit_events.client_id)`
-
 export async function pageEvents(
   { db }: Scope,
   { client_id, actor_id, action, cursor, limit }: AuditFilter,
@@ -56,7 +54,7 @@ export async function pageEvents(
       detail,
       subject_name: subjectName,
       actor_name: actorName,
-      client_name: clientName,
+      client_name: clientNameOf<string | null>('audit_events'),
     })
     .from(events)
     .where(

@@ -1,10 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm'
 import { documents } from '#/db/schema/documents'
-import { containsWords } from './word-store'
+import { findWords, holdsWords } from './search-store'
 import type { SQL } from 'drizzle-orm'
 import type { ArchiveFilter } from '@portal/contract/document-archive'
 import type { Review } from '@portal/contract/documents'
 import type { Scope } from '#/db/scope'
+import type { PageWanted } from './search-store'
 
 // Values stand in the text where a partial index must recognise them.
 export const WAITING = sql`review = 'pending' and deleted_at is null`
@@ -31,11 +32,12 @@ function notExportedBy({ caller }: Scope): SQL {
 export async function matching(
   scope: Scope,
   filter: ArchiveFilter,
+  page?: PageWanted & { after: SQL | undefined },
 ): Promise<SQL | undefined> {
   const { category, period, request_id, review, of_returns, q } = filter
   // Row security already holds a client to their own; saying so finds the index.
   const clientId = filter.client_id ?? scope.caller.client_id
-  return and(
+  const among = and(
     filter.deleted ? IN_TRASH : sql`deleted_at is null`,
     clientId ? eq(documents.client_id, clientId) : undefined,
     category && eq(documents.category, category),
@@ -45,6 +47,11 @@ export async function matching(
     of_returns === true ? sql`origin = 'return'` : undefined,
     of_returns === false ? sql`origin <> 'return'` : undefined,
     filter.only_new ? notExportedBy(scope) : undefined,
-    q ? await containsWords(scope, q, Boolean(clientId)) : undefined,
+    page?.after,
+  )
+  if (!q) return among
+  return and(
+    among,
+    clientId ? holdsWords(q) : await findWords(scope, q, among, page),
   )
 }

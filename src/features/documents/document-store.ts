@@ -7,8 +7,9 @@ import { prepared } from '#/db/prepared'
 import { found, isAnyId } from '#/db/queries'
 import { documents } from '#/db/schema/documents'
 import { documentRequests } from '#/db/schema/requests'
+import { clientNameOf } from '../clients/client-name-sql'
 import { matching } from './document-filter-sql'
-import { containsWords } from './word-store'
+import { holdsWords } from './search-store'
 import type { SQL } from 'drizzle-orm'
 import type { ArchiveFilter } from '@portal/contract/document-archive'
 import type { Shelf } from '@portal/contract/documents'
@@ -25,7 +26,7 @@ export type FullDocument = DocumentRow & {
 // Sub-selects, so that they run for the rows of a page and not for all that match.
 const fullColumns = {
   ...getTableColumns(documents),
-  client_name: sql<string>`(select c.name from clients c where c.id = documents.client_id)`,
+  client_name: clientNameOf('documents'),
   duplicate: sql<boolean>`exists (
     select from documents earlier
     where earlier.client_id = documents.client_id and earlier.sha256 = documents.sha256
@@ -42,18 +43,19 @@ export async function pageDocuments(
 ): Promise<Page<FullDocument>> {
   const after = readCursor(cursor, cursorKey)
   const time = filter.deleted ? 'deleted_at' : 'uploaded_at'
+  const page = {
+    order: sql`${documents[time]} desc, ${documents.id} desc`,
+    after:
+      after &&
+      sql`(${documents[time]}, ${documents.id}) < (${new Date(after[0])}, ${after[1]})`,
+    size: limit + 1,
+  }
   const rows = await scope.db
     .select(fullColumns)
     .from(documents)
-    .where(
-      and(
-        await matching(scope, filter),
-        after &&
-          sql`(${documents[time]}, ${documents.id}) < (${new Date(after[0])}, ${after[1]})`,
-      ),
-    )
-    .orderBy(desc(documents[time]), desc(documents.id))
-    .limit(limit + 1)
+    .where(await matching(scope, filter, page))
+    .orderBy(page.order)
+    .limit(page.size)
   return toPage(rows, limit, (row) => [row[time], row.id])
 }
 
@@ -145,7 +147,7 @@ export async function newestCertificate(
   scope: Scope,
   clientId: string,
 ): Promise<FullDocument | null> {
-  const named = await containsWords(scope, 'levha', true)
+  const named = holdsWords('levha')
   const [newest] = await scope.db
     .select(fullColumns)
     .from(documents)

@@ -4,12 +4,11 @@ import { id, instant } from '@portal/contract/fields'
 import { dayAt } from '@portal/domain/days'
 import { readCursor, toPage } from '#/db/paging'
 import { isAnyId } from '#/db/queries'
-import { clients } from '#/db/schema/clients'
 import {
   notifications as n,
   notificationSettings as settings,
 } from '#/db/schema/notifications'
-import type { SQL, SQLWrapper } from 'drizzle-orm'
+import { clientNameOf } from '../clients/client-name-sql'
 import type {
   Notification,
   NotificationFilter,
@@ -21,36 +20,46 @@ import type { Scope, UserScope } from '#/db/scope'
 
 const cursorKey = z.tuple([instant, id])
 
-const newest = <T>(column: SQLWrapper): SQL<T> =>
-  sql`(array_agg(${column} order by ${n.created_at} desc, ${n.id} desc))[1]`
+/**
+ * The rows, named `g`, of the group that a notification belongs to. A group
+ * with no client has its own branch, as `is not distinct from` cannot use an index.
+ */
+const ITS_GROUP = sql.raw(
+  `(${[
+    '= notifications.client_id',
+    'is null and notifications.client_id is null',
+  ]
+    .map(
+      (client) => `select created_at, id from notifications g
+        where g.user_id = notifications.user_id and g.day = notifications.day and g.client_id ${client}
+          and g.kind = notifications.kind and g.read = notifications.read`,
+    )
+    .join(' union all ')}) g`,
+)
 
+const IS_NEWEST_OF_GROUP = sql`not exists (
+  select from ${ITS_GROUP} where (g.created_at, g.id) > (notifications.created_at, notifications.id) offset 0)`
+
+/** A group is shown as its newest row, so a page reads no further than its last one. */
 export async function pageNotifications(
   { db, caller }: UserScope,
   { grouped, unread, cursor, limit }: NotificationFilter,
 ): Promise<Page<Notification>> {
   const after = readCursor(cursor, cursorKey)
-  const row = {
-    id: grouped ? newest<string>(n.id) : n.id,
-    ref_id: grouped ? newest<string>(n.ref_id) : n.ref_id,
-    detail: grouped ? newest<Notification['detail']>(n.detail) : n.detail,
-    created_at: grouped
-      ? sql`max(${n.created_at})`.mapWith(n.created_at)
-      : n.created_at,
-    count: grouped ? sql<number>`count(*)::int` : sql<number>`1`,
-  }
-  const beforeCursor =
-    after &&
-    sql`(${n.day}, ${row.created_at}, ${row.id}) < (${dayAt(after[0])}, ${after[0]}, ${after[1]})`
-  const query = db
+  const rows = await db
     .select({
-      ...row,
+      id: n.id,
+      ref_id: n.ref_id,
+      detail: n.detail,
+      created_at: n.created_at,
+      count: grouped
+        ? sql<number>`(select count(*)::int from ${ITS_GROUP})`
+        : sql<number>`1`,
       user_id: n.user_id,
       kind: n.kind,
       read: n.read,
       client_id: n.client_id,
-      client_name: sql<
-        string | null
-      >`(select c.name from ${clients} c where c.id = ${n}.client_id)`,
+      client_name: clientNameOf<string | null>('notifications'),
     })
     .from(n)
     .where(
@@ -59,17 +68,12 @@ export async function pageNotifications(
         unread === undefined
           ? undefined
           : sql.raw(unread ? 'not read' : 'read'),
-        grouped ? after && sql`${n.day} <= ${dayAt(after[0])}` : beforeCursor,
+        grouped ? IS_NEWEST_OF_GROUP : undefined,
+        after &&
+          sql`(${n.day}, ${n.created_at}, ${n.id}) < (${dayAt(after[0])}, ${after[0]}, ${after[1]})`,
       ),
     )
-    .$dynamic()
-  if (grouped) {
-    query
-      .groupBy(n.day, n.user_id, n.kind, n.client_id, n.read)
-      .having(beforeCursor)
-  }
-  const rows = await query
-    .orderBy(desc(n.day), desc(row.created_at), desc(row.id))
+    .orderBy(desc(n.day), desc(n.created_at), desc(n.id))
     .limit(limit + 1)
   return toPage(rows, limit, (last) => [last.created_at, last.id])
 }

@@ -1,14 +1,14 @@
-import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm'
+import { and, desc, eq, inArray, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { id, instant } from '@portal/contract/fields'
-import { collectingStages, requestStates } from '@portal/domain/collection'
+import { collectingStages } from '@portal/domain/collection'
 import { readCursor, toPage } from '#/db/paging'
-import { columnsOf, found, isAnyId } from '#/db/queries'
+import { columnsOf, found } from '#/db/queries'
 import {
   requestBatches as batches,
   documentRequests as requests,
 } from '#/db/schema/requests'
-import { requestState } from './papers-sql'
+import { figuresOf } from './batch-figures-store'
 import type { SQL } from 'drizzle-orm'
 import type { Category } from '@portal/contract/enums'
 import type { Page, PageQuery } from '@portal/contract/paging'
@@ -46,42 +46,27 @@ export async function insertRequests(
 
 /** The figures cover only the requests that the caller can see. */
 async function selectBatches(
-  { db, today }: Scope,
+  scope: Scope,
   where: SQL | undefined,
   limit: number,
 ): Promise<Array<RequestBatch>> {
-  const rows = await db
-    .select(getTableColumns(batches))
+  const rows = await scope.db
+    .select()
     .from(batches)
     .where(
       and(
         where,
-        sql`exists (select from document_requests r where r.batch_id = ${batches.id})`,
+        sql`exists (select from document_requests r where r.batch_id = ${batches.id} offset 0)`,
       ),
     )
     .orderBy(desc(batches.created_at), desc(batches.id))
     .limit(limit)
-  const inState = (state: string): SQL =>
-    sql.raw(`'${state}', count(*) filter (where state = '${state}')`)
-  const figures = await db.execute<
-    Pick<
-      RequestBatch,
-      'id' | 'due_date' | 'client_count' | 'client_name' | 'progress'
-    >
-  >(sql`
-    select batch_id as id, count(distinct client_id)::int as client_count,
-      coalesce(max(due_date) filter (where stage in ('waiting', 'some_sent')), max(due_date))::text as due_date,
-      case when count(distinct client_id) = 1
-        then (select name from clients c where c.id = min(client_id::text)::uuid) end as client_name,
-      json_build_object(${sql.join(requestStates.map(inState), sql`, `)}) as progress
-    from (select r.*, ${requestState(today)} as state from document_requests r
-      where ${isAnyId(
-        sql`r.batch_id`,
-        rows.map((row) => row.id),
-      )}) asked
-    group by batch_id`)
+  const figures = await figuresOf(
+    scope,
+    rows.map((row) => row.id),
+  )
   return rows.flatMap((row) =>
-    figures.rows
+    figures
       .filter((each) => each.id === row.id)
       .map((each) => ({ ...row, ...each })),
   )
@@ -115,6 +100,8 @@ export async function requireBatch(
       .select({ id: requests.id })
       .from(requests)
       .where(eq(requests.batch_id, batchId))
+      // Without the index's order, the planner hopes for an early find in the whole table.
+      .orderBy(requests.created_at, requests.id)
       .limit(1),
   )
 }

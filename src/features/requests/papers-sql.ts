@@ -8,9 +8,14 @@ type Value = SQLWrapper | string
 
 const ORDER = sql.raw(`array['${askedStates.join("', '")}']`)
 
+/** For the row of `document_requests` that is named `r`. Null where it waits with no due date. */
+export function isOverdue(today: Day): SQL<boolean | null> {
+  return sql`(r.stage = 'waiting' and r.due_date < ${today})`
+}
+
 /** `stateOf` in SQL, for the row of `document_requests` that is named `r`. */
 export function requestState(today: Day): SQL<RequestState> {
-  return sql`(case when r.stage = 'waiting' and r.due_date < ${today} then 'overdue' else r.stage end)`
+  return sql`(case when ${isOverdue(today)} then 'overdue' else r.stage end)`
 }
 
 /** Its place among `askedStates`; null when it is cancelled. */

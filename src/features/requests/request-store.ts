@@ -4,17 +4,22 @@ import { z } from 'zod'
 import { id, instant } from '@portal/contract/fields'
 import { collectingStages } from '@portal/domain/collection'
 import { readCursor, toPage } from '#/db/paging'
-import { found } from '#/db/queries'
+import { found, isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { documentRequests } from '#/db/schema/requests'
 import { clientMatches } from '../clients/client-filter-sql'
-import { COUNTS_AS_SENT, requestState } from './papers-sql'
+import { clientNameOf } from '../clients/client-name-sql'
+import { COUNTS_AS_SENT, isOverdue } from './papers-sql'
 import type { SQL } from 'drizzle-orm'
 import type { RequestStatus } from '@portal/contract/enums'
 import type { Page } from '@portal/contract/paging'
 import type { DocumentRequest, RequestFilter } from '@portal/contract/requests'
+import type { RequestState } from '@portal/domain/collection'
+import type { Day } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
+
+const FEW_CLIENTS = 50
 
 const r = alias(documentRequests, 'r')
 const { reopened: _, ...shownColumns } = getTableColumns(r)
@@ -28,9 +33,16 @@ const byStatus: Record<RequestStatus, SQL> = {
   fulfilled: eq(r.status, 'fulfilled'),
 }
 
+function inState(state: RequestState, today: Day): SQL | undefined {
+  if (state === 'overdue') return isOverdue(today)
+  return and(
+    eq(r.stage, state),
+    state === 'waiting' ? sql`${isOverdue(today)} is not true` : undefined,
+  )
+}
+
 function matching(scope: Scope, filter: RequestFilter): SQL | undefined {
-  const { status, state, collecting, q, batch_id, category, period } = filter
-  const stage = state === 'overdue' ? 'waiting' : state
+  const { status, state, collecting, batch_id, category, period } = filter
   const ownClient = scope.caller.client_id
   return and(
     ownClient ? eq(r.client_id, ownClient) : undefined,
@@ -39,14 +51,27 @@ function matching(scope: Scope, filter: RequestFilter): SQL | undefined {
     category && eq(r.category, category),
     period ? eq(r.period, period) : undefined,
     status && byStatus[status],
-    stage && and(eq(r.stage, stage), eq(requestState(scope.today), state)),
+    state && inState(state, scope.today),
     collecting === undefined
       ? undefined
       : eq(inArray(r.stage, collectingStages).inlineParams(), collecting),
-    q
-      ? or(clientMatches({ q }), clientMatches({ q, archived: true }))
-      : undefined,
   )
+}
+
+/** A few clients' requests are gathered. With more, the newest requests soon fill a page. */
+async function ofClientsNamed({ db }: Scope, q: string): Promise<SQL> {
+  const named = or(clientMatches({ q }), clientMatches({ q, archived: true }))
+  const rows = await db
+    .select({ id: clients.id })
+    .from(clients)
+    .where(named)
+    .limit(FEW_CLIENTS + 1)
+  return rows.length > FEW_CLIENTS
+    ? sql`exists (select from clients where clients.id = r.client_id and ${named} offset 0)`
+    : isAnyId(
+        r.client_id,
+        rows.map((row) => row.id),
+      )
 }
 
 function selectRequests(
@@ -57,8 +82,8 @@ function selectRequests(
   return db
     .select({
       ...shownColumns,
-      client_name: clients.name,
-      overdue: sql<boolean>`${requestState(today)} = 'overdue'`,
+      client_name: clientNameOf('r'),
+      overdue: sql<boolean>`${isOverdue(today)} is true`,
       file_count: sql<number>`(select count(*)::int from documents d where d.request_id = r.id and ${COUNTS_AS_SENT})`,
       last_reminded_at: sql`(select l.reminded_at from ${lastReminders} l
         where l.client_id = r.client_id and l.reminded_at >= r.created_at)`.mapWith(
@@ -66,7 +91,6 @@ function selectRequests(
       ),
     })
     .from(r)
-    .innerJoin(clients, eq(clients.id, r.client_id))
     .where(where)
     .orderBy(desc(r.created_at), desc(r.id))
     .limit(limit)
@@ -79,6 +103,7 @@ export async function pageRequests(
   const after = readCursor(filter.cursor, cursorKey)
   const where = and(
     matching(scope, filter),
+    filter.q ? await ofClientsNamed(scope, filter.q) : undefined,
     after && sql`(r.created_at, r.id) < (${after[0]}, ${after[1]})`,
   )
   const rows = await selectRequests(scope, where, filter.limit + 1)

@@ -3,9 +3,9 @@ import { z } from 'zod'
 import { day, id } from '@portal/contract/fields'
 import { readCursor, toPage } from '#/db/paging'
 import { found } from '#/db/queries'
-import { clients } from '#/db/schema/clients'
 import { profiles, staffAccess } from '#/db/schema/people'
 import { taskOccurrences, recurringTasks as tasks } from '#/db/schema/tasks'
+import { clientNameOf } from '../clients/client-name-sql'
 import type { SQL } from 'drizzle-orm'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type { Task } from '@portal/contract/tasks'
@@ -43,13 +43,13 @@ function selectTasks(
   return db
     .select({
       ...getTableColumns(tasks),
-      client_name: clients.name,
-      assignee_name: profiles.display_name,
+      client_name: clientNameOf<string | null>('recurring_tasks'),
+      assignee_name: sql<
+        string | null
+      >`(select p.display_name from profiles p where p.id = recurring_tasks.assignee)`,
       overdue: sql<boolean>`${tasks.active} and ${tasks.next_due} < ${today}`,
     })
     .from(tasks)
-    .leftJoin(clients, eq(clients.id, tasks.client_id))
-    .leftJoin(profiles, eq(profiles.id, tasks.assignee))
     .where(where)
     .orderBy(tasks.next_due, tasks.id)
     .limit(limit)
