@@ -7,6 +7,6 @@ import type { SQL } from 'drizzle-orm'
  */
 export function clientNameOf<T extends string | null = string>(
   table: string,
-): SQL<T> {
+): SQL<NoInfer<T>> {
   return sql`(select c.name from clients c where c.id = ${sql.identifier(table)}.client_id)`
 }
