@@ -72,25 +72,15 @@ export const returns = pgTable(
     filed_at: date(),
     amount: numeric({ precision: 14, scale: 2 }),
     pay_by: date(),
-    /** In a month in which no period of its type ends. */
-    off_cycle: boolean().notNull().default(false),
     version: integer().notNull().default(1),
     updated_by: uuid(),
   },
   (t) => [
     unique().on(t.id, t.office_id),
     unique().on(t.client_id, t.type, t.period),
-    // Counts read this index alone.
-    index('returns_statuses').on(
-      t.client_id,
-      t.type,
-      t.period,
-      t.status,
-      t.office_id,
-    ),
-    index('returns_exceptions')
-      .on(t.office_id)
-      .where(sql`status = 'pending' or off_cycle`),
+    index('returns_filed')
+      .on(t.office_id, t.type, t.period, t.client_id)
+      .where(sql`status = 'filed'`),
     index().on(t.updated_by),
     refersTo(t, t.client_id, clients),
     refersTo(t, t.updated_by, profiles, 'unlink'),
@@ -101,6 +91,42 @@ export const returns = pgTable(
       sql`case when status = 'filed' then filed_at is not null else num_nonnulls(filed_at, amount, pay_by) = 0 end`,
     ),
     ...allowReadAndWrite(reaches(), officeWithAccess),
+  ],
+)
+
+/**
+ * Each unbroken run of a client's pending cells, so that lists and counts need not read the history.
+ * Only `rebuild_pending_spans` writes here, called by triggers on the three tables that it reads.
+ */
+export const pendingSpans = pgTable(
+  'pending_spans',
+  {
+    office_id: officeId(),
+    client_id: uuid().notNull(),
+    /** The client's, so that the index gives a page in name order. */
+    sort_key: byteOrderedText().notNull(),
+    type: text({ enum: taxTypes }).notNull(),
+    first_period: byteOrderedText().notNull(),
+    last_period: byteOrderedText().notNull(),
+    /** In each of its periods. Null where no obligation has the period. */
+    months: integer(),
+    /** One cell that someone set to pending, which it is in any month. */
+    by_hand: boolean().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.client_id, t.type, t.first_period] }),
+    index('pending_spans_by_name').on(
+      t.office_id,
+      t.type,
+      t.sort_key,
+      t.client_id,
+      t.first_period,
+      t.last_period,
+      t.months,
+      t.by_hand,
+    ),
+    refersTo(t, t.client_id, clients),
+    allow('select', reaches()),
   ],
 )
 

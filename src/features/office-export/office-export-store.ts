@@ -23,6 +23,7 @@ const NOT_RECORDS = new Set([
   'download_tickets',
   'dropped_files',
   'mail_outbox',
+  'pending_spans',
   'reset_codes',
   'storage_use',
   'stored_replies',

@@ -12,7 +12,7 @@ import type {
 import type { Day } from '@portal/domain/days'
 import type { UserScope } from '#/db/scope'
 import type { Services } from '#/integrations/services'
-import type { StoredCell } from '../returns/cell-sql'
+import type { StoredCell } from '../returns/stored-cell'
 import type { FilingState } from '../returns/change-store'
 import type { NewDroppedFile } from './dropped-store'
 

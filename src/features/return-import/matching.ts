@@ -3,7 +3,7 @@ import { theOnly } from './reading/tokens'
 import type { Doubt, ReviewItem } from '@portal/contract/return-import'
 import type { Day } from '@portal/domain/days'
 import type { Attachment } from '../returns/attachment-store'
-import type { StoredCell } from '../returns/cell-sql'
+import type { StoredCell } from '../returns/stored-cell'
 import type { DroppedFile, KnownClient } from './dropped-store'
 import type { Paper } from './reading/read-paper'
 

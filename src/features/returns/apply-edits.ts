@@ -10,7 +10,7 @@ import type { Change } from '@portal/contract/return-marking'
 import type { ChangeCause } from '@portal/contract/returns'
 import type { Scope } from '#/db/scope'
 import type { NewAttachment } from './attachment-store'
-import type { StoredCell } from './cell-sql'
+import type { StoredCell } from './stored-cell'
 import type { FilingState, Step } from './change-store'
 
 export interface Edit {

@@ -1,37 +1,62 @@
 import { sql } from 'drizzle-orm'
 import { forbidden } from '@portal/contract/common-refusals'
+import { OFFICE_ZONE } from '@portal/domain/days'
 import { arrayOf, isAnyId } from '#/db/queries'
-import { addressOf } from './cell-id'
-import { cellOfClientAndTerm, termsTable, toCell } from './cell-sql'
+import { CLIENT_PART_LENGTH, addressOf } from './cell-id'
 import { loadOfficeCalendar } from './office-calendar'
+import { cellOf, trackedCellsOf } from './stored-cell'
+import type { SQL } from 'drizzle-orm'
 import type { Scope } from '#/db/scope'
-import type { CellRow, StoredCell } from './cell-sql'
 import type { Term } from './office-calendar'
+import type { ClientRecord, StoredCell } from './stored-cell'
+
+/** The columns of a `ClientRecord` for some types and periods, from the row of `clients` named `c`. */
+export function recordColumns(types: SQL, first: SQL, last = first): SQL {
+  return sql`
+    c.id, c.name, coalesce(c.tax_no, c.national_id) as tax_id, c.sort_key, c.track_from,
+    to_char(c.archived_at at time zone ${OFFICE_ZONE}, 'YYYY-MM') as archived_in,
+    array(select extension_id from return_extension_clients where client_id = c.id) as extension_ids,
+    array_to_json(array(select o from (
+      select type, frequency, starts, ends from return_obligations
+      where client_id = c.id and type = any(${types})) o)) as obligations,
+    array_to_json(array(
+      select array[type, period, status, filed_at::text, amount::text, pay_by::text, version::text] from returns
+      where client_id = c.id and type = any(${types}) and period between ${first} and ${last})) as marks`
+}
+
+export function recordColumnsFor(
+  terms: Array<Pick<Term, 'type' | 'period'>>,
+): SQL {
+  const types = new Set(terms.map(({ type }) => type))
+  const periods = terms.map(({ period }) => period).sort()
+  return recordColumns(
+    arrayOf([...types], 'text'),
+    sql`${periods[0] ?? null}`,
+    sql`${periods.at(-1) ?? null}`,
+  )
+}
 
 /** The cells with these ids that the caller may reach, tracked or not. */
 export async function findCells(
   scope: Scope,
   ids: ReadonlyArray<string>,
 ): Promise<Map<string, StoredCell>> {
-  const { termOf } = await loadOfficeCalendar(scope)
-  const addresses = [...new Set(ids)].flatMap((id) => addressOf(id) ?? [])
-  const terms = termsTable(
-    addresses.map(({ type, period }) => termOf(type, period)),
-    {
-      client_part: arrayOf(
-        addresses.map((each) => each.clientPart),
-        'text',
-      ),
-    },
+  const addresses = ids.flatMap((id) => addressOf(id) ?? [])
+  const parts = [...new Set(addresses.map((each) => each.clientPart))]
+  const [{ termOf }, { rows }] = await Promise.all([
+    loadOfficeCalendar(scope),
+    scope.db.execute<ClientRecord>(sql`
+      select ${recordColumnsFor(addresses)} from unnest(${arrayOf(parts, 'text')}) part, lateral (
+        select * from clients where id between (part || '0000000')::uuid and (part || 'fffffff')::uuid limit 1) c`),
+  ])
+  const clients = new Map(
+    rows.map((client) => [client.id.slice(0, CLIENT_PART_LENGTH), client]),
   )
-  const { rows } = await scope.db.execute<CellRow>(sql`
-    select cell.* from ${terms},
-    lateral (
-      select * from clients
-      where id between (k.client_part || '0000000')::uuid and (k.client_part || 'fffffff')::uuid limit 1
-    ) c,
-    ${cellOfClientAndTerm}`)
-  return new Map(rows.map(toCell).map((cell) => [cell.id, cell]))
+  const cells = addresses.flatMap(({ clientPart, type, period }) => {
+    const client = clients.get(clientPart)
+    return client ? cellOf(client, termOf(type, period)) : []
+  })
+  return new Map(cells.map((cell) => [cell.id, cell]))
 }
 
 /** In the order asked. One foreign or unknown id refuses them all. */
@@ -47,15 +72,14 @@ export async function requireCells(
   })
 }
 
-/** The tracked cells of these clients, by client name and then by period. */
+/** The tracked cells of these clients, by client name and then in the terms' order. */
 export async function readCells(
   { db }: Scope,
   clientIds: Array<string>,
   terms: Array<Term>,
 ): Promise<Array<StoredCell>> {
-  const { rows } = await db.execute<CellRow>(sql`
-    select cell.* from clients c, ${termsTable(terms)}, ${cellOfClientAndTerm}
-    where ${isAnyId(sql`c.id`, clientIds)} and cell.tracked
-    order by c.sort_key, c.id, k.period collate "C"`)
-  return rows.map(toCell)
+  const { rows } = await db.execute<ClientRecord>(sql`
+    select ${recordColumnsFor(terms)} from clients c
+    where ${isAnyId(sql`c.id`, clientIds)} order by c.sort_key, c.id`)
+  return rows.flatMap((client) => trackedCellsOf(client, terms))
 }

@@ -3,7 +3,7 @@ import { profiles } from '#/db/schema/people'
 import { returnChanges } from '#/db/schema/returns'
 import type { ChangeCause, HistoryEntry } from '@portal/contract/returns'
 import type { Scope, UserScope } from '#/db/scope'
-import type { StoredCell } from './cell-sql'
+import type { StoredCell } from './stored-cell'
 
 /** What is stored of a cell. A null status leaves it to the obligations. */
 export type FilingState = Pick<
@@ -38,11 +38,11 @@ export async function writeSteps(
   await db.execute(sql`
     with step as (
       select * from json_to_recordset(${JSON.stringify(steps)}) as step (
-        return_id uuid, client_id uuid, type text, period text, off_cycle boolean, version int,
+        return_id uuid, client_id uuid, type text, period text, version int,
         before jsonb, after jsonb, attached uuid[], detached uuid[])
     ), stored as (
-      insert into returns (id, client_id, type, period, off_cycle, version, status, filed_at, amount, pay_by, updated_by)
-      select return_id, client_id, type, period, off_cycle, version, after ->> 'status', (after ->> 'filed_at')::date,
+      insert into returns (id, client_id, type, period, version, status, filed_at, amount, pay_by, updated_by)
+      select return_id, client_id, type, period, version, after ->> 'status', (after ->> 'filed_at')::date,
         (after ->> 'amount')::numeric, (after ->> 'pay_by')::date, ${caller.user_id}::uuid
       from step
       on conflict (client_id, type, period) do update set

@@ -16,7 +16,7 @@ import type { Cell } from '@portal/contract/returns'
 import type { Day } from '@portal/domain/days'
 import type { ReturnStatus } from '@portal/domain/return-periods'
 import type { Scope, UserScope } from '#/db/scope'
-import type { StoredCell } from './cell-sql'
+import type { StoredCell } from './stored-cell'
 import type { FilingState } from './change-store'
 
 interface Marking {

@@ -3,19 +3,13 @@ import {
   LONGEST_WAIT_MONTHS,
   loadFilingCalendar,
 } from '@portal/domain/filing-calendar'
-import {
-  MONTHS_IN,
-  endsPeriod,
-  frequencies,
-  periodsBetween,
-  taxTypes,
-} from '@portal/domain/return-periods'
+import { periodsBetween, taxTypes } from '@portal/domain/return-periods'
 import { readAllExtensions } from './extension-store'
 import type { Day, Period } from '@portal/domain/days'
 import type { TaxType } from '@portal/domain/return-periods'
 import type { Scope } from '#/db/scope'
 
-/** One type's period: a column of the table, and a deadline of the worklist. */
+/** One type's period: a column of the table. */
 export interface Term {
   type: TaxType
   period: Period
@@ -23,20 +17,43 @@ export interface Term {
   due_date: Day
   /** Later dates that only some clients have. */
   extensions: Array<{ id: string; due_date: Day }>
-  /** The months in the longest period that ends here, or 0. Shorter ones end here too. */
-  longest: number
+}
+
+/** A day on which a term falls due for some clients, or for all. */
+export interface DueDay {
+  day: Day
+  term: Term
 }
 
 export interface OfficeCalendar {
   termOf: (type: TaxType, period: Period) => Term
-  /** Terms that fall due between two days for at least one client. */
-  termsDue: (from: Day, to: Day) => Array<Term>
+  /** The due days from one month to another, both included. */
+  dueIn: (first: Period, last?: Period) => Array<DueDay>
+  /** A type's latest term that has fallen due before this day. */
+  lastDueBefore: (type: TaxType, day: Day) => Term
 }
 
-export const dueDatesOf = (term: Term): Array<Day> => [
-  term.due_date,
-  ...term.extensions.map((each) => each.due_date),
-]
+const latest = (first: Day, others: Array<{ due_date: Day }>): Day =>
+  others.reduce((day, { due_date }) => (due_date > day ? due_date : day), first)
+
+/** For a client who is named in these extensions. */
+export function dueDateOf(term: Term, extensionIds: Array<string>): Day {
+  const own = term.extensions.filter(({ id }) => extensionIds.includes(id))
+  return latest(term.due_date, own)
+}
+
+/** Sorts by day, then type, then period. */
+export const rankOf = ({ day, term }: DueDay): string =>
+  `${day} ${term.type} ${term.period}`
+
+export function dueDaysOf(terms: Array<Term>): Array<DueDay> {
+  return terms
+    .flatMap((term) => {
+      const days = [term, ...term.extensions].map((each) => each.due_date)
+      return [...new Set(days)].map((day) => ({ day, term }))
+    })
+    .sort((a, b) => (rankOf(a) < rankOf(b) ? -1 : 1))
+}
 
 /** The filing calendar with this office's extensions laid over it. */
 export async function loadOfficeCalendar(
@@ -52,22 +69,10 @@ export async function loadOfficeCalendar(
     const own = extensions.filter(
       (each) => each.type === type && each.period === period,
     )
-    const due_date = own
-      .filter((each) => each.for_all)
-      .reduce(
-        (latest, each) => (each.due_date > latest ? each.due_date : latest),
-        dueDate(type, period),
-      )
-    const lengths = frequencies
-      .filter((each) => endsPeriod(type, each, period))
-      .map((each) => MONTHS_IN[each])
-    return {
-      type,
-      period,
-      due_date,
-      extensions: own.filter((each) => each.due_date > due_date),
-      longest: Math.max(0, ...lengths),
-    }
+    const forAll = own.filter((each) => each.for_all)
+    const due_date = latest(dueDate(type, period), forAll)
+    const later = own.filter((each) => each.due_date > due_date)
+    return { type, period, due_date, extensions: later }
   }
 
   function termOf(type: TaxType, period: Period): Term {
@@ -76,10 +81,10 @@ export async function loadOfficeCalendar(
     return term
   }
 
-  function termsDue(from: Day, to: Day): Array<Term> {
+  function dueIn(first: Period, last = first): Array<DueDay> {
     const periods = periodsBetween(
-      shiftPeriod(periodOf(from), -LONGEST_WAIT_MONTHS),
-      periodOf(to),
+      shiftPeriod(first, -LONGEST_WAIT_MONTHS),
+      last,
     )
     const candidates = new Set([
       ...periods.flatMap((period) =>
@@ -87,10 +92,17 @@ export async function loadOfficeCalendar(
       ),
       ...extensions.map(({ type, period }) => termOf(type, period)),
     ])
-    return [...candidates].filter((term) =>
-      dueDatesOf(term).some((due) => from <= due && due <= to),
+    return dueDaysOf([...candidates]).filter(
+      ({ day }) => first <= periodOf(day) && periodOf(day) <= last,
     )
   }
 
-  return { termOf, termsDue }
+  function lastDueBefore(type: TaxType, day: Day): Term {
+    let term = termOf(type, periodOf(day))
+    while (term.due_date >= day)
+      term = termOf(type, shiftPeriod(term.period, -1))
+    return term
+  }
+
+  return { termOf, dueIn, lastDueBefore }
 }

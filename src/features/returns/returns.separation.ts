@@ -57,6 +57,7 @@ export default separationCases({
   tables: {
     returns: 'client',
     return_obligations: 'client',
+    pending_spans: 'client',
     return_files: 'client',
     return_changes: 'staff',
     return_extensions: 'client',

@@ -1,9 +1,9 @@
 import { periodsOfYear } from '@portal/domain/return-periods'
 import { audit } from '../audit/audit-log'
 import { requireClients } from '../clients/client-access'
-import { groupBy } from './group-by'
 import { loadOfficeCalendar } from './office-calendar'
-import { pageTableClients, readTableCells, readTotals } from './table-store'
+import { trackedCellsOf } from './stored-cell'
+import { countTable, pageTableClients } from './table-store'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type {
   MonthTotal,
@@ -33,24 +33,13 @@ export async function listTable(
   query: TableFilters & PageQuery,
 ): Promise<Page<NumberedRow>> {
   const terms = await columnsOf(scope, query)
-  const { items, next_cursor } = await pageTableClients(
-    scope,
-    query,
-    terms,
-    query,
-  )
-  const cells = await readTableCells(
-    scope,
-    items.map((client) => client.id),
-    terms,
-  )
-  const cellsOf = groupBy(cells, (cell) => cell.client_id)
+  const { items, next_cursor } = await pageTableClients(scope, query, terms)
   return {
-    items: items.map(({ id, name, tax_id }) => ({
-      client_id: id,
-      client_name: name,
-      tax_id,
-      cells: cellsOf.get(id) ?? [],
+    items: items.map((client) => ({
+      client_id: client.id,
+      client_name: client.name,
+      tax_id: client.tax_id,
+      cells: trackedCellsOf(client, terms),
     })),
     next_cursor,
   }
@@ -60,9 +49,19 @@ export async function totalTable(
   scope: Scope,
   filters: TableFilters,
 ): Promise<{ items: Array<MonthTotal> }> {
-  return {
-    items: await readTotals(scope, filters, await columnsOf(scope, filters)),
-  }
+  const { today } = scope
+  const terms = await columnsOf(scope, filters)
+  const tallies = await countTable(scope, filters, terms)
+  const totals = terms.map((term) => {
+    const total = { period: term.period, filed: 0, pending: 0, overdue: 0 }
+    for (const tally of tallies.filter((each) => each.term === term)) {
+      total.filed += tally.filed
+      total.pending += tally.pending
+      if (tally.day < today) total.overdue += tally.pending
+    }
+    return total
+  })
+  return { items: totals.filter(({ filed, pending }) => filed + pending > 0) }
 }
 
 /** A page to a transaction, so that a large export never holds the database for long. */

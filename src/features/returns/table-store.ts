@@ -2,86 +2,72 @@ import { and, eq, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { id } from '@portal/contract/fields'
 import { periodOf } from '@portal/domain/days'
+import { longestMonths } from '@portal/domain/return-cells'
+import { MONTHS_IN } from '@portal/domain/return-periods'
 import { readCursor, toPage } from '#/db/paging'
-import { isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
-import { statusOfClientAndTerm, termsTable, toCell } from './cell-sql'
+import { recordColumnsFor } from './cell-store'
+import { countOnDays } from './count-store'
+import { isAmong } from './due-day-sql'
+import { dueDaysOf } from './office-calendar'
 import type { SQL } from 'drizzle-orm'
 import type { Page, PageQuery } from '@portal/contract/paging'
-import type { MonthTotal, TableFilters } from '@portal/contract/return-table'
-import type { Cell } from '@portal/contract/returns'
+import type { TableFilters } from '@portal/contract/return-table'
+import type { TaxType } from '@portal/domain/return-periods'
 import type { Scope } from '#/db/scope'
+import type { Tally } from './count-store'
 import type { Term } from './office-calendar'
-
-export type TableClient = {
-  id: string
-  name: string
-  tax_id: string
-  sort_key: string
-}
+import type { ClientRecord } from './stored-cell'
 
 const cursorKey = z.tuple([z.string().regex(/^[ -~]*$/), id])
 
-function tableClients(
+/** The clients with a pending cell among these terms, which follow each other. */
+function pendingInAny(type: TaxType, terms: Array<Term>): SQL {
+  const periods = terms.map(({ period }) => period)
+  const overlaps = (some: typeof periods): SQL =>
+    sql`last_period >= ${some[0] ?? null} and first_period <= ${some.at(-1) ?? null}`
+  const eachLength = Object.values(MONTHS_IN).map((months) => {
+    const ends = periods.filter((each) => longestMonths(type, each) >= months)
+    return sql`months = ${months} and ${overlaps(ends)}`
+  })
+  return sql`
+    select client_id from pending_spans
+    where type = ${type} and ${overlaps(periods)} and (by_hand or ${sql.join(eachLength, sql` or `)})`
+}
+
+function isInTable(
   { caller, today }: Scope,
   filters: TableFilters,
   terms: Array<Term>,
-  after?: SQL,
 ): SQL {
   // Asked for by id, an archived client's history stays readable.
   const only = filters.client_id ?? caller.client_id
   const matching = only ? eq(clients.id, only) : clientMatches(filters)
+  if (!filters.missing) return matching
   const ended = terms.filter((term) => term.period < periodOf(today))
-  const lacksOne = sql`exists (
-    select from ${termsTable(ended)}, ${statusOfClientAndTerm} where cell.tracked and cell.status = 'pending' offset 0)`
-  return sql`
-    select * from (select * from ${clients} where ${and(matching, after)}) c
-    where ${filters.missing ? lacksOne : sql`true`}`
+  return sql`${matching} and ${isAmong(sql`${clients.id}`, pendingInAny(filters.type, ended))}`
 }
 
 export async function pageTableClients(
   scope: Scope,
-  filters: TableFilters,
+  query: TableFilters & PageQuery,
   terms: Array<Term>,
-  { cursor, limit }: PageQuery,
-): Promise<Page<TableClient>> {
-  const key = readCursor(cursor, cursorKey)
-  const after =
-    key && sql`(${clients.sort_key}, ${clients.id}) > (${key[0]}, ${key[1]})`
-  const { rows } = await scope.db.execute<TableClient>(sql`
-    select id, name, coalesce(tax_no, national_id) as tax_id, sort_key
-    from (${tableClients(scope, filters, terms, after)}) matching
-    order by sort_key, id limit ${limit + 1}`)
-  return toPage(rows, limit, (row) => [row.sort_key, row.id])
+): Promise<Page<ClientRecord>> {
+  const key = readCursor(query.cursor, cursorKey)
+  const after = key && sql`(sort_key, id) > (${key[0]}, ${key[1]})`
+  const { rows } = await scope.db.execute<ClientRecord>(sql`
+    select ${recordColumnsFor(terms)} from (
+      select * from ${clients} where ${and(isInTable(scope, query, terms), after)}
+      order by sort_key, id limit ${query.limit + 1}) c
+    order by sort_key, id`)
+  return toPage(rows, query.limit, (row) => [row.sort_key, row.id])
 }
 
-/** Only what the table shows, since a page has hundreds of cells. By period. */
-export async function readTableCells(
-  { db }: Scope,
-  clientIds: Array<string>,
-  terms: Array<Term>,
-): Promise<Array<Cell>> {
-  const { rows } = await db.execute<Omit<Cell, 'id'>>(sql`
-    select cell.client_id, cell.type, cell.period, cell.status,
-      cell.filed_at, cell.amount, cell.pay_by, cell.due_date, cell.version
-    from clients c, ${termsTable(terms)}, ${statusOfClientAndTerm}
-    where ${isAnyId(sql`c.id`, clientIds)} and cell.tracked order by k.period collate "C"`)
-  return rows.map(toCell)
-}
-
-export async function readTotals(
+export function countTable(
   scope: Scope,
   filters: TableFilters,
   terms: Array<Term>,
-): Promise<Array<MonthTotal>> {
-  const { rows } = await scope.db.execute<MonthTotal>(sql`
-    select k.period,
-      count(*) filter (where cell.status = 'filed')::int as filed,
-      count(*) filter (where cell.status = 'pending')::int as pending,
-      count(*) filter (where cell.status = 'pending' and cell.due_date < ${scope.today})::int as overdue
-    from (${tableClients(scope, filters, terms)} offset 0) c, ${termsTable(terms)}, ${statusOfClientAndTerm}
-    where cell.tracked and cell.status <> 'n_a'
-    group by k.period order by k.period`)
-  return rows
+): Promise<Array<Tally>> {
+  return countOnDays(scope, dueDaysOf(terms), isInTable(scope, filters, terms))
 }

@@ -1,98 +1,75 @@
-import {
-  dayInPeriod,
-  periodOf,
-  shiftDay,
-  shiftPeriod,
-} from '@portal/domain/days'
-import {
-  findClientsBehind,
-  firstTrackedPeriod,
-  readExceptions,
-} from './narrowing-store'
-import { loadOfficeCalendar } from './office-calendar'
-import { pageWorklist, readDeadlines } from './worklist-store'
+import { dayInPeriod, periodOf, shiftPeriod } from '@portal/domain/days'
+import { periodsBetween, taxTypes } from '@portal/domain/return-periods'
+import { clientMatches } from '../clients/client-filter-sql'
+import { countOnDays } from './count-store'
+import { dueDaysOf, loadOfficeCalendar } from './office-calendar'
+import { pageWorklist, readPendingSpans, withPapers } from './worklist-store'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type {
   Deadline,
   WorklistFilters,
   WorklistRow,
 } from '@portal/contract/return-table'
-import type { Day, Period } from '@portal/domain/days'
+import type { Day } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
-import type { DueSpan } from './worklist-store'
+import type { DueDay, OfficeCalendar } from './office-calendar'
 
-interface Spans {
-  ofMonths: (first: Period, last?: Period) => DueSpan
-  /** What fell due before a day, since tracking began, for the clients who may still have some of it pending. */
-  backlogBefore: (day: Day) => Promise<DueSpan>
-}
-
-async function loadSpans(scope: Scope): Promise<Spans> {
-  const [{ termsDue }, exceptions] = await Promise.all([
-    loadOfficeCalendar(scope),
-    readExceptions(scope),
-  ])
-  const excepted = new Set(exceptions.map(({ type, period }) => type + period))
-
-  function between(from: Day, to: Day): DueSpan {
-    const terms = termsDue(from, to).filter(
-      ({ type, period, longest }) => longest > 0 || excepted.has(type + period),
-    )
-    return { from, to, terms }
-  }
-
-  return {
-    ofMonths: (first, last = first) =>
-      between(dayInPeriod(first, 1), dayInPeriod(last, 31)),
-    async backlogBefore(day) {
-      const first = (await firstTrackedPeriod(scope)) ?? periodOf(day)
-      const span = between(dayInPeriod(first, 1), shiftDay(day, -1))
-      const behind = await findClientsBehind(scope, span.terms)
-      const withExceptions = exceptions.map((each) => each.client_id)
-      return {
-        ...span,
-        clientIds: [...new Set([...behind, ...withExceptions])],
-      }
-    },
-  }
+/** The due days before this one on which something may still be pending. */
+async function backlogBefore(
+  scope: Scope,
+  { termOf, lastDueBefore }: OfficeCalendar,
+  before: Day,
+): Promise<Array<DueDay>> {
+  const spans = await readPendingSpans(
+    scope,
+    taxTypes.map((type) => lastDueBefore(type, before)),
+  )
+  const terms = spans.flatMap(({ type, first_period, last_period }) =>
+    periodsBetween(first_period, last_period).map((period) =>
+      termOf(type, period),
+    ),
+  )
+  return dueDaysOf([...new Set(terms)]).filter(({ day }) => day < before)
 }
 
 export async function listWorklist(
   scope: Scope,
-  query: WorklistFilters & PageQuery,
+  { show, month, type, ...query }: WorklistFilters & PageQuery,
 ): Promise<Page<WorklistRow>> {
-  const { today } = scope
-  const { ofMonths, backlogBefore } = await loadSpans(scope)
-  const span =
-    query.show === 'overdue'
-      ? await backlogBefore(today)
-      : ofMonths(query.month ?? periodOf(today))
-  const terms = span.terms.filter(
-    (term) => term.type === (query.type ?? term.type),
-  )
-  return pageWorklist(scope, { ...span, terms }, query)
+  const calendar = await loadOfficeCalendar(scope)
+  const days =
+    show === 'overdue'
+      ? await backlogBefore(scope, calendar, scope.today)
+      : calendar.dueIn(month ?? periodOf(scope.today))
+  const ofType = days.filter(({ term }) => term.type === (type ?? term.type))
+  const page = await pageWorklist(scope, ofType, show, query)
+  return { ...page, items: await withPapers(scope, page.items) }
 }
 
 export async function readOutlook(
   scope: Scope,
 ): Promise<{ items: Array<Deadline> }> {
   const month = periodOf(scope.today)
-  const { ofMonths, backlogBefore } = await loadSpans(scope)
-  const backlog = await backlogBefore(dayInPeriod(month, 1))
-  const [earlier, coming] = await Promise.all([
-    readDeadlines(scope, backlog),
-    readDeadlines(scope, ofMonths(month, shiftPeriod(month, 1))),
-  ])
-  // The backlog leaves out clients who are up to date, so its count of filed returns would mislead.
-  const overdue = earlier.flatMap((deadline) =>
-    deadline.pending > 0 ? { ...deadline, filed: null } : [],
-  )
-  return { items: [...overdue, ...coming] }
+  const calendar = await loadOfficeCalendar(scope)
+  const days = [
+    ...(await backlogBefore(scope, calendar, dayInPeriod(month, 1))),
+    ...calendar.dueIn(month, shiftPeriod(month, 1)),
+  ]
+  const tallies = await countOnDays(scope, days, clientMatches({}))
+  const deadlines = tallies.map(({ day, term, filed, pending }) => ({
+    type: term.type,
+    period: term.period,
+    due_date: day,
+    filed: periodOf(day) < month ? null : filed,
+    pending,
+  }))
+  return { items: deadlines.filter(({ filed, pending }) => filed || pending) }
 }
 
 /** Pending cells whose due date falls in this month. */
 export async function countReturnsDue(scope: Scope): Promise<number> {
-  const { ofMonths } = await loadSpans(scope)
-  const deadlines = await readDeadlines(scope, ofMonths(periodOf(scope.today)))
-  return deadlines.reduce((count, deadline) => count + deadline.pending, 0)
+  const { dueIn } = await loadOfficeCalendar(scope)
+  const days = dueIn(periodOf(scope.today))
+  const tallies = await countOnDays(scope, days, clientMatches({}))
+  return tallies.reduce((count, { pending }) => count + pending, 0)
 }

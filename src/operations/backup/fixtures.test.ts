@@ -24,4 +24,6 @@ test.each(readdirSync(folder))('the backup %s still opens', async (name) => {
   expect(paper.client_name).toBe('Işık Gıda')
   const { bytes } = await owner.get(`/documents/${paper.id}/file`)
   expect(bytes.toString()).toBe('%PDF-1.7 fixture')
+  const totals = await owner.get('/returns/totals?type=vat&year=2027')
+  expect(totals.body.items).toMatchObject(Array(12).fill({ pending: 1 }))
 })

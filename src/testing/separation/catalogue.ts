@@ -13,7 +13,7 @@ export async function tablesOf(server: TestServer): Promise<Array<TableFacts>> {
   const { rows } = await server.database.pool.query<TableFacts>(`
     select relname as name, relrowsecurity as secured,
       has_table_privilege('portal_app', oid, 'select, insert, update, delete, truncate') as granted,
-      array(select attname::text from pg_attribute where attrelid = c.oid and attnum > 0 and attgenerated = '') as columns
+      array(select attname::text from pg_attribute where attrelid = c.oid and attnum > 0 and not attisdropped and attgenerated = '') as columns
     from pg_class c
     where relnamespace = 'public'::regnamespace and relkind in ('r', 'p', 'v', 'm')
     order by relname`)
