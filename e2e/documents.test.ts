@@ -8,6 +8,7 @@ import { createOffice } from '#/testing/builders'
 import { hasSampleFormats, sampleBytes, upload } from '#/testing/papers'
 import { useServer } from '#/testing/use-server'
 import { inkOn } from './support/ink'
+import { smallPhoto } from './support/photos'
 import { useBrowser } from './support/use-browser'
 
 const server = await useServer()
@@ -244,7 +245,10 @@ test('a rejected file reaches the client with its reason', async () => {
   await phone.tap(/^bulanık/)
   await phone.see('Rejected: It cannot be read')
   await phone.tap('Send a new one')
-  await phone.button(/Files/).waitFor()
+  await phone.chooseFiles('Files', [await smallPhoto(2)])
+  await phone.tap('Send 1 file')
+  await phone.button(/^IMG_2/).waitFor()
+  expect(phone.path()).toBe(`/client/requests/${request_id}`)
 })
 
 test('a client withdraws a file that the office has not seen', async () => {

@@ -67,9 +67,7 @@ test.each(
       await app
         .expectAccessible()
         .catch((error) => expect.soft(error.actual, screen).toEqual([]))
-      expect
-        .soft(await app.button(/^(Retry|Yeniden dene)$/).count(), screen)
-        .toBe(0)
+      expect.soft(await app.page.getByTestId('failed').count(), screen).toBe(0)
       expect
         .soft(await app.page.evaluate('document.body.scrollWidth'), screen)
         .toBe(device.width)

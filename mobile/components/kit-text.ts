@@ -16,7 +16,7 @@ export const useKitText = defineText('kit', {
     showMore: 'Show more',
   },
   tr: {
-    offline: 'Çevrimdışısınız. Son kaydedilen kopyayı görüyorsunuz.',
+    offline: 'Bağlantı yok. Bilgiler güncel olmayabilir.',
     navigation: 'Ana menü',
     clearField: 'Temizle: {{label}}',
     clearSearch: 'Aramayı temizle',

@@ -18,6 +18,8 @@ export interface Question {
 }
 
 export const shownToast = createStore<Toast | null>(null)
+/** Where the open screen's content ends, from the top of the window. */
+export const toastFloor = createStore<number | undefined>(undefined)
 export const askedQuestion = createStore<
   (Question & { answer: (confirmed: boolean) => void }) | null
 >(null)

@@ -83,8 +83,10 @@ export function Row({
       )}
     </>
   )
-  const contentClass =
-    'min-h-14 flex-1 flex-row items-center gap-3 rounded-control px-4 py-3'
+  const contentClass = cn(
+    'min-h-14 flex-1 flex-row items-center gap-3 rounded-control px-4 py-3',
+    isStacked && 'min-w-[70%]',
+  )
   return (
     <View
       testID={testID}
@@ -95,7 +97,12 @@ export function Row({
         className,
       )}
     >
-      <View className="flex-row items-center">
+      <View
+        className={cn(
+          'flex-row items-center',
+          isStacked && 'flex-wrap justify-end',
+        )}
+      >
         {onPress ? (
           <Touchable
             role={isCheckbox ? 'checkbox' : 'button'}
@@ -109,7 +116,12 @@ export function Row({
           <View className={contentClass}>{content}</View>
         )}
         {trailing ? (
-          <View className="-ml-2 flex-row items-center gap-1 pr-2">
+          <View
+            className={cn(
+              '-ml-2 flex-row items-center gap-1 pr-2',
+              isStacked && 'py-2',
+            )}
+          >
             {trailing}
           </View>
         ) : null}

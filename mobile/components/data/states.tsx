@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { ApiError } from '@portal/api-client'
 import { errorMessage, useCommonText } from '@/lib/i18n'
 import { Button } from '../ui/button'
 import { Icon } from '../ui/icon'
@@ -54,12 +55,17 @@ export function ErrorState({
   onRetry: () => unknown
 }): ReactNode {
   const t = useCommonText()
+  const isFinal = error instanceof ApiError && [403, 404].includes(error.status)
   return (
-    <View role="alert">
+    <View role="alert" testID="failed">
       <EmptyState
         icon="alert-circle-outline"
         message={errorMessage(error)}
-        action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
+        action={
+          isFinal
+            ? undefined
+            : { label: t('retry'), icon: 'refresh', onPress: onRetry }
+        }
       />
     </View>
   )

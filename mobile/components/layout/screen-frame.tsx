@@ -11,6 +11,7 @@ import { Scroller } from '../ui/scroller'
 import { useIsShort } from '../ui/use-is-short'
 import { BesideListContext, ChromeContext } from './chrome'
 import { OfflineBanner } from './offline-banner'
+import { useToastFloor } from './use-toast-floor'
 import type { ReactNode } from 'react'
 import type { AddAction } from '../ui/add-button'
 
@@ -68,6 +69,7 @@ export function ScreenFrame({
   const refreshControl = usePullToRefresh()
   const column = cn('w-full self-center', widths[width], isWide && 'px-2')
   const [isShort, measure] = useIsShort()
+  const measureContent = useToastFloor()
   const headerScrolls = isShort && scroll
   useFocusEffect(useCallback(() => page.setTitle(title), [title]))
 
@@ -99,7 +101,7 @@ export function ScreenFrame({
         >
           <View className={headerClassName} style={{ height: insets.top }} />
           {!headerScrolls && top}
-          <View className="flex-1">
+          <View className="flex-1" onLayout={measureContent}>
             {scroll ? (
               <Scroller key={scrollKey} refreshControl={refreshControl}>
                 {headerScrolls && top}

@@ -75,7 +75,7 @@ export function Button({
       disabled={disabled || isBusy}
       onPress={press}
       className={cn(
-        'flex-row items-center justify-center gap-2 rounded-control border py-1',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-control border py-1',
         size === 'small' ? 'min-h-11 px-3' : 'min-h-12 px-5',
         look,
         disabled && 'opacity-50',

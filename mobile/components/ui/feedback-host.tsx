@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { askedQuestion, shownToast, toast } from '@/lib/feedback'
+import { askedQuestion, shownToast, toast, toastFloor } from '@/lib/feedback'
 import { useCommonText } from '@/lib/i18n'
 import { createStore, useStore } from '@/lib/store'
 import { cn } from '@/lib/theme/cn'
@@ -15,14 +15,15 @@ import type { ReactNode } from 'react'
 
 const TOAST_MS = 4000
 const TOAST_WITH_ACTION_MS = 9000
-/** Clear of the tab bar and of a pinned footer. */
-const TOAST_LIFT = 84
+/** Clear of the round add button, and of the footer of a list beside its detail. */
+const TOAST_LIFT = 76
 
 const hosts = createStore<ReadonlyArray<string>>([])
 
 function ToastView({ atTop }: { atTop: boolean }): ReactNode {
   const t = useCommonText()
   const shown = useStore(shownToast)
+  const floor = useStore(toastFloor)
   const insets = useSafeAreaInsets()
 
   useEffect(() => {
@@ -40,11 +41,11 @@ function ToastView({ atTop }: { atTop: boolean }): ReactNode {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-0 items-center px-4"
+      className="absolute inset-x-0 items-center justify-end px-4 pb-2"
       style={
         atTop
           ? { top: insets.top + 12 }
-          : { bottom: insets.bottom + TOAST_LIFT }
+          : { top: 0, bottom: insets.bottom + TOAST_LIFT, maxHeight: floor }
       }
     >
       {/* Only its buttons take taps, so that it never blocks what lies under it. */}

@@ -114,12 +114,12 @@ export function PickerField({
           aria-label={`${field.label}: ${shown}`}
           disabled={field.disabled}
           onPress={onPress}
-          className="min-h-[46px] flex-1 flex-row items-center gap-2 rounded-control px-3"
+          className="min-h-[46px] min-w-0 flex-1 flex-row items-center gap-2 rounded-control px-3"
         >
           <Text
             tone={text ? 'ink' : 'quiet'}
             numberOfLines={1}
-            className="flex-1 text-input"
+            className="min-w-0 flex-1 text-input"
           >
             {shown}
           </Text>

@@ -16,6 +16,8 @@ const useText = defineText('companies', {
   en: {
     title: 'Your companies',
     switch: 'Switch company',
+    others_one: 'Check your other company',
+    others_other: 'Check your other companies',
     open: 'Open now',
     add: 'Add a company by invite',
     hint: 'Switch company, or add one',
@@ -23,6 +25,8 @@ const useText = defineText('companies', {
   tr: {
     title: 'Firmalarınız',
     switch: 'Firma değiştir',
+    others_one: 'Diğer firmaya geç',
+    others_other: 'Diğer firmalara geç',
     open: 'Şu an açık',
     add: 'Davetle firma ekle',
     hint: 'Firma değiştirin ya da ekleyin',
@@ -76,19 +80,33 @@ function CompanySheet({ onClose }: { onClose: () => void }): ReactNode {
   )
 }
 
-/** For a client's header. Nothing for a login with one company. */
-export function CompanySwitcher(): ReactNode {
+/** For a client's home. Nothing for a login with one company. */
+export function CompanySwitcher({
+  labelled,
+}: {
+  labelled?: boolean
+}): ReactNode {
   const t = useText()
   const companies = useRead(listCompanies, {}).data?.items ?? []
   const [open, setOpen] = useState(false)
   if (companies.length < 2) return null
   return (
     <>
-      <IconButton
-        icon="swap-horizontal"
-        label={t('switch')}
-        onPress={() => setOpen(true)}
-      />
+      {labelled ? (
+        <Button
+          variant="tinted"
+          size="small"
+          icon="swap-horizontal"
+          label={t('others', { count: companies.length - 1 })}
+          onPress={() => setOpen(true)}
+        />
+      ) : (
+        <IconButton
+          icon="swap-horizontal"
+          label={t('switch')}
+          onPress={() => setOpen(true)}
+        />
+      )}
       {open && <CompanySheet onClose={() => setOpen(false)} />}
     </>
   )

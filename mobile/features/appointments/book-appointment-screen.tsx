@@ -57,14 +57,14 @@ export function BookAppointmentScreen(): ReactNode {
   const slots = usePagedRead(listSlots, { query: { limit: 24 } })
   const [chosen, setChosen] = useState<Slot>()
   return (
-    <TabScreen title={t('title')}>
+    <TabScreen title={t('title')} width="narrow">
       <Section icon="calendar-outline" title={t('mine')}>
         <ClientAppointmentsPane />
       </Section>
       <Section
         icon="time-outline"
         title={t('openTimes')}
-        hint={t('openTimesHint')}
+        hint={slots.items.length > 0 ? t('openTimesHint') : undefined}
       >
         <QueryState query={slots}>
           {(items) =>

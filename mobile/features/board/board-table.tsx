@@ -67,17 +67,16 @@ export function BoardHead({
           >
             {isWide || columns.length <= NAMED_COLUMNS ? (
               <Text
-                variant={isWide ? 'label' : 'caption'}
+                variant={isWide ? 'label' : 'tight'}
                 tone={tone}
                 numberOfLines={1}
-                className="font-strong"
               >
                 {common(`category.${category}`)}
               </Text>
             ) : (
               <Icon name={categoryIcons[category]} size={18} tone={tone} />
             )}
-            <Text variant="caption" tone={tone} numberOfLines={1}>
+            <Text variant="tight" tone={tone} className="font-sans">
               {total ? `${total.complete}/${total.asked}` : '—'}
             </Text>
           </Touchable>

@@ -7,6 +7,7 @@ import { CompanySwitcher } from '../account/company-switcher'
 import { RecentDocuments } from '../documents/recent-documents'
 import { LatestReturns } from '../returns/latest-returns'
 import { openUploadSheet } from '../uploads'
+import { AtAGlance } from './at-a-glance'
 import { useClientHomeText } from './client-home-text'
 import { WantedPapers } from './wanted-papers'
 import type { ReactNode } from 'react'
@@ -17,6 +18,9 @@ const links = [
   ['requests', 'time-outline', '/client/requests'],
 ] as const
 
+/** A longer name is set smaller, since its end may be what tells two companies apart. */
+const SHORT_NAME = 24
+
 export function ClientHomeScreen(): ReactNode {
   const t = useClientHomeText()
   const { client_name, office_name } = useProfile()
@@ -26,7 +30,11 @@ export function ClientHomeScreen(): ReactNode {
       title={title}
       heading={
         <>
-          <Heading level={1} variant="heading" numberOfLines={1}>
+          <Heading
+            level={1}
+            variant={title.length > SHORT_NAME ? 'section' : 'heading'}
+            numberOfLines={2}
+          >
             {title}
           </Heading>
           <Text variant="small" tone="quiet" numberOfLines={1}>
@@ -36,6 +44,7 @@ export function ClientHomeScreen(): ReactNode {
       }
       actions={<CompanySwitcher />}
     >
+      <AtAGlance />
       <WantedPapers />
       <Section icon="flash-outline" title={t('shortcuts')}>
         <ShortcutGrid

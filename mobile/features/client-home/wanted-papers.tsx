@@ -10,12 +10,14 @@ import {
 } from '@/components/data'
 import { Notice } from '@/components/ui'
 import { usePagedRead } from '@/lib/api'
+import { CompanySwitcher } from '../account/company-switcher'
 import { AnswerButtons } from '../requests/answer-buttons'
 import { RequestRow } from '../requests/request-row'
 import { useRequestsText } from '../requests/requests-text'
 import { useClientHomeText } from './client-home-text'
 import type { ReactNode } from 'react'
 import type { DocumentRequest } from '@portal/contract/requests'
+import type { PagedRead } from '@/lib/api'
 
 const NO_DUE_DATE = '9999'
 
@@ -28,20 +30,28 @@ function mostUrgentFirst(a: DocumentRequest, b: DocumentRequest): number {
   )
 }
 
+export function useWantedPapers(): PagedRead<DocumentRequest> {
+  return usePagedRead(listRequests, { query: { collecting: true } })
+}
+
 export function WantedPapers(): ReactNode {
   const t = useClientHomeText()
   const requests = useRequestsText()
-  const list = usePagedRead(listRequests, { query: { collecting: true } })
+  const list = useWantedPapers()
 
   return (
     <Section icon="paper-plane-outline" title={t('wanted')}>
       <QueryState query={list}>
         {(items) =>
           items.length === 0 ? (
-            <EmptyState
-              icon="checkmark-circle-outline"
-              message={t('nothingWanted')}
-            />
+            <>
+              <EmptyState
+                icon="checkmark-circle-outline"
+                message={t('nothingWanted')}
+              />
+              {/* A reminder may have been about another of the login's companies. */}
+              <CompanySwitcher labelled />
+            </>
           ) : (
             <Grid columns={1} wideColumns={2}>
               {[...items].sort(mostUrgentFirst).map((request) => (

@@ -52,11 +52,11 @@ export const useDeletionText = defineText('deletion', {
     section: 'Hesap ve veriler',
     request: 'Hesabımın ve verilerimin silinmesini iste',
     title: 'Hesabımı sil',
-    when: 'Silme {{date}} tarihinde yapılır. O güne kadar uygulamayı kullanabilir, talebi geri çekebilirsiniz.',
+    when: 'Hesabınız {{date}} tarihinde silinir. O güne kadar uygulamayı kullanabilir, talebi geri çekebilirsiniz.',
     goes: 'Neler silinir?',
     stays: 'Neler, neden kalır?',
     client: {
-      goes: 'Giriş hesabınız, profiliniz, asistan yazışmalarınız ve bildirimleriniz. Şahıs mükellefiyseniz ve başka giriş hesabı yoksa, “Diğer” altındaki talep edilmemiş dosyalar da.',
+      goes: 'Giriş hesabınız, profiliniz, asistan yazışmalarınız ve bildirimleriniz silinir. Gerçek kişi mükellefseniz ve adınıza başka giriş hesabı yoksa, talep edilmeden “Diğer” türünde gönderilen dosyalar da silinir.',
       stays:
         'Mükellef kaydı ile fiş, fatura, dekont, resmî belge, beyanname ve randevular. Kayıtlar Vergi Usul Kanunu gereği 5, Türk Ticaret Kanunu gereği 10 yıl saklanır. Giriş hesabınızla bağları kaldırılır.',
     },

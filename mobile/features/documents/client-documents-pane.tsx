@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { getShelves } from '@portal/contract/documents'
 import { EmptyState, QueryState, Section } from '@/components/data'
 import { Button } from '@/components/ui'
+import { openUploadSheet } from '@/features/uploads'
 import { useRead } from '@/lib/api'
 import { useCommonText } from '@/lib/i18n'
 import { useHome } from '@/lib/session'
@@ -77,6 +78,15 @@ export function ClientDocumentsPane({
             <EmptyState
               icon="folder-open-outline"
               message={t(clientId ? 'noneOfClient' : 'noneOfMine')}
+              action={
+                clientId
+                  ? undefined
+                  : {
+                      icon: 'camera-outline',
+                      label: t('sendFirst'),
+                      onPress: () => openUploadSheet(),
+                    }
+              }
             />
           )}
         </View>

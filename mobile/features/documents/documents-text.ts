@@ -13,6 +13,7 @@ export const useDocumentsText = defineText('documents', {
     recent: 'Recent documents',
     upload: 'Upload',
     seeAllOf: 'See all: {{name}}',
+    sendFirst: 'Send your first one',
     noneOfMine:
       'No documents yet. What you send, and what the office adds, is kept here.',
     noneOfClient: 'This client has no documents yet.',
@@ -95,6 +96,7 @@ export const useDocumentsText = defineText('documents', {
     recent: 'Son evraklar',
     upload: 'Yükle',
     seeAllOf: 'Tümünü gör: {{name}}',
+    sendFirst: 'İlk evrakı gönder',
     noneOfMine:
       'Henüz evrak yok. Gönderdikleriniz ve ofisin ekledikleri burada saklanır.',
     noneOfClient: 'Bu mükellefin henüz evrakı yok.',

@@ -9,13 +9,19 @@ import { useProfile } from '@/lib/session'
 import { ReturnCard } from './return-card'
 import { useReturnsText } from './returns-text'
 import type { ReactNode } from 'react'
+import type { CellWithFiles } from '@portal/contract/returns'
+import type { Read } from '@/lib/api'
 
 /** The signed-in client's latest return of each type, with what is to pay. */
-export function LatestReturnCards({ except }: { except?: string }): ReactNode {
-  const t = useReturnsText()
-  const latest = useRead(listClientReturns, {
+export function useLatestReturns(): Read<{ items: Array<CellWithFiles> }> {
+  return useRead(listClientReturns, {
     params: { id: useProfile().client_id ?? '' },
   })
+}
+
+export function LatestReturnCards({ except }: { except?: string }): ReactNode {
+  const t = useReturnsText()
+  const latest = useLatestReturns()
   return (
     <QueryState query={latest}>
       {({ items }) => (

@@ -2,19 +2,19 @@ import { router } from 'expo-router'
 import { View } from 'react-native'
 import { Row } from '@/components/data'
 import { Button, Text } from '@/components/ui'
-import { useFormat } from '@/lib/i18n'
+import { today, useFormat } from '@/lib/i18n'
+import { isStillToPay } from './coming-payments'
 import { useReturnsText } from './returns-text'
 import { StandingBadge, useDateLine } from './standing'
 import { useReturnNames } from './use-return-names'
 import type { ReactNode } from 'react'
 import type { Cell, CellWithFiles } from '@portal/contract/returns'
 
-function Payment({
-  amount,
-  pay_by,
-}: Pick<Cell, 'amount' | 'pay_by'>): ReactNode {
+function Payment({ cell }: { cell: Cell }): ReactNode {
   const t = useReturnsText()
   const format = useFormat()
+  const { amount, pay_by } = cell
+  const isComing = isStillToPay(cell, today())
   if (amount === null) return <Text tone="quiet">{t('noAmount')}</Text>
   if (Number(amount) === 0)
     return (
@@ -23,15 +23,19 @@ function Payment({
       </Text>
     )
   return (
-    <View>
+    <View className="max-w-full">
       <Text variant="label" tone="quiet">
-        {t('toPay')}
+        {t(isComing ? 'toPay' : 'assessed')}
       </Text>
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text selectable variant="heading">
+        <Text selectable variant={isComing ? 'heading' : 'section'}>
           {format.money(amount)}
         </Text>
-        {pay_by ? <Text>{t('payBy', { day: format.day(pay_by) })}</Text> : null}
+        {pay_by ? (
+          <Text tone={isComing ? 'ink' : 'quiet'}>
+            {t(isComing ? 'payBy' : 'paymentDay', { day: format.day(pay_by) })}
+          </Text>
+        ) : null}
       </View>
     </View>
   )
@@ -64,7 +68,7 @@ export function ReturnCard({
     >
       {cell.status === 'filed' && (
         <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Payment {...cell} />
+          <Payment cell={cell} />
           <View className="max-w-full flex-row flex-wrap gap-2">
             {files.map(({ document_id, kind, corrected, filed_at }, index) => {
               const name =

@@ -28,7 +28,7 @@ const places = {
 } satisfies Record<string, [IconName, string?]>
 
 type Place = keyof typeof places
-type Group = 'collection' | 'work' | 'office' | 'help' | 'account'
+type Group = 'collection' | 'work' | 'office' | 'advisor' | 'account'
 
 interface Plan {
   tabs: Array<Place>
@@ -64,10 +64,10 @@ const plans: Record<Role, Plan> = {
   client: {
     tabs: ['home', 'documents', 'returns', 'appointments', 'more'],
     rail: [
-      ['home', 'documents', 'returns', 'appointments', 'assistant'],
+      ['home', 'requests', 'documents', 'returns', 'appointments', 'assistant'],
       ['uploads', 'settings'],
     ],
-    more: [['help', ['assistant']], account],
+    more: [['advisor', ['requests', 'assistant']], account],
   },
 }
 

@@ -29,6 +29,20 @@ function WayBack(): ReactNode {
   )
 }
 
+/** People find the app again by its invite link, which works only once. */
+function AlreadyJoined(): ReactNode {
+  const t = useSignInText()
+  return (
+    <Notice title={t('invite.joined')} message={t('invite.joinedHint')}>
+      <Button
+        className="grow"
+        label={t(useSession() ? 'invite.back' : 'submit')}
+        onPress={() => router.replace('/')}
+      />
+    </Notice>
+  )
+}
+
 function EnterCode({
   refused,
 }: {
@@ -44,7 +58,12 @@ function EnterCode({
   })
   return (
     <AuthFrame title={t('invite.title')} subtitle={t('invite.subtitle')}>
-      {refused && <Notice tone="bad" message={refused.message} />}
+      {refused && (
+        <>
+          <Notice tone="bad" message={refused.message} />
+          <AlreadyJoined />
+        </>
+      )}
       <TextField
         kind="code"
         label={t('invite.code')}
@@ -52,7 +71,7 @@ function EnterCode({
         {...form.field('code')}
       />
       <Submit form={form} label={t('next')} />
-      <WayBack />
+      {!refused && <WayBack />}
     </AuthFrame>
   )
 }

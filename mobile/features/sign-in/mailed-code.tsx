@@ -4,17 +4,19 @@ import { Button, Notice, TextField } from '@/components/ui'
 import { useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { useForm } from '@/lib/form'
+import { createStore } from '@/lib/store'
 import { Submit } from './auth-frame'
 import { useSignInText } from './sign-in-text'
 import type { ReactNode } from 'react'
 import type { FieldBinding } from '@/lib/form'
 
+/** What was typed at sign-in. It is not put in the address, where a browser's history would keep it. */
+export const typedEmail = createStore('')
+
 /** Asks for an address and mails it a code. Then `children` take the code. */
 export function MailedCode({
-  typedEmail = '',
   children,
 }: {
-  typedEmail?: string
   children: (email: string) => ReactNode
 }): ReactNode {
   const t = useSignInText()
@@ -22,7 +24,7 @@ export function MailedCode({
   const [email, setEmail] = useState<string>()
   const form = useForm({
     schema: requestCode.body,
-    initial: { email: typedEmail },
+    initial: { email: typedEmail.get() },
     async onSubmit(body) {
       await request.run({ body })
       setEmail(body.email)

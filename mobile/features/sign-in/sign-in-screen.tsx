@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import { useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { View } from 'react-native'
 import { getAuthOptions, login, verifyCode } from '@portal/contract/auth'
 import { Divider } from '@/components/data'
@@ -9,7 +9,7 @@ import { useForm } from '@/lib/form'
 import { startSession } from '@/lib/session'
 import { AuthFrame, QuietAction, Submit } from './auth-frame'
 import { DemoLogins } from './demo-logins'
-import { MailedCode, MailedCodeField } from './mailed-code'
+import { MailedCode, MailedCodeField, typedEmail } from './mailed-code'
 import { NeedsServer, ServerRow } from './server-choice'
 import { useSignInText } from './sign-in-text'
 import type { ReactNode } from 'react'
@@ -45,15 +45,15 @@ function SignIn(): ReactNode {
     initial: { email: '', password: '' },
     onSubmit: async (body) => startSession(await signIn.run({ body })),
   })
+  const { email: typed } = form.values
+  useEffect(() => typedEmail.set(typed), [typed])
 
   return (
     <AuthFrame title={t('title')} subtitle={t('subtitle')}>
       <ServerRow />
       {options?.demo_logins && <DemoLogins logins={options.demo_logins} />}
       {byCode ? (
-        <MailedCode typedEmail={form.values.email}>
-          {(email) => <CodeForm email={email} />}
-        </MailedCode>
+        <MailedCode>{(email) => <CodeForm email={email} />}</MailedCode>
       ) : (
         <>
           <TextField

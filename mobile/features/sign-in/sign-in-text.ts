@@ -49,7 +49,7 @@ export const useSignInText = defineText('sign-in', {
       byCode: 'Enter your reset code and choose a new password.',
       code: 'Reset code',
       codeHint:
-        "Ask the office's owner for one. The owner gets theirs from the server's reset-password command.",
+        "Ask your advisor for one. If you own the office, run the server's reset-password command.",
       haveCode: 'I have a reset code',
       signsOut: 'Your other devices will be signed out.',
       submit: 'Save and sign in',
@@ -71,6 +71,8 @@ export const useSignInText = defineText('sign-in', {
       submit: 'Join',
       openApp: 'Open in the phone app',
       back: 'Back to the app',
+      joined: 'Already joined?',
+      joinedHint: 'Then you no longer need the invite.',
     },
     move: {
       title: 'Connect to this server?',
@@ -97,7 +99,7 @@ export const useSignInText = defineText('sign-in', {
     useCode: 'E-postayla gelen kodla gir',
     usePassword: 'Şifreyle gir',
     haveInvite: 'Davetim var',
-    newOffice: 'Ofis kaydı aç',
+    newOffice: 'Ofisimi kaydet',
     demo: 'Demoyu deneyin',
     server: {
       title: 'Ofisinizi bulun',
@@ -109,10 +111,10 @@ export const useSignInText = defineText('sign-in', {
     },
     code: {
       send: 'Kodu gönder',
-      sent: '{{email}} adresiyle bir hesap varsa kod yolda. Kod {{minutes}} dakika geçerlidir.',
+      sent: '{{email}} kayıtlıysa bu adrese bir kod gönderdik. Kod {{minutes}} dakika geçerlidir.',
       label: 'Kod',
       resend: 'Yeni kod gönder',
-      resent: 'Yeni kod yolda.',
+      resent: 'Yeni kod gönderildi.',
       otherAddress: 'Başka adres kullan',
     },
     register: {
@@ -130,7 +132,7 @@ export const useSignInText = defineText('sign-in', {
       byCode: 'Sıfırlama kodunuzu yazın ve yeni bir şifre seçin.',
       code: 'Sıfırlama kodu',
       codeHint:
-        'Kodu ofis sahibinden isteyin. Ofis sahibi kendi kodunu sunucudaki reset-password komutuyla alır.',
+        'Kodu mali müşavirinizden isteyin. Ofis sahibiyseniz sunucuda reset-password komutunu çalıştırın.',
       haveCode: 'Sıfırlama kodum var',
       signsOut: 'Diğer cihazlarınızdan çıkış yapılır.',
       submit: 'Kaydet ve giriş yap',
@@ -146,12 +148,14 @@ export const useSignInText = defineText('sign-in', {
       staff: 'Personel olarak',
       emailHint: 'Bu adresle giriş yapacaksınız.',
       passwordHint:
-        'En az {{least}} karakterli bir şifre seçin. Bu ofiste bu adresle zaten giriş yapıyorsanız mevcut şifrenizi yazın.',
+        'En az {{least}} karakterli bir şifre belirleyin. Bu ofiste zaten hesabınız varsa mevcut şifrenizi yazın.',
       replaces:
         'Şu an {{name}} olarak giriş yapmış durumdasınız. Katılınca bu cihazda o hesaptan çıkılır.',
       submit: 'Katıl',
       openApp: 'Telefon uygulamasında aç',
       back: 'Uygulamaya dön',
+      joined: 'Daha önce katıldınız mı?',
+      joinedHint: 'Katıldıysanız davete artık gerek yok.',
     },
     move: {
       title: 'Bu sunucuya bağlanılsın mı?',

@@ -60,7 +60,7 @@ function BatchHeading({ target, uploads }: Batch): ReactNode {
     )
   return (
     <View className="gap-2 pb-1 pt-3">
-      <Heading level={2} variant="section">
+      <Heading level={2} variant="section" numberOfLines={2}>
         {labelOf(target)}
       </Heading>
       <View className="flex-row items-center gap-3">

@@ -100,14 +100,14 @@ export const useUploadsText = defineText('uploads', {
     showRest: '+{{count}}: tümünü göster',
     category: 'Evrak türü',
     period: 'Dönem',
-    chooseCategory: 'Evrakın türünü seçin.',
+    chooseCategory: 'Evrak türünü seçin.',
     onePdf: 'Tek PDF olarak birleştir',
     onePdfHint: 'Aynı evrakın sayfaları için.',
 
     send_other: '{{count}} dosyayı gönder',
     sendPdf: 'Tek PDF olarak gönder',
     sendsLater:
-      'Çevrimdışısınız. Dosyalar bu cihazda saklanır ve bağlantı gelince gönderilir.',
+      'Bağlantı yok. Dosyalar bu cihazda saklanır ve bağlantı gelince gönderilir.',
     notAdded_other: '{{count}} dosya eklenemedi',
     denied: {
       camera:
@@ -117,7 +117,7 @@ export const useUploadsText = defineText('uploads', {
     },
     openSettings: 'Ayarları aç',
     chooseFiles: 'Dosyalardan seç',
-    progress: '{{total}} dosyadan {{received}} tanesi ulaştı',
+    progress: 'Ulaşan dosya: {{received}}/{{total}}',
     waitingForConnection: 'Bağlantı bekleniyor',
     retrying: 'Birazdan yeniden denenecek',
     drafts_other: '{{count}} dosya henüz gönderilmedi',
@@ -144,7 +144,7 @@ export const useUploadsText = defineText('uploads', {
       title_one: 'Bu dosya kaldırılsın mı?',
       title_other: '{{count}} dosya kaldırılsın mı?',
       message:
-        'Kaldırdığınız dosyalar ofise ulaşmadı. Uygulamada çekilen fotoğrafların başka kopyası yoktur.',
+        'Kaldırdığınız dosyalar ofise gönderilmez. Uygulamada çektiğiniz fotoğrafların başka kopyası yoktur.',
     },
     leaving: {
       title_other: '{{count}} dosya henüz gönderilmedi',

@@ -116,7 +116,7 @@ export const useCommonText = defineText('common', {
       other: 'Diğer',
     },
     error: {
-      offline: 'Çevrimdışısınız. Bu işlemi bağlantı gelince yapabilirsiniz.',
+      offline: 'Bağlantı yok. Bağlantı gelince yeniden deneyin.',
       network:
         'Sunucuya ulaşılamadı. Bağlantınızı kontrol edip yeniden deneyin.',
       timeout: 'Sunucu zamanında yanıt vermedi. Lütfen yeniden deneyin.',

@@ -43,15 +43,15 @@ type Deed = keyof typeof deeds
 const sentences: Record<Exclude<NotificationKind, Deed>, Wording> = {
   document_request: (count) => ({
     en: `Your advisor sent ${some(count, 'a document request', 'document requests')}`,
-    tr: `Mali müşaviriniz ${count} evrak talebi gönderdi`,
+    tr: `Mali müşaviriniz sizden evrak istiyor${count > 1 ? ` (${count} talep)` : ''}`,
   }),
   request_reopened: (count) => ({
     en: `Your advisor reopened ${some(count, 'a document request', 'document requests')}`,
-    tr: `Mali müşaviriniz ${count} evrak talebini yeniden açtı`,
+    tr: `Mali müşaviriniz ${some(count, 'bir evrak talebini', 'evrak talebini')} yeniden açtı`,
   }),
   rejection: (count) => ({
     en: `Please send ${some(count, 'a document', 'documents')} again`,
-    tr: `${count} evrakı yeniden göndermeniz gerekiyor`,
+    tr: `${some(count, 'Bir evrakı', 'evrakı')} yeniden göndermeniz gerekiyor`,
   }),
   reminder: () => ({
     en: 'Reminder: your advisor is waiting for your papers',
@@ -108,7 +108,7 @@ export function headlineOf(news: Headlined, reader: Role): Phrase {
   if (reader === 'client') {
     return {
       en: `Your advisor added ${some(count, 'a document', 'documents')}`,
-      tr: `Mali müşaviriniz ${count} evrak ekledi`,
+      tr: `Mali müşaviriniz ${some(count, 'yeni bir evrak', 'yeni evrak')} ekledi`,
     }
   }
   const { en, tr } = deeds[kind](count)

@@ -27,13 +27,23 @@ const questions = {
     'eksik beyannameler',
     'Was my VAT return for 2026/11 filed?',
     'gecici vergi odemem ne kadar',
+    'Bu ay ne kadar vergi ödeyeceğim?',
+    'Borcum var mı',
+    'How much do I have to pay?',
   ],
   upcoming_appointment: ['Randevum ne zaman?', 'when is my next appointment'],
   certificate: [
     'vergi levhami nasil indiririm',
     'How do I download my tax certificate?',
   ],
-  null: ['hava nasıl', 'tell me a joke', 'KDV oranı kaç?', 'fatura kes', '???'],
+  null: [
+    'hava nasıl',
+    'tell me a joke',
+    'KDV oranı kaç?',
+    'fatura kes',
+    'ücreti nasıl öderim',
+    '???',
+  ],
 }
 
 describe('intentOf', () => {

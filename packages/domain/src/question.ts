@@ -34,8 +34,9 @@ const SENDING = any(
 const RETURNS = any(
   'beyan\\w*|tahakkuk\\w*|returns?|declarations?|filings?|filed',
 )
+const PAYING = any('ode(?:me|ye|n|r)\\w*|borc\\w*|pay|payments?|owe')
 const OTHER_TAX_TALK = any(
-  'oran\\w*|hesapla\\w*|iade\\w*|rates?|calculate|refunds?',
+  'oran\\w*|hesapla\\w*|iade\\w*|ucret\\w*|rates?|calculate|refunds?|fees?',
 )
 
 const RETURN_TYPES: Record<TaxType, RegExp> = {
@@ -54,13 +55,14 @@ const TOPICS = [
   LACKING,
   WANTED,
   RETURNS,
+  PAYING,
   ...Object.values(RETURN_TYPES),
 ]
 const SMALL_WORDS = any(
   [
-    'm[iu](?:s[iu]n|y|d)?\\w{0,3}|ne|neler\\w*|nedir|nere\\w*|nasil|zaman|kac\\w*|kim\\w{0,5}|var|yok|ve|ile|icin|bu|su|bir|ben\\w{0,2}|bana|biz\\w{0,2}|tum|butun|hala|henuz|acaba|lutfen|merhaba|selam',
+    'm[iu](?:s[iu]n|y|d)?\\w{0,3}|ne|neler\\w*|nedir|nere\\w*|nasil|zaman|kadar|kac\\w*|kim\\w{0,5}|var|yok|ve|ile|icin|bu|su|bir|ben\\w{0,2}|bana|biz\\w{0,2}|tum|butun|hala|henuz|acaba|lutfen|merhaba|selam',
     'veril\\w*|verme\\w*|verdi\\w*|indir\\w*|goster\\w*|listele\\w*|ol(?:an|du)\\w*|yaklasan|sonraki|siradaki|bugun\\w*|yarin\\w*|hafta\\w*|vergi\\w*|gelir|katma|deger|mukellef\\w*|musteri\\w*|firma\\w*|sirket\\w*',
-    'i|a|s|an|the|is|are|was|were|has|have|had|been|do|does|did|can|my|our|me|we|you|for|of|from|to|in|on|with|and|not|yet|any|all|there|what|when|where|who|whose|how|show|list|tell|get|download|please|hello|hi|this|next|upcoming|today|tomorrow|week|tax|clients?|company',
+    'i|a|s|an|the|is|are|was|were|has|have|had|been|do|does|did|can|my|our|me|we|you|for|of|from|to|in|on|with|and|not|yet|any|all|there|what|when|where|who|whose|how|much|will|show|list|tell|get|download|please|hello|hi|this|next|upcoming|today|tomorrow|week|tax|clients?|company',
     '(?:is|are|was|were|has|have|did|do|does)n|let|it|that|they|their|sen[dt]|upload(?:ed)?',
   ].join('|'),
 )
@@ -78,7 +80,14 @@ export function intentOf(sentence: string): QuestionIntent | null {
     return has(OTHER_TAX_TALK) ? null : 'return_status'
   }
   if (has(PAPER_KINDS) && has(WANTED)) return 'missing_documents'
-  return has(LACKING, SENDING, DOCUMENTS) ? 'missing_documents' : null
+  if (has(LACKING, SENDING, DOCUMENTS)) return 'missing_documents'
+  return has(PAYING) && !has(PAPER_KINDS, OTHER_TAX_TALK)
+    ? 'return_status'
+    : null
+}
+
+export function asksWhatToPay(sentence: string): boolean {
+  return PAYING.test(foldForSearch(sentence))
 }
 
 /** The return types that a sentence names. "Kurumlar geçici" is provisional alone. */

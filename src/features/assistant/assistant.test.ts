@@ -127,6 +127,9 @@ describe('return status', () => {
         /^KDV · Aralık 2026: Henüz verilmedi.*28\.01\.2027/,
       ),
     ])
+    expect(await lines('bu ay ne kadar vergi ödeyeceğim')).toContainEqual(
+      expect.stringMatching(/^KDV · Aralık 2026/),
+    )
     expect(await lines('2026/11 beyannameleri')).toEqual([
       expect.stringMatching(/^KDV · Kasım 2026: Gecikti/),
       expect.stringMatching(/^Muhtasar · Kasım 2026: Gecikti/),

@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import { deleteDocument } from '@portal/contract/documents'
 import { getRequest } from '@portal/contract/requests'
 import { FormFooter } from '@/components/layout'
@@ -69,6 +70,14 @@ export function ClientFooter({
     { enabled: isRejected && request_id !== null },
   )
 
+  /** Leaves the rejected file, which would go on asking for a new one after it was sent. */
+  function sendAnother(): void {
+    router.dismissTo(
+      request_id ? `/client/requests/${request_id}` : '/client/documents',
+    )
+    openUploadSheet({ request: request.data, category, period })
+  }
+
   async function withdraw(): Promise<void> {
     const sure = await confirm({
       title: t('withdrawTitle'),
@@ -91,8 +100,7 @@ export function ClientFooter({
               icon: 'cloud-upload-outline',
               label: t('sendAgain'),
               busy: request.isFetching && !request.data,
-              onPress: () =>
-                openUploadSheet({ request: request.data, category, period }),
+              onPress: sendAnother,
             }
           : { variant: 'danger', label: t('withdraw'), onPress: withdraw }
       }

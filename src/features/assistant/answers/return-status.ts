@@ -1,5 +1,5 @@
 import { periodOf } from '@portal/domain/days'
-import { returnTypesIn } from '@portal/domain/question'
+import { asksWhatToPay, returnTypesIn } from '@portal/domain/question'
 import {
   periodNowDue,
   periodsBetween,
@@ -86,7 +86,14 @@ export async function returnStatus(question: Question): Promise<Findings> {
   const { scope, sentence, client, language, say } = question
   const named = returnTypesIn(sentence)
   const types = named.length > 0 ? named : taxTypes
-  const spans = readSpokenPeriod(sentence, periodOf(scope.today))
+  const month = periodOf(scope.today)
+  const spoken = readSpokenPeriod(sentence, month)
+  // What is paid this month was filed for an earlier period.
+  const isPayingNow =
+    asksWhatToPay(sentence) &&
+    spoken[0]?.from === month &&
+    spoken[0].to === month
+  const spans = isPayingNow ? [] : spoken
   const cells = await (spans[0]
     ? cellsIn(question, spans, types)
     : latestCells(question, types))
