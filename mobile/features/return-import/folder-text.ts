@@ -35,6 +35,15 @@ export const useFolderText = defineText('return-folder', {
         'These very files are on their returns already. Nothing will change.',
     },
     keptADay: 'Unconfirmed files are cleared after a day.',
+    untracked: {
+      title_one: '{{period}} is not tracked for 1 client',
+      title_other: '{{period}} is not tracked for {{count}} clients',
+      effect:
+        'Start earlier, and these files are matched. The other returns since then show as pending, or as overdue, until you mark them.',
+      start: 'Track from {{period}}',
+      started: 'Tracking now starts with {{period}}',
+    },
+    confirm_zero: 'Nothing to confirm',
     confirm_one: 'Confirm 1 file',
     confirm_other: 'Confirm {{count}} files',
     confirmed_one: '1 return is filed',
@@ -77,11 +86,11 @@ export const useFolderText = defineText('return-folder', {
     },
   },
   tr: {
-    title: 'Klasör yükle',
+    title: 'Tahakkuk yükle',
     lead: 'Ayın beyannamelerini ve tahakkuk fişlerini buraya bırakın',
     leadOnPhone: 'Ayın beyannamelerini ve tahakkuk fişlerini seçin',
     explain:
-      'PDF ya da ZIP, en çok 2.000 dosya. Her biri metninden eşleştirilir. Siz onaylamadan mükellefe hiçbir şey gitmez.',
+      'PDF ya da ZIP, en çok 2.000 dosya. Her dosya, içindeki vergi numarasına ve döneme göre eşleştirilir. Siz onaylamadan mükellefe hiçbir şey gitmez.',
     release: 'Dosyaları eklemek için bırakın',
     chooseFiles: 'Dosya seç',
     chooseFolder: 'Klasör seç',
@@ -94,21 +103,29 @@ export const useFolderText = defineText('return-folder', {
     skip: 'Bunları atla',
     groups: 'Dosyalar',
     group: {
-      sure: 'Kesin',
-      doubtful: 'Şüpheli',
-      set_aside: 'Ayrılan',
+      sure: 'Eşleşen',
+      doubtful: 'Kontrol edilecek',
+      set_aside: 'Eşleşmeyen',
       attached: 'Zaten ekli',
     },
     groupHint: {
-      sure: 'Onayladığınızda bunlar verildi olarak işaretlenir, dosyalar eklenir ve mükelleflere bildirilir.',
+      sure: 'Onayladığınızda beyannameler verildi olarak işaretlenir, dosyalar eklenir ve mükelleflere bildirilir.',
       doubtful:
-        'Bunlar onaya dahil değildir. Nereye ait olduğunu belirtmek için dosyayı açın.',
+        'Bu dosyalar onaya dahil edilmez. Hangi beyannameye ait olduğunu seçmek için dosyayı açın.',
       set_aside:
         'Bunlar beyanname değil ya da okunamadı. Elle eşleştirmek için dosyayı açın.',
       attached:
         'Bu dosyalar beyannamelerine zaten ekli. Hiçbir şey değişmeyecek.',
     },
     keptADay: 'Onaylanmayan dosyalar bir gün sonra silinir.',
+    untracked: {
+      title_other: '{{period}}, {{count}} mükellefte takip dışı',
+      effect:
+        'Takibi öne çekerseniz bu dosyalar eşleşir. O dönemden bu yana verilecek diğer beyannameler, siz işaretleyene kadar bekliyor ya da gecikti görünür.',
+      start: 'Takibi öne çek: {{period}}',
+      started: 'Takip artık {{period}} döneminden başlıyor',
+    },
+    confirm_zero: 'Eşleşen dosya yok',
     confirm_other: '{{count}} dosyayı onayla',
     confirmed_other: '{{count}} beyanname verildi olarak işaretlendi',
     told_one: 'Mükellef artık görebilir; uygulamaya katıldıysa bildirim aldı.',
@@ -118,7 +135,7 @@ export const useFolderText = defineText('return-folder', {
     clear: 'Tümünü temizle',
     clearQuestion_other: 'Onay bekleyen {{count}} dosya silinsin mi?',
     clearEffect:
-      'Hiçbir beyanname değişmez. Dosyaları yeniden bırakabilirsiniz.',
+      'Hiçbir beyanname değişmez. Dosyaları yeniden yükleyebilirsiniz.',
     noAmount: 'Tutar yok',
     fix: 'Eşleşmeyi kontrol edin',
     paperKind: 'Belge',
@@ -135,7 +152,7 @@ export const useFolderText = defineText('return-folder', {
       no_date: 'Verilme tarihi yok ya da bugünden sonra',
       not_tracked: 'Dönem, mükellefin takip başlangıcından önce',
       not_applicable: 'Bu beyanname “tabi değil” görünüyor',
-      two_slips: 'Aynı günün başka bir fişinde tutar farklı',
+      two_slips: 'Aynı tarihli başka bir tahakkukta tutar farklı',
       scanned: 'Okunamadı: taranmış, metin içermiyor',
       locked: 'Okunamadı: parolayla kilitli',
       damaged: 'Okunamadı: PDF bozuk',

@@ -13,6 +13,7 @@ import { useWrite } from '@/lib/api'
 import { dotted, useFormat } from '@/lib/i18n'
 import { useFolderText } from './folder-text'
 import { MatchSheet } from './match-sheet'
+import { UntrackedNotice } from './untracked-notice'
 import type { ReactNode } from 'react'
 import type { ReviewItem, ReviewState } from '@portal/contract/return-import'
 import type { Read } from '@/lib/api'
@@ -114,9 +115,12 @@ export function ReviewList({ review, items }: ReviewListProps): ReactNode {
         key={shown.state}
         query={{ ...review, data: shown.members }}
         header={
-          <Text variant="small" tone="quiet">
-            {t(`groupHint.${shown.state}`)}
-          </Text>
+          <>
+            <UntrackedNotice items={shown.members} />
+            <Text variant="small" tone="quiet">
+              {t(`groupHint.${shown.state}`)}
+            </Text>
+          </>
         }
         footer={
           <Text variant="small" tone="quiet">

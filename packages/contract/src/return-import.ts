@@ -163,6 +163,16 @@ export const fixReviewMatch = route({
   reply: reviewItem,
 })
 
+export const trackReviewPeriod = route({
+  method: 'POST',
+  path: '/returns/import/track',
+  summary:
+    'Move `track_from` back to this period for the clients whose files of it are `not_tracked` in the caller’s review',
+  access: OFFICE,
+  body: z.object({ period }),
+  reply: z.object({ clients: z.number() }),
+})
+
 const fileIds = z.array(id).min(1).max(MAX_FILES_IN_REVIEW)
 
 export const discardReviewFiles = route({

@@ -1,7 +1,7 @@
-import { sql } from 'drizzle-orm'
+import { and, gt, sql } from 'drizzle-orm'
 import { numberTaken } from '@portal/contract/clients'
 import { isAnyId, onViolation } from '#/db/queries'
-import { clientNotes, clientOfficers } from '#/db/schema/clients'
+import { clientNotes, clientOfficers, clients } from '#/db/schema/clients'
 import { lookupColumns } from './client-lookup'
 import type { SQL } from 'drizzle-orm'
 import type { Scope } from '#/db/scope'
@@ -96,4 +96,21 @@ export async function updateClients(
     db.delete(clientNotes).where(isAnyId(clientNotes.client_id, ids)),
   ])
   await insertOfficersAndNotes(scope, list)
+}
+
+/** Only ever moves the start back. Gives the clients that it changed. */
+export function trackClientsFrom(
+  { db, now }: Scope,
+  ids: Array<string>,
+  period: string,
+): Promise<Array<{ id: string }>> {
+  return db
+    .update(clients)
+    .set({
+      track_from: period,
+      updated_at: now.toISOString(),
+      version: sql`${clients.version} + 1`,
+    })
+    .where(and(isAnyId(clients.id, ids), gt(clients.track_from, period)))
+    .returning({ id: clients.id })
 }

@@ -172,6 +172,36 @@ describe('matching', () => {
     expect((await confirmDrop(owner, items.slice(1))).status).toBe(409)
   })
 
+  it('starts tracking earlier for just the clients whose files of that period wait', async () => {
+    const z = await office.addClient({ track_from: '2026-11' })
+    const staff = await office.addStaff([z])
+    await drop(staff, await slipOf(z, { period: '2026-10' }))
+    await drop(
+      owner,
+      await slipOf(x, { period: '2026-10' }),
+      await returnOf(x, { period: '2026-10' }),
+      await slipOf(y, { period: '2019-03' }),
+    )
+    const track = async () =>
+      (await owner.post('/returns/import/track', { period: '2026-10' })).body
+    expect(await track()).toEqual({ clients: 1 })
+    expect(await track()).toEqual({ clients: 0 })
+
+    const stored = await Promise.all(
+      [x, y, z].map(async ({ id }) => (await owner.get(`/clients/${id}`)).body),
+    )
+    expect(stored).toMatchObject([
+      { track_from: '2026-10', version: 2 },
+      { track_from: '2026-11', version: 1 },
+      { track_from: '2026-11', version: 1 },
+    ])
+    expect(verdicts(await review()).sort()).toEqual([
+      'not_tracked',
+      'sure',
+      'sure',
+    ])
+  })
+
   it('gives nobody a PDF that joins two taxpayers’ slips', async () => {
     const rows = [x, y].flatMap((client) => [
       ['TAHAKKUK FİŞİ'],

@@ -12,6 +12,7 @@ import {
   fixMatch,
   listReview,
   openDroppedFile,
+  trackPeriod,
 } from './review-service'
 import type { Feature } from '#/integrations/feature'
 
@@ -51,6 +52,9 @@ export const returnImportFeature: Feature = {
     serve(api.fixReviewMatch, ({ scope, params, body }) =>
       fixMatch(scope, params.id, body),
     )
+    serve(api.trackReviewPeriod, async ({ scope, body }) => ({
+      clients: await trackPeriod(scope, body.period),
+    }))
     serveOpen(api.discardReviewFiles, ({ inScope, body }) =>
       discardFiles(inScope, store, body.ids),
     )

@@ -36,6 +36,7 @@ export default separationCases({
       },
       asStaff,
     ],
+    ['POST /returns/import/track', { period }],
     ['POST /returns/import/discard', { ids: [id.dropped] }, asStaff],
     [
       'POST /returns/import/confirm',

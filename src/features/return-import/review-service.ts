@@ -4,6 +4,7 @@ import { notAPdf } from '@portal/contract/return-import'
 import { notTracked } from '@portal/contract/return-marking'
 import { found } from '#/db/queries'
 import { audit } from '../audit/audit-log'
+import { trackClientsFrom } from '../clients/client-write-store'
 import { readAttachments } from '../returns/attachment-store'
 import { cellIdOf } from '../returns/cell-id'
 import { findCells, requireCells } from '../returns/cell-store'
@@ -21,6 +22,7 @@ import {
 import { checkAttachable } from './file-papers'
 import { judge, numbersOf, propose } from './matching'
 import type { ReviewItem } from '@portal/contract/return-import'
+import type { Period } from '@portal/domain/days'
 import type { InScope, UserScope } from '#/db/scope'
 import type { FileStore } from '#/integrations/files/file-store'
 import type { Job } from '#/integrations/jobs/job'
@@ -110,6 +112,26 @@ export async function fixMatch(
   checkFilingDate(scope, choice.filed_at)
   await saveChoice(scope, id, choice)
   return found(await readReview(scope, (each) => each.id === id)).item
+}
+
+/** An office's first folder is of the month before it registered its clients. */
+export async function trackPeriod(
+  scope: UserScope,
+  period: Period,
+): Promise<number> {
+  const clientIds = (await readReview(scope))
+    .map(({ item }) => item)
+    .filter((item) => item.reason === 'not_tracked' && item.period === period)
+    .flatMap(({ clients }) => clients.map(({ id }) => id))
+  const moved = await trackClientsFrom(scope, clientIds, period)
+  await audit(
+    scope,
+    'update',
+    'client',
+    moved.map(({ id }) => ({ id, client_id: id })),
+    { fields: ['track_from'] },
+  )
+  return moved.length
 }
 
 export async function openDroppedFile(

@@ -32,7 +32,7 @@ export function ImportScreen(): ReactNode {
   const buttons: Record<ImportStep, ComponentProps<typeof StepScreen>['next']> =
     {
       file: {
-        label: t(file ? 'chooseAnother' : 'choose'),
+        label: t(isBusy ? 'reading' : file ? 'chooseAnother' : 'choose'),
         icon: 'folder-open-outline',
         onPress: choose,
       },

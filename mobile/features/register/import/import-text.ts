@@ -11,6 +11,7 @@ export const useImportText = defineText('clientImport', {
     },
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
+    reading: 'Reading the file',
     dropTitle: 'Your client list, as xlsx or CSV',
     dropHint:
       'Each row needs a name and a tax number or national ID. Nothing is saved before you have seen the preview.',
@@ -33,6 +34,9 @@ export const useImportText = defineText('clientImport', {
     defaults: 'For new clients, where the file does not say',
     companyBooks: 'Books of companies',
     personBooks: 'Books of persons',
+    missesLastMonth:
+      'The returns of {{period}}, which are due this month, will not be tracked.',
+    trackLastMonth: 'Track from {{period}}',
     rows: 'Rows',
     row: 'Row {{row}}',
     noName: 'No name',
@@ -50,7 +54,11 @@ export const useImportText = defineText('clientImport', {
     confirm_one: 'Import 1 client',
     confirm_other: 'Import {{count}} clients',
     doneTitle: 'The list is in',
-    done: '{{created}} added, {{updated}} updated, {{unchanged}} unchanged.',
+    done: {
+      created: '{{count}} added',
+      updated: '{{count}} updated',
+      unchanged: '{{count}} unchanged',
+    },
     faultyTitle_one: '1 row was left out',
     faultyTitle_other: '{{count}} rows were left out',
     faultyHint:
@@ -75,7 +83,8 @@ export const useImportText = defineText('clientImport', {
     },
     choose: 'Dosya seç',
     chooseAnother: 'Başka dosya seç',
-    dropTitle: 'Mükellef listeniz: xlsx ya da CSV',
+    reading: 'Dosya okunuyor',
+    dropTitle: 'Mükellef listenizi seçin (xlsx ya da CSV)',
     dropHint:
       'Her satırda unvan ile vergi ya da T.C. kimlik numarası olması yeterli. Önizlemeyi görmeden hiçbir şey kaydedilmez.',
     dropHere: 'Dosyayı buraya bırakın',
@@ -94,9 +103,12 @@ export const useImportText = defineText('clientImport', {
       'Bu çalışma kitabının yalnızca bir sayfası okunuyor. Diğer sayfalarda da mükellef varsa her birini ayrı dosya olarak kaydedin.',
     changeColumns: 'Değiştir',
     changeColumnsLabel: 'Sütunları değiştir',
-    defaults: 'Yeni mükellefler için, dosyada yazmıyorsa',
-    companyBooks: 'Şirketlerin defteri',
-    personBooks: 'Şahısların defteri',
+    defaults: 'Dosyada yoksa kullanılacak bilgiler',
+    companyBooks: 'Şirketlerde defter türü',
+    personBooks: 'Şahıslarda defter türü',
+    missesLastMonth:
+      'Bu ay verilecek {{period}} beyannameleri takip dışında kalacak.',
+    trackLastMonth: 'Takibi öne çek: {{period}}',
     rows: 'Satırlar',
     row: '{{row}}. satır',
     noName: 'Unvan yok',
@@ -112,12 +124,16 @@ export const useImportText = defineText('clientImport', {
     confirm_zero: 'Aktarılacak kayıt yok',
     confirm_other: '{{count}} mükellefi aktar',
     doneTitle: 'Liste aktarıldı',
-    done: '{{created}} mükellef eklendi, {{updated}} güncellendi, {{unchanged}} aynı kaldı.',
+    done: {
+      created: '{{count}} mükellef eklendi',
+      updated: '{{count}} mükellef güncellendi',
+      unchanged: '{{count}} mükellef değişmedi',
+    },
     faultyTitle_other: '{{count}} satır aktarılmadı',
     faultyHint:
       'Bu satırları dosyada düzeltip dosyayı yeniden aktarın. Hiçbir mükellef iki kez eklenmez.',
     invite: 'Mükellefleri davet et',
-    finish: 'Listeye dön',
+    finish: 'Mükelleflere git',
     field: {
       first_name: 'Ad',
       last_name: 'Soyad',

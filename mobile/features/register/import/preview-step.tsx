@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { importStatuses } from '@portal/contract/client-import'
 import { bookTypes } from '@portal/contract/enums'
+import { periodOf, shiftPeriod } from '@portal/domain/days'
 import { Card, Grid } from '@/components/data'
 import {
   Button,
@@ -11,8 +12,7 @@ import {
   Select,
   Text,
 } from '@/components/ui'
-import { useCommonText } from '@/lib/i18n'
-import { useFormText } from '../form/form-text'
+import { today, useCommonText, useFormat } from '@/lib/i18n'
 import { useRegisterText } from '../register-text'
 import { ImportRows } from './import-rows'
 import { useImportText } from './import-text'
@@ -29,8 +29,9 @@ interface PreviewStepProps {
 function Defaults({ flow, result }: PreviewStepProps): ReactNode {
   const t = useImportText()
   const register = useRegisterText()
-  const formText = useFormText()
   const common = useCommonText()
+  const lastMonth = shiftPeriod(periodOf(today()), -1)
+  const period = useFormat().period(lastMonth)
   const booksOf = (kind: ClientKind): ReactNode =>
     result.rows.some((row) => row.defaulted && row.kind === kind) && (
       <Select
@@ -57,9 +58,16 @@ function Defaults({ flow, result }: PreviewStepProps): ReactNode {
           onChange={(track_from) => void flow.setDefaults({ track_from })}
         />
       </Grid>
-      <Text variant="small" tone="quiet">
-        {formText('trackHint')}
-      </Text>
+      {flow.defaults.track_from > lastMonth && (
+        <Notice tone="waiting" message={t('missesLastMonth', { period })}>
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('trackLastMonth', { period })}
+            onPress={() => flow.setDefaults({ track_from: lastMonth })}
+          />
+        </Notice>
+      )}
     </Card>
   )
 }

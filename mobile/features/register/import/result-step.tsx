@@ -8,7 +8,9 @@ import type { ImportResult } from '@portal/contract/client-import'
 
 export function ResultStep({ result }: { result: ImportResult }): ReactNode {
   const t = useImportText()
-  const { created, updated, unchanged } = result
+  const counts = (['created', 'updated', 'unchanged'] as const)
+    .filter((outcome) => result[outcome] > 0)
+    .map((outcome) => t(`done.${outcome}`, { count: result[outcome] }))
   const faulty = result.rows.filter(({ status }) => status === 'faulty')
   return (
     <ImportRows
@@ -18,7 +20,7 @@ export function ResultStep({ result }: { result: ImportResult }): ReactNode {
           <Notice
             tone="good"
             title={t('doneTitle')}
-            message={t('done', { created, updated, unchanged })}
+            message={`${counts.join(', ')}.`}
           >
             <Button
               variant="secondary"
