@@ -73,6 +73,35 @@ async function saved(app, button) {
   }
 }
 
+test('an opened file stops being new, even when its details arrive before its bytes', async () => {
+  const { owner, client, send } = await arrange()
+  const { id } = await send('fis.jpg', receipt(1))
+  const app = await browser.open({
+    as: owner,
+    path: `/office/documents/inbox/${client.id}`,
+  })
+  await app.see('New')
+  let served
+  const isSeen = new Promise((resolve) => (served = resolve))
+  await app.page.route(`${browser.origin}/documents/${id}`, async (route) => {
+    await isSeen
+    await route.continue()
+  })
+  await app.page.route(`**/documents/${id}/file`, async (route) => {
+    const response = await route.fetch()
+    const details = app.page.waitForResponse(`**/documents/${id}`)
+    served()
+    await (await details).finished()
+    await app.role('heading', 'fis.jpg').hover()
+    await route.fulfill({ response })
+  })
+  await app.tap(/^fis\.jpg/)
+  await app.button('Accept').click({ trial: true })
+  await app.tap('Back')
+  await app.button('Accept all (1)').waitFor()
+  await app.seeNo('New')
+})
+
 test("accepting a client's month takes two taps, and exporting it two", async () => {
   const { owner, login, send } = await arrange()
   for (let n = 1; n <= 3; n += 1) await send(`fiş ${n}.jpg`, receipt(n))

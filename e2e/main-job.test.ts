@@ -87,7 +87,7 @@ test('the main job runs from an empty server to a filed return, and survives a r
   await owner.tap('Back')
 
   await owner.tap('Documents')
-  await owner.tap('Request documents')
+  await owner.tap('Ask for papers')
   await owner.tap(/^Select all/)
   await owner.tap('Next')
   await owner.tap('Invoices')

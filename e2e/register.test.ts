@@ -11,7 +11,7 @@ import { useBrowser } from './support/use-browser'
 const server = await useServer()
 const browser = await useBrowser(server)
 const path = '/office/clients'
-const SEARCH = 'Search by name, number or partner'
+const SEARCH = 'Name, number or partner'
 
 const isik = {
   name: 'IŞIK İNŞAAT TAAHHÜT VE GAYRİMENKUL GELİŞTİRME SAN. VE TİC. LTD. ŞTİ.',

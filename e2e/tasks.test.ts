@@ -19,6 +19,10 @@ test('acceptance check 9: day 31, done in January, is next due on the last of Fe
   await app.see('Due 31 Jan 2027')
   await app.tap('Done: Payroll')
   await app.see('Due 28 Feb 2027')
+  await app.tap('Done: Payroll')
+  await app.see('Done already?')
+  await app.tap('Cancel')
+  expect((await owner.get('/tasks')).body.items[0].next_due).toBe('2027-02-28')
   await app.expectAccessible()
 
   await app.tap(/^Payroll/)
@@ -41,7 +45,7 @@ test('an overdue task stays on the home screen until it is done', async () => {
     now,
   })
   await app.see('Gecikti: 31 Oca 2027')
-  await app.tap('Yapıldı: Bordro')
+  await app.tap('Tamamla: Bordro')
   await app.seeNo('Geciken görevler')
   expect((await owner.get('/home')).body.tasks_due).toBe(0)
 })

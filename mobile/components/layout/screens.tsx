@@ -20,6 +20,8 @@ interface HeaderProps extends Pick<
   'title' | 'subtitle' | 'actions' | 'add'
 > {
   large?: boolean
+  /** Sets the title small on a phone, for a name that may be long. */
+  dense?: boolean
   inverse?: boolean
   onBack?: () => void
   /** Drawn in place of the title and subtitle. */
@@ -32,6 +34,7 @@ export function ScreenHeader({
   actions,
   add,
   large,
+  dense,
   inverse,
   onBack,
   heading,
@@ -62,7 +65,9 @@ export function ScreenHeader({
           <>
             <Heading
               level={1}
-              variant={large ? 'title' : 'heading'}
+              variant={
+                dense && !isWide ? 'section' : large ? 'title' : 'heading'
+              }
               tone={tone}
               numberOfLines={2}
             >
@@ -92,7 +97,7 @@ export function ScreenHeader({
 export function TabScreen({
   heading,
   ...screen
-}: ScreenProps & Pick<HeaderProps, 'heading'>): ReactNode {
+}: ScreenProps & Pick<HeaderProps, 'heading' | 'dense'>): ReactNode {
   const chrome = use(ChromeContext)
   const isWide = useIsWide()
   return (
@@ -120,7 +125,7 @@ export function TabScreen({
 export function StackScreen({
   onBack,
   ...screen
-}: ScreenProps & Pick<HeaderProps, 'onBack'>): ReactNode {
+}: ScreenProps & Pick<HeaderProps, 'onBack' | 'dense'>): ReactNode {
   const { rail } = use(ChromeContext)
   const isBesideList = use(BesideListContext)
   const [path] = useState(usePathname())

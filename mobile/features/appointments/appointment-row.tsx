@@ -54,7 +54,9 @@ export function AppointmentRow({
       destructive: true,
     })
     if (sure)
-      await decide.fire({ params: { id }, body: { status: 'cancelled' } })
+      await decide.fire({ params: { id }, body: { status: 'cancelled' } }, () =>
+        toast.show(t('cancelled')),
+      )
   }
 
   return (
@@ -71,10 +73,10 @@ export function AppointmentRow({
       }
     >
       {(note || isLive) && (
-        <>
-          {note ? <Text>{note}</Text> : null}
+        <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2">
+          {note ? <Text className="min-w-28 flex-1">{note}</Text> : null}
           {isLive && (
-            <View className="flex-row justify-end gap-2">
+            <View className="flex-row gap-2">
               <Button
                 variant="secondary"
                 size="small"
@@ -86,7 +88,7 @@ export function AppointmentRow({
               )}
             </View>
           )}
-        </>
+        </View>
       )}
     </Row>
   )

@@ -18,13 +18,11 @@ import { useAppointmentsText } from './appointments-text'
 import { DaySlots } from './day-slots'
 import { MonthGrid } from './month-grid'
 import { SlotSheet } from './slot-sheet'
-import { byDay, endTime } from './slot-times'
+import { byDay, nextFreeStart } from './slot-times'
 import type { ReactNode } from 'react'
 import type { Slot } from '@portal/contract/appointments'
 import type { Period } from '@portal/domain/days'
 import type { PagedRead } from '@/lib/api'
-
-const OFFICE_OPENS = '09:00'
 
 const startOf = (month: Period): string =>
   instantOf(dayInPeriod(month, 1)).toISOString()
@@ -59,7 +57,6 @@ export function CalendarScreen(): ReactNode {
   const slots = useMonthSlots(periodOf(day))
   const days = useMemo(() => byDay(slots.items), [slots.items])
   const daySlots = days.get(day) ?? []
-  const last = daySlots.at(-1)
 
   return (
     <StackScreen
@@ -102,8 +99,7 @@ export function CalendarScreen(): ReactNode {
       </View>
       {adding && (
         <SlotSheet
-          day={day < today() ? today() : day}
-          time={last ? endTime(last) : OFFICE_OPENS}
+          start={nextFreeStart(day, daySlots.at(-1), new Date())}
           onAdded={setDay}
           onClose={() => setAdding(false)}
         />

@@ -4,6 +4,7 @@ import { instantOf, shiftDay, timeAt } from '@portal/domain/days'
 import { EmptyState, Row } from '@/components/data'
 import { IconButton } from '@/components/ui'
 import { useRead, useWrite } from '@/lib/api'
+import { toast } from '@/lib/feedback'
 import { AppointmentRow } from './appointment-row'
 import { useAppointmentsText } from './appointments-text'
 import { timeSpan } from './slot-times'
@@ -48,7 +49,11 @@ export function DaySlots({
             <IconButton
               icon="trash-outline"
               label={t('removeSlot', { time: timeAt(slot.starts_at) })}
-              onPress={() => remove.fire({ params: { id: slot.id } })}
+              onPress={() =>
+                remove.fire({ params: { id: slot.id } }, () =>
+                  toast.show(t('slotRemoved')),
+                )
+              }
             />
           )
         }

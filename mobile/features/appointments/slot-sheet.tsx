@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { createSlot, slotFields } from '@portal/contract/appointments'
-import { instantOf } from '@portal/domain/days'
+import { dayAt, instantOf, timeAt } from '@portal/domain/days'
 import { FormSheet } from '@/components/layout'
 import { Chips, DateField, TimeField } from '@/components/ui'
 import { useWrite } from '@/lib/api'
@@ -20,15 +20,13 @@ const typedSlot = slotFields.extend({
 })
 
 interface SlotSheetProps {
-  day: Day
-  time: string
+  start: Date
   onAdded: (day: Day) => void
   onClose: () => void
 }
 
 export function SlotSheet({
-  day,
-  time,
+  start,
   onAdded,
   onClose,
 }: SlotSheetProps): ReactNode {
@@ -36,7 +34,7 @@ export function SlotSheet({
   const create = useWrite(createSlot)
   const form = useForm({
     schema: typedSlot,
-    initial: { day, starts_at: time, minutes: 30 },
+    initial: { day: dayAt(start), starts_at: timeAt(start), minutes: 30 },
     async onSubmit(typed) {
       const starts_at = instantOf(typed.day, typed.starts_at).toISOString()
       await create.run({ body: { starts_at, minutes: typed.minutes } })

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { byDay, timeSpan, weeksOf } from './slot-times'
+import { byDay, nextFreeStart, timeSpan, weeksOf } from './slot-times'
 
 test.each([
   ['2027-02', 4, '2027-02-01', '2027-02-28'],
@@ -17,4 +17,16 @@ test("a slot belongs to Istanbul's day and clock", () => {
   const slot = { starts_at: '2027-03-01T21:30:00Z', minutes: 45 }
   expect([...byDay([slot]).keys()]).toEqual(['2027-03-02'])
   expect(timeSpan(slot)).toBe('00:30–01:15')
+})
+
+test.each([
+  ['a day to come', '2027-03-02', undefined, '2027-03-02T06:00'],
+  ['a day with slots', '2027-03-02', '2027-03-02T08:00Z', '2027-03-02T08:45'],
+  ['this afternoon', '2027-03-01', '2027-03-01T06:00Z', '2027-03-01T11:30'],
+  ['a day that is over', '2027-02-10', undefined, '2027-03-01T11:30'],
+])('a new slot on %s can be saved as offered', (_, day, last, start) => {
+  const slot = last && { starts_at: last, minutes: 45 }
+  expect(nextFreeStart(day, slot, new Date('2027-03-01T11:10Z'))).toEqual(
+    new Date(`${start}Z`),
+  )
 })

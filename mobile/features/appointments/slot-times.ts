@@ -1,6 +1,7 @@
 import {
   dayAt,
   dayInPeriod,
+  instantOf,
   shiftDay,
   timeAt,
   weekdayOf,
@@ -12,13 +13,30 @@ interface Timed {
   minutes: number
 }
 
-export function endTime({ starts_at, minutes }: Timed): string {
-  return timeAt(new Date(Date.parse(starts_at) + minutes * 60_000))
+function endOf({ starts_at, minutes }: Timed): Date {
+  return new Date(Date.parse(starts_at) + minutes * 60_000)
 }
 
 /** 10:00–10:30 */
 export function timeSpan(slot: Timed): string {
-  return `${timeAt(slot.starts_at)}–${endTime(slot)}`
+  return `${timeAt(slot.starts_at)}–${timeAt(endOf(slot))}`
+}
+
+const OFFICE_OPENS = '09:00'
+const HALF_HOUR_MS = 30 * 60_000
+
+/** Where a new slot is first put: after the day's last one, and never in the past. */
+export function nextFreeStart(
+  day: Day,
+  last: Timed | undefined,
+  now: Date,
+): Date {
+  return new Date(
+    Math.max(
+      last ? endOf(last).getTime() : instantOf(day, OFFICE_OPENS).getTime(),
+      (Math.floor(now.getTime() / HALF_HOUR_MS) + 1) * HALF_HOUR_MS,
+    ),
+  )
 }
 
 export function byDay<T extends Timed>(slots: Array<T>): Map<Day, Array<T>> {

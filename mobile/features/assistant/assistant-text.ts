@@ -48,12 +48,15 @@ export const useAssistantText = defineText('assistant', {
     title: 'Asistan',
     welcome: {
       office:
-        'Eksik evrak, beyanname, randevu ve vergi levhasını tüm mükellefleriniz için ya da adını yazdığınız mükellef için sorun. Fatura girmek için Excel’den satır yapıştırın ya da fotoğraf ekleyin.',
+        'Eksik evrak, beyanname, randevu ve vergi levhası hakkında soru sorabilirsiniz. Tek bir mükellef için adını da yazın. Fatura girmek için Excel’den satır yapıştırın ya da fotoğraf ekleyin.',
       client:
         'Eksik evraklarınızı, beyannamelerinizi, randevularınızı ve vergi levhanızı sorun. Kendi kayıtlarınıza bakıp hemen yanıtlarım.',
     },
     message: 'Mesaj',
-    placeholder: { office: 'Sorun ya da yapıştırın', client: 'Sorunuzu yazın' },
+    placeholder: {
+      office: 'Soru ya da fatura satırı',
+      client: 'Sorunuzu yazın',
+    },
     attach: 'Fotoğraftan fatura oku',
     attachHint:
       'Her birinde tek fatura ya da fiş olan en çok {{most}} dosya. Dosyalar okunur, saklanmaz.',
@@ -64,7 +67,7 @@ export const useAssistantText = defineText('assistant', {
     savedSee: 'Kaydedildi. Faturaları gör',
     drafts: {
       title: 'Fatura taslakları',
-      client: 'Faturalar hangi mükellefin?',
+      client: 'Faturalar hangi mükellefe ait?',
       clientNeeded: 'Mükellefi seçin.',
       show: 'Gösterilen satırlar',
       faulty: 'Düzeltilecek',

@@ -119,7 +119,7 @@ export const useAuditText = defineText('audit', {
       reset_code: 'Sıfırlama kodu verildi',
       kept: 'İncelenip onaylandı',
       assigned: 'Mükellef atandı',
-      unassigned: 'Mükellef geri alındı',
+      unassigned: 'Mükellef ataması kaldırıldı',
       deactivated: 'Hesabı kapatıldı',
       reactivated: 'Hesabı yeniden açıldı',
       owner: 'Ofis sahibi oldu',

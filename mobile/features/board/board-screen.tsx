@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'
 import { StackScreen, useIsWide } from '@/components/layout'
 import { IconButton } from '@/components/ui'
+import { NoClients } from '../clients/no-clients'
 import { useRequestsText } from '../requests/requests-text'
 import { BoardScope, StateChips } from './board-filters'
 import { columnsOf } from './board-links'
@@ -28,16 +29,7 @@ function NoRows({ board }: { board: Board }): ReactNode {
     const message = board.state === 'missing' ? 'nobodyMissing' : 'noMatch'
     return <EmptyState message={t(message)} />
   }
-  return (
-    <EmptyState
-      icon="people-outline"
-      message={t('noClients')}
-      action={{
-        label: t('addClients'),
-        onPress: () => router.push('/office/clients'),
-      }}
-    />
-  )
+  return <NoClients />
 }
 
 export function BoardScreen(): ReactNode {
@@ -53,6 +45,7 @@ export function BoardScreen(): ReactNode {
   const isEmpty = rows.items.length === 0
   // A chosen column stays in view over no rows, to be switched off again.
   const hasHead = !isEmpty || Boolean(rows.data && board.category)
+  const isInUse = !isEmpty || !rows.data || Boolean(board.state)
 
   function toggleFilters(): void {
     if (filtering) board.narrow({ search: '', staff_id: undefined })
@@ -89,10 +82,10 @@ export function BoardScreen(): ReactNode {
         header={
           <>
             <BoardScope board={board} open={isWide || filtering} />
-            {totals && (
+            {totals && isInUse && (
               <BoardSummary period={period} clients={totals.clients} />
             )}
-            <StateChips board={board} />
+            {isInUse && <StateChips board={board} />}
           </>
         }
         renderItem={(row) =>

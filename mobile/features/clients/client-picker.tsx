@@ -7,6 +7,7 @@ import { usePagedRead, useRead } from '@/lib/api'
 import { ClientRow } from './client-row'
 import { ClientSearchBar } from './client-search-bar'
 import { useClientsText } from './clients-text'
+import { NoClients } from './no-clients'
 import { useClientSearch } from './use-client-search'
 import type { ReactNode } from 'react'
 import type { ClientFilters } from './use-client-search'
@@ -48,7 +49,7 @@ export function ClientPicker({
   return (
     <PagedList
       query={clients}
-      empty={t(search.isNarrowed ? 'noMatch' : 'noClients')}
+      empty={search.isNarrowed ? t('noMatch') : <NoClients />}
       header={
         <>
           {header}

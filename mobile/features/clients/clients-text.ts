@@ -3,7 +3,7 @@ import { defineText } from '@/lib/i18n'
 export const useClientsText = defineText('clients', {
   en: {
     client: 'Client',
-    search: 'Search by name, number or partner',
+    search: 'Name, number or partner',
     filters: 'Filters',
     clearFilters: 'Clear filters',
     removeFilter: 'Remove filter: {{label}}',
@@ -20,7 +20,11 @@ export const useClientsText = defineText('clients', {
     taxNo: 'VKN {{number}}',
     nationalId: 'TCKN {{number}}',
     noMatch: 'No client matches. Change the search or the filters.',
-    noClients: 'There are no clients to choose from yet.',
+    noClients:
+      'No clients yet. Bring in your list from Excel or Luca, or add them one by one.',
+    noneAssigned:
+      'No clients are assigned to you yet. The owner assigns them, and those that you add become yours.',
+    importList: 'Import a list',
     selectAll: 'Select all',
     selectAllOf: 'Select all ({{count}})',
     selected: '{{count}} selected',
@@ -46,7 +50,11 @@ export const useClientsText = defineText('clients', {
     taxNo: 'VKN {{number}}',
     nationalId: 'TCKN {{number}}',
     noMatch: 'Eşleşen mükellef yok. Aramayı ya da filtreleri değiştirin.',
-    noClients: 'Henüz seçilebilecek bir mükellef yok.',
+    noClients:
+      'Henüz mükellef yok. Listenizi Excel’den ya da Luca’dan aktarın veya tek tek ekleyin.',
+    noneAssigned:
+      'Size henüz mükellef atanmadı. Atamayı ofis sahibi yapar; eklediğiniz mükellefler de size atanır.',
+    importList: 'Liste aktar',
     selectAll: 'Tümünü seç',
     selectAllOf: 'Tümünü seç ({{count}})',
     selected: '{{count}} seçili',

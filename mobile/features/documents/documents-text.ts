@@ -32,7 +32,7 @@ export const useDocumentsText = defineText('documents', {
     inbox: {
       heading: 'Waiting for review',
       empty: 'Nothing is waiting. Files appear here as clients send them.',
-      ask: 'Request documents',
+      ask: 'Ask for papers',
       unseen: '{{count}} new',
       choose: 'Choose a client to see their files.',
       board: 'Collection board',
@@ -130,7 +130,7 @@ export const useDocumentsText = defineText('documents', {
       acceptAndClose: 'Kabul et ve talebi kapat',
       accepted_other: '{{count}} dosya kabul edildi',
       done: 'Bu mükellefin bekleyen dosyası yok.',
-      all: 'Tüm evrakları',
+      all: 'Mükellefin tüm evrakı',
     },
     search: {
       title: 'Evrak ara',
@@ -158,7 +158,7 @@ export const useDocumentsText = defineText('documents', {
     archive: {
       action: 'Dışa aktar',
       title: 'ZIP olarak dışa aktar',
-      hint: 'Mükellef, dönem ve türe göre klasörlenir; bir dizin tablosu eklenir.',
+      hint: 'Mükellef, dönem ve türe göre klasörlenir; dosyaların listesi de eklenir.',
       which: 'Dosyalar',
       new: 'Henüz aktarmadıklarım',
       download: 'ZIP indir',

@@ -1,11 +1,13 @@
 import { router } from 'expo-router'
 import { useMemo, useState } from 'react'
+import { getHome } from '@portal/contract/home'
 import { inviteSheet } from '@portal/contract/invites'
 import { sheetMediaTypes } from '@portal/contract/sheets'
 import { Row } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'
 import { FormFooter, StackScreen } from '@/components/layout'
 import { Badge, Notice, Text } from '@/components/ui'
+import { useRead } from '@/lib/api'
 import { saveFile } from '@/lib/device/share'
 import { confirm } from '@/lib/feedback'
 import { useCommonText } from '@/lib/i18n'
@@ -24,6 +26,7 @@ export function InvitesReady({
   const t = useInvitesText()
   const common = useCommonText()
   const api = useApi()
+  const started = useRead(getHome, {}).data?.started
   const [shown, setShown] = useState<ClientInvite>()
   const [taken, setTaken] = useState<ReadonlySet<ClientInvite>>(new Set())
   const toShareFirst = useMemo(
@@ -55,7 +58,11 @@ export function InvitesReady({
         message: t('many.leaveMessage'),
         confirmLabel: t('many.leave'),
       }))
-    if (mayLeave) router.dismissTo('/office/clients')
+    // A new office goes back to its first steps, of which one is left.
+    if (mayLeave)
+      router.dismissTo(
+        started?.requests === false ? '/office' : '/office/clients',
+      )
   }
 
   return (
@@ -95,7 +102,7 @@ export function InvitesReady({
           <Row
             title={invite.client_name}
             subtitle={invite.email}
-            value={
+            badges={
               <Badge
                 tone={invite.mailed ? 'good' : 'waiting'}
                 label={t(invite.mailed ? 'many.mailed' : 'many.toShare')}

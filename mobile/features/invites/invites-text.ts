@@ -85,7 +85,7 @@ export const useInvitesText = defineText('invites', {
       reset: 'Sıfırlama kodu hazır',
       qr: 'Bağlantının karekodu',
       mailed: '{{email}} adresine gönderildi.',
-      once: '{{until}} tarihine kadar bir kez kullanılır ve yalnızca şimdi gösterilir. Kodu bilen herkes giriş yapabilir.',
+      once: '{{until}} tarihine kadar geçerli ve tek kullanımlıktır; bir daha gösterilmez. Kodu bilen herkes giriş yapabilir.',
       copyLink: 'Bağlantıyı kopyala',
       copyCode: 'Kodu kopyala',
       inviteMessage:
@@ -124,20 +124,19 @@ export const useInvitesText = defineText('invites', {
     many: {
       title: 'Mükellefleri davet et',
       intro:
-        'Kullanıcısı da açık daveti de olmayanlar işaretli. Birini yeniden davet ederseniz önceki bağlantısı geçersiz olur.',
+        'Kullanıcısı ve geçerli daveti olmayan mükellefler işaretlendi. Birini yeniden davet ederseniz önceki bağlantısı geçersiz olur.',
       sendMail: 'Adresi olanlara e-posta gönder',
       noMail:
         'Bu sunucu e-posta göndermiyor; bağlantıları siz paylaşacaksınız.',
       submit_zero: 'Mükellef seçin',
       submit_other: '{{count}} mükellefi davet et',
       ready_other: '{{count}} davet hazır',
-      counts:
-        'E-postayla giden: {{mailed}}. Sizin paylaşacağınız: {{unmailed}}.',
+      counts: 'E-postayla gönderilen: {{mailed}} · Paylaşılacak: {{unmailed}}',
       keepThem:
         'Bağlantılar yalnızca şimdi gösterilir. Sonra paylaşmak için listeyi indirin.',
       sheet: 'Listeyi indir',
       fileName: 'Davetler.xlsx',
-      mailed: 'E-postayla gitti',
+      mailed: 'E-postayla gönderildi',
       toShare: 'Paylaşılacak',
       leaveTitle: 'Bağlantıları almadan çıkılsın mı?',
       leaveMessage:

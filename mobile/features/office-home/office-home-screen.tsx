@@ -1,34 +1,20 @@
 import { router } from 'expo-router'
+import { View } from 'react-native'
 import { getHome } from '@portal/contract/home'
-import {
-  Grid,
-  QueryState,
-  Section,
-  ShortcutGrid,
-  Tile,
-} from '@/components/data'
+import { QueryState, Section, ShortcutGrid } from '@/components/data'
 import { TabScreen } from '@/components/layout'
 import { useRead } from '@/lib/api'
 import { today, useFormat } from '@/lib/i18n'
 import { useProfile } from '@/lib/session'
+import { cn } from '@/lib/theme/cn'
+import { useIsWide } from '@/lib/theme/use-is-wide'
+import { NoClients } from '../clients/no-clients'
 import { ReturnsOutlook } from '../returns/returns-outlook'
 import { OverdueTasks } from '../tasks/overdue-tasks'
 import { FirstSteps } from './first-steps'
 import { useOfficeHomeText } from './office-home-text'
+import { WaitingTiles } from './waiting-tiles'
 import type { ReactNode } from 'react'
-
-const tiles = [
-  ['new_uploads', 'cloud-download-outline', 'brand', '/office/documents'],
-  ['open_requests', 'paper-plane-outline', 'waiting', '/office/requests'],
-  [
-    'returns_due',
-    'document-text-outline',
-    'waiting',
-    '/office/returns/worklist',
-  ],
-  ['pending_appointments', 'calendar-outline', 'brand', '/office/appointments'],
-  ['tasks_due', 'alarm-outline', 'brand', '/office/tasks?show=soon'],
-] as const
 
 const shortcuts = [
   ['ask', 'paper-plane-outline', '/office/requests/new'],
@@ -40,43 +26,39 @@ const shortcuts = [
 export function OfficeHomeScreen(): ReactNode {
   const t = useOfficeHomeText()
   const format = useFormat()
+  const isWide = useIsWide()
   const { office_name, role } = useProfile()
   const home = useRead(getHome, {})
+  const started = home.data?.started
   return (
-    <TabScreen title={office_name} subtitle={format.longDay(today())}>
-      {role === 'owner' && home.data && (
-        <FirstSteps started={home.data.started} />
-      )}
+    <TabScreen dense title={office_name} subtitle={format.longDay(today())}>
+      {role === 'owner'
+        ? started && <FirstSteps started={started} />
+        : started?.clients === false && <NoClients />}
       <Section icon="pulse-outline" title={t('waiting')}>
         <QueryState query={home}>
-          {(counts) => (
-            <Grid wideColumns={tiles.length}>
-              {tiles.map(([count, icon, tone, href]) => (
-                <Tile
-                  key={count}
-                  icon={icon}
-                  tone={counts[count] > 0 ? tone : 'quiet'}
-                  label={t(`${count}.label`)}
-                  value={format.number(counts[count])}
-                  hint={t(`${count}.hint`)}
-                  onPress={() => router.push(href)}
-                />
-              ))}
-            </Grid>
-          )}
+          {(counts) => <WaitingTiles home={counts} />}
         </QueryState>
       </Section>
-      <OverdueTasks />
-      <Section icon="flash-outline" title={t('shortcuts')}>
-        <ShortcutGrid
-          items={shortcuts.map(([name, icon, href]) => ({
-            icon,
-            label: t(`shortcut.${name}`),
-            onPress: () => router.push(href),
-          }))}
-        />
-      </Section>
-      {home.data?.started.clients !== false && <ReturnsOutlook />}
+      <View className={cn('gap-6', isWide && 'flex-row items-start')}>
+        <View className={cn('gap-6', isWide && 'flex-1')}>
+          <OverdueTasks />
+          <Section icon="flash-outline" title={t('shortcuts')}>
+            <ShortcutGrid
+              items={shortcuts.map(([name, icon, href]) => ({
+                icon,
+                label: t(`shortcut.${name}`),
+                onPress: () => router.push(href),
+              }))}
+            />
+          </Section>
+        </View>
+        {started?.clients !== false && (
+          <View className={cn(isWide && 'flex-1')}>
+            <ReturnsOutlook />
+          </View>
+        )}
+      </View>
     </TabScreen>
   )
 }

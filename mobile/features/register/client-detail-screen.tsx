@@ -110,6 +110,7 @@ export function ClientDetail({ id }: { id: string }): ReactNode {
 
   return (
     <StackScreen
+      width="narrow"
       title={data?.name ?? shared('client')}
       subtitle={
         data &&

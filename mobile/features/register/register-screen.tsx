@@ -9,17 +9,15 @@ import { Badge, Button } from '@/components/ui'
 import { ClientRow } from '@/features/clients/client-row'
 import { ClientSearchBar } from '@/features/clients/client-search-bar'
 import { useClientsText } from '@/features/clients/clients-text'
+import { NoClients } from '../clients/no-clients'
 import { useClientSearch } from '@/features/clients/use-client-search'
 import { usePagedRead, useRead } from '@/lib/api'
-import { useProfile } from '@/lib/session'
 import { ClientDetail } from './client-detail-screen'
 import { ExportSheet } from './export-sheet'
 import { useRegisterText } from './register-text'
 import type { ReactNode } from 'react'
 import type { ClientSummary } from '@portal/contract/clients'
 import type { ClientSearch } from '@/features/clients/use-client-search'
-
-const openImport = (): void => router.push('/office/clients/import')
 
 function Standing({ client }: { client: ClientSummary }): ReactNode {
   const t = useClientsText()
@@ -28,25 +26,15 @@ function Standing({ client }: { client: ClientSummary }): ReactNode {
   return <Badge label={t('notJoined')} />
 }
 
-function NoClients({ search }: { search: ClientSearch }): ReactNode {
-  const t = useRegisterText()
-  const shared = useClientsText()
-  const isOwner = useProfile().role === 'owner'
+function NoRows({ search }: { search: ClientSearch }): ReactNode {
+  const t = useClientsText()
   return search.isNarrowed ? (
     <EmptyState
-      message={shared('noMatch')}
-      action={{ label: shared('clearFilters'), onPress: search.clear }}
+      message={t('noMatch')}
+      action={{ label: t('clearFilters'), onPress: search.clear }}
     />
   ) : (
-    <EmptyState
-      icon="people-outline"
-      message={t(isOwner ? 'empty' : 'emptyForStaff')}
-      action={{
-        label: t('importList'),
-        icon: 'push-outline',
-        onPress: openImport,
-      }}
-    />
+    <NoClients />
   )
 }
 
@@ -84,7 +72,7 @@ export function RegisterScreen(): ReactNode {
       >
         <PagedList
           query={clients}
-          empty={<NoClients search={search} />}
+          empty={<NoRows search={search} />}
           header={
             <>
               <View className="flex-row flex-wrap gap-2">
@@ -92,7 +80,7 @@ export function RegisterScreen(): ReactNode {
                   {...shortcut}
                   icon="push-outline"
                   label={t('import')}
-                  onPress={openImport}
+                  onPress={() => router.push('/office/clients/import')}
                 />
                 <Button
                   {...shortcut}

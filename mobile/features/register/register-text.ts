@@ -15,11 +15,6 @@ export const useRegisterText = defineText('register', {
     requests: 'Document requests',
     export: 'Export',
     choose: 'Choose a client to see their details.',
-    empty:
-      'No clients yet. Bring in your list from Excel or Luca, or add them one by one.',
-    emptyForStaff:
-      'No clients are assigned to you yet. Those that you add or import become yours.',
-    importList: 'Import a list',
     exportTitle: 'Export clients',
     exportHint: 'The file holds the clients now listed, with office notes.',
     format: { xlsx: 'Excel workbook (.xlsx)', csv: 'CSV file (.csv)' },
@@ -30,7 +25,7 @@ export const useRegisterText = defineText('register', {
       returns: 'Returns',
       appointments: 'Appointments',
     },
-    request: 'Request documents',
+    request: 'Ask for papers',
     upload: 'Upload for client',
     invoices: 'Invoices',
     archive: 'Archive',
@@ -80,11 +75,6 @@ export const useRegisterText = defineText('register', {
     requests: 'Evrak talepleri',
     export: 'Dışa aktar',
     choose: 'Bilgilerini görmek için bir mükellef seçin.',
-    empty:
-      'Henüz mükellef yok. Listenizi Excel’den ya da Luca’dan aktarın veya tek tek ekleyin.',
-    emptyForStaff:
-      'Size atanmış mükellef yok. Eklediğiniz ya da aktardığınız mükellefler size atanır.',
-    importList: 'Liste aktar',
     exportTitle: 'Mükellefleri dışa aktar',
     exportHint:
       'Dosyada şu an listelenen mükellefler, ofis notlarıyla birlikte yer alır.',

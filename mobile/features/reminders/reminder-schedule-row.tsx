@@ -4,7 +4,7 @@ import {
   reminderSchedule,
   setReminderSchedule,
 } from '@portal/contract/reminders'
-import { Row } from '@/components/data'
+import { ErrorState, Row } from '@/components/data'
 import { FormSheet } from '@/components/layout'
 import { Badge, Chips, MultiChips, Switch } from '@/components/ui'
 import { useRead, useWrite } from '@/lib/api'
@@ -83,7 +83,7 @@ export function ReminderScheduleRow(): ReactNode {
   const t = useRemindersText()
   const common = useCommonText()
   const isOwner = useProfile().role === 'owner'
-  const schedule = useRead(getReminderSchedule, {}).data
+  const { data: schedule, error, refetch } = useRead(getReminderSchedule, {})
   const [editing, setEditing] = useState(false)
 
   function inWords(rule: ReminderSchedule): string {
@@ -96,6 +96,8 @@ export function ReminderScheduleRow(): ReactNode {
     return (rule.automatic && parts.join(' · ')) || t('schedule.off')
   }
 
+  if (error && !schedule)
+    return <ErrorState error={error} onRetry={() => refetch()} />
   return (
     <>
       <Row

@@ -42,7 +42,7 @@ export const useRemindersText = defineText('reminders', {
     schedule: {
       title: 'Automatic reminders',
       off: 'Off',
-      automatic: 'Remind by itself',
+      automatic: 'Remind automatically',
       automaticHint:
         'For requests with a due date, from 09:00, until the client answers.',
       before: 'Before the due date',
@@ -76,7 +76,7 @@ export const useRemindersText = defineText('reminders', {
       reminded_other: '{{count}} mükellefe hatırlatıldı.',
       already_reminded_other: '{{count}} mükellefe bugün zaten hatırlatılmış.',
       unreachable_other:
-        '{{count}} mükellefe ulaşılamadı: uygulamaya katılmamış ya da hatırlatmaları kapatmış. Hazır mesajı paylaşabilirsiniz.',
+        '{{count}} mükellefe ulaşılamadı: uygulamaya katılmamış ya da hatırlatmaları kapatmış. Evrak takibinde adına dokunup hazır mesaj gönderebilirsiniz.',
       not_waiting_other: '{{count}} mükellefin açık talebi yok.',
     },
     lastReminded: 'Son hatırlatma',
@@ -86,16 +86,16 @@ export const useRemindersText = defineText('reminders', {
       title: 'Hazır mesaj',
       language: 'Mesajın dili',
       text: 'Mesaj',
-      whatsApp: "WhatsApp'ta aç",
+      whatsApp: 'WhatsApp’ta aç',
       noWhatsApp: 'WhatsApp açılamadı. Paylaş düğmesini kullanın.',
       nothingOwed: 'Bu mükellefin açık talebi yok.',
     },
     schedule: {
       title: 'Otomatik hatırlatmalar',
       off: 'Kapalı',
-      automatic: 'Kendiliğinden hatırlat',
+      automatic: 'Otomatik hatırlat',
       automaticHint:
-        "Son günü olan talepler için, mükellef yanıt verene kadar, saat 09:00'dan itibaren.",
+        'Son günü olan taleplerde, mükellef yanıt verene kadar gönderilir. Gönderim 09:00’da başlar.',
       before: 'Son günden önce',
       daysBefore_zero: 'Son gün',
       daysBefore_other: '{{count}} gün önce',
@@ -103,7 +103,7 @@ export const useRemindersText = defineText('reminders', {
       afterHint: 'İlk hatırlatma son günün ertesi günü gider.',
       every_one: 'Her gün',
       every_other: '{{count}} günde bir',
-      noRepeat: 'Gönderme',
+      noRepeat: 'Hatırlatma yok',
       whenLate_one: 'Gecikince her gün',
       whenLate_other: 'Gecikince {{count}} günde bir',
       ownerOnly: 'Ofis sahibi belirler',

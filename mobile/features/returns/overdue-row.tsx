@@ -1,5 +1,6 @@
 import { Row } from '@/components/data'
-import { today, useFormat } from '@/lib/i18n'
+import { useFormat } from '@/lib/i18n'
+import { overdueOf } from './overdue'
 import { useReturnsText } from './returns-text'
 import { STANDING_LOOK } from './standing'
 import type { ReactNode } from 'react'
@@ -15,18 +16,15 @@ export function OverdueRow({
 }): ReactNode {
   const t = useReturnsText()
   const format = useFormat()
-  const late = deadlines.filter(
-    ({ pending, due_date }) => pending > 0 && due_date < today(),
-  )
-  const count = late.reduce((total, { pending }) => total + pending, 0)
+  const { count, since } = overdueOf(deadlines)
   return (
-    late[0] && (
+    since && (
       <Row
         {...STANDING_LOOK.overdue}
         className="border-bad-edge bg-bad-tint web:hover:bg-bad-tint"
         title={t('outlook.overdue', { count })}
         subtitle={t('outlook.overdueSince', {
-          day: format.day(late[0].due_date),
+          day: format.day(since),
         })}
         onPress={onPress}
       />

@@ -7,7 +7,6 @@ import { Card, EmptyState, QueryState, Row, Section } from '@/components/data'
 import { Badge, Button, Progress, Text } from '@/components/ui'
 import { useRead } from '@/lib/api'
 import { thisMonth, today, useFormat } from '@/lib/i18n'
-import { OverdueRow } from './overdue-row'
 import { useReturnsText } from './returns-text'
 import { STANDING_LOOK } from './standing'
 import { useReturnNames } from './use-return-names'
@@ -51,14 +50,11 @@ function Deadlines({ deadlines }: { deadlines: Array<Deadline> }): ReactNode {
   const t = useReturnsText()
   const format = useFormat()
   const names = useReturnNames()
-  const open = deadlines.filter((deadline) => deadline.pending > 0)
-  const coming = open.filter((deadline) => deadline.due_date >= today())
+  const coming = deadlines.filter(
+    ({ pending, due_date }) => pending > 0 && due_date >= today(),
+  )
   return (
     <View className="gap-2">
-      <OverdueRow
-        deadlines={deadlines}
-        onPress={() => router.push(`${WORKLIST}?show=overdue`)}
-      />
       <MonthProgress deadlines={deadlines} />
       {coming.slice(0, DEADLINES_SHOWN).map((deadline) => {
         const { type, period, due_date, pending } = deadline
@@ -80,12 +76,12 @@ function Deadlines({ deadlines }: { deadlines: Array<Deadline> }): ReactNode {
           />
         )
       })}
-      {open.length === 0 && <EmptyState message={t('outlook.none')} />}
+      {coming.length === 0 && <EmptyState message={t('outlook.none')} />}
     </View>
   )
 }
 
-/** For the office's home: overdue returns, the month's progress and the next deadlines. */
+/** For the office's home: the month's progress and the next deadlines. */
 export function ReturnsOutlook(): ReactNode {
   const t = useReturnsText()
   const outlook = useRead(getReturnOutlook, {})

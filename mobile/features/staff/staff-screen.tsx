@@ -58,7 +58,11 @@ export function StaffScreen(): ReactNode {
             }
           </QueryState>
           {colleagues.data?.length === 1 && (
-            <EmptyState icon="id-card-outline" message={t('alone')} />
+            <EmptyState
+              icon="id-card-outline"
+              message={t('alone')}
+              action={{ ...invite, label: t('inviteFirst') }}
+            />
           )}
         </View>
         {inviting && (

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import { listTasks } from '@portal/contract/tasks'
+import { EmptyState } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'
 import { StackScreen } from '@/components/layout'
 import { Chips } from '@/components/ui'
@@ -15,6 +16,8 @@ const filters = {
   stopped: { active: false },
 } as const
 
+const add = (): void => router.push('/office/tasks/new')
+
 export function TasksScreen(): ReactNode {
   const t = useTasksText()
   const { show } = useLocalSearchParams()
@@ -24,7 +27,7 @@ export function TasksScreen(): ReactNode {
     <StackScreen
       title={t('title')}
       scroll={false}
-      add={{ label: t('add'), onPress: () => router.push('/office/tasks/new') }}
+      add={{ label: t('add'), onPress: add }}
     >
       <PagedList
         query={tasks}
@@ -41,7 +44,17 @@ export function TasksScreen(): ReactNode {
           />
         }
         renderItem={(task) => <TaskRow task={task} />}
-        empty={t(`empty.${view}`)}
+        empty={
+          <EmptyState
+            icon="alarm-outline"
+            message={t(`empty.${view}`)}
+            action={
+              view === 'all'
+                ? { label: t('addFirst'), onPress: add }
+                : undefined
+            }
+          />
+        }
       />
     </StackScreen>
   )

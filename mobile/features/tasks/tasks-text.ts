@@ -25,6 +25,10 @@ export const useTasksText = defineText('tasks', {
     overdue: 'Overdue: {{day}}',
     done: 'Done',
     doneTask: 'Done: {{title}}',
+    earlyTitle: 'Done already?',
+    earlyMessage:
+      '“{{title}}” is not due until {{day}}. It will move on to the date after that, which cannot be undone.',
+    addFirst: 'Add a task',
     nextDue: 'Next due date: {{day}}',
     late: 'Overdue tasks',
   },
@@ -50,9 +54,13 @@ export const useTasksText = defineText('tasks', {
     active: 'Tekrarlamaya devam et',
     due: 'Son gün {{day}}',
     overdue: 'Gecikti: {{day}}',
-    done: 'Yapıldı',
-    doneTask: 'Yapıldı: {{title}}',
-    nextDue: 'Sıradaki son gün: {{day}}',
+    done: 'Tamamla',
+    doneTask: 'Tamamla: {{title}}',
+    earlyTitle: 'Şimdiden tamamlansın mı?',
+    earlyMessage:
+      '“{{title}}” görevinin son günü {{day}}. Tamamlarsanız bir sonraki tekrarına geçilir; bu geri alınamaz.',
+    addFirst: 'Görev ekle',
+    nextDue: 'Tamamlandı. Sıradaki son gün: {{day}}',
     late: 'Geciken görevler',
   },
 })

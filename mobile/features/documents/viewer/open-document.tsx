@@ -71,7 +71,9 @@ export function OpenDocument({
   const print = file && (() => printFile(file))
 
   // Fetching the file has marked it as seen, which changes the counts elsewhere.
-  const becameSeen = atOffice && !seen_by_office && bytes !== undefined
+  // Its details may say so before its bytes have arrived.
+  const [wasUnseen] = useState(atOffice && !seen_by_office)
+  const becameSeen = wasUnseen && bytes !== undefined
   useEffect(() => {
     if (becameSeen) void refresh()
   }, [becameSeen, refresh])
@@ -91,6 +93,7 @@ export function OpenDocument({
 
   return (
     <StackScreen
+      dense
       title={name}
       subtitle={dotted(atOffice && document.client_name, filing(document))}
       scroll={false}

@@ -76,7 +76,7 @@ export const useViewerText = defineText('viewer', {
       late: 'Bu dosya, talep kapandıktan sonra geldi.',
       deleted: 'Bu dosya çöp kutusunda.',
     },
-    uploaded: 'Yüklenme',
+    uploaded: 'Yükleme tarihi',
     size: 'Boyut',
     state: 'Durum',
     accept: 'Kabul et',

@@ -28,7 +28,7 @@ export const useFormText = defineText('clientForm', {
   tr: {
     newTitle: 'Yeni mükellef',
     editTitle: 'Mükellefi düzenle',
-    identity: 'Kimlik',
+    identity: 'Kimlik bilgileri',
     digits: '{{count}} hane',
     valid: 'Kontrol hanesi doğru',
     naceHint: '47.11.01 gibi altı rakam',
@@ -45,7 +45,7 @@ export const useFormText = defineText('clientForm', {
     shareTotal: 'Payların toplamı {{share}}',
     conflictTitle: 'Siz düzenlerken bu mükellefi başkası değiştirdi',
     conflict:
-      'Onun değişiklikleri sizinkilerle birlikte forma işlendi. Kontrol edip yeniden kaydedin.',
+      'Yapılan değişiklikler sizinkilerle birlikte forma işlendi. Kontrol edip yeniden kaydedin.',
     taken: '{{label}}: {{value}}',
     clashing:
       '{{label}}: “{{value}}” olarak kaydedilmiş. Kaydederseniz sizin yazdığınız geçerli olur.',

@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { importStatuses } from '@portal/contract/client-import'
 import { bookTypes } from '@portal/contract/enums'
-import { periodOf, shiftPeriod } from '@portal/domain/days'
 import { Card, Grid } from '@/components/data'
 import {
   Button,
@@ -12,7 +11,7 @@ import {
   Select,
   Text,
 } from '@/components/ui'
-import { today, useCommonText, useFormat } from '@/lib/i18n'
+import { lastMonth, useCommonText, useFormat } from '@/lib/i18n'
 import { useRegisterText } from '../register-text'
 import { ImportRows } from './import-rows'
 import { useImportText } from './import-text'
@@ -30,8 +29,7 @@ function Defaults({ flow, result }: PreviewStepProps): ReactNode {
   const t = useImportText()
   const register = useRegisterText()
   const common = useCommonText()
-  const lastMonth = shiftPeriod(periodOf(today()), -1)
-  const period = useFormat().period(lastMonth)
+  const period = useFormat().period(lastMonth())
   const booksOf = (kind: ClientKind): ReactNode =>
     result.rows.some((row) => row.defaulted && row.kind === kind) && (
       <Select
@@ -58,13 +56,13 @@ function Defaults({ flow, result }: PreviewStepProps): ReactNode {
           onChange={(track_from) => void flow.setDefaults({ track_from })}
         />
       </Grid>
-      {flow.defaults.track_from > lastMonth && (
+      {flow.defaults.track_from > lastMonth() && (
         <Notice tone="waiting" message={t('missesLastMonth', { period })}>
           <Button
             variant="secondary"
             size="small"
             label={t('trackLastMonth', { period })}
-            onPress={() => flow.setDefaults({ track_from: lastMonth })}
+            onPress={() => flow.setDefaults({ track_from: lastMonth() })}
           />
         </Notice>
       )}

@@ -85,7 +85,7 @@ export function NewRequestScreen(): ReactNode {
           <DateField
             optional
             label={t('label.dueDate')}
-            hint={ask(isPast ? 'duePast' : 'dueHint')}
+            hint={ask(isPast ? 'duePast' : due_date ? 'dueHint' : 'noDue')}
             min={today()}
             {...form.field('due_date')}
           />

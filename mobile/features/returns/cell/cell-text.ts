@@ -50,9 +50,9 @@ export const useCellText = defineText('return-cell', {
   tr: {
     status: 'Durum',
     amount: 'Ödenecek tutar',
-    amountHint: 'Boş: henüz girilmedi. 0: ödeme yok.',
+    amountHint: 'Ödeme çıkmadıysa 0 yazın; belli değilse boş bırakın.',
     payBy: 'Son ödeme tarihi',
-    takesBack: 'Tutar, dosyalar ve bildirim mükelleften geri alınır.',
+    takesBack: 'Mükellef artık tutarı, dosyaları ve bildirimi göremez.',
     markAs: {
       filed: 'Verildi olarak işaretle',
       pending: 'Bekliyor olarak işaretle',
@@ -82,7 +82,7 @@ export const useCellText = defineText('return-cell', {
     detach: 'Kaldır: {{name}}',
     detached: 'Dosya beyannameden kaldırıldı',
     history: 'Geçmiş ({{count}})',
-    usual: 'Yükümlülüklere göre',
+    usual: 'Mükellefiyete göre',
     cause: {
       mark: 'Elle',
       import: 'Klasörden',

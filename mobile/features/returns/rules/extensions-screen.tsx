@@ -5,7 +5,7 @@ import { PagedList } from '@/components/data/paged-list'
 import { StackScreen } from '@/components/layout'
 import { Badge, IconButton, Text } from '@/components/ui'
 import { usePagedRead, useWrite } from '@/lib/api'
-import { confirm } from '@/lib/feedback'
+import { confirm, toast } from '@/lib/feedback'
 import { useCommonText, useFormat } from '@/lib/i18n'
 import { useProfile } from '@/lib/session'
 import { useReturnNames } from '../use-return-names'
@@ -37,7 +37,9 @@ export function ExtensionsScreen(): ReactNode {
         destructive: true,
       })
     ) {
-      await write.fire({ params: { id: extension.id } })
+      await write.fire({ params: { id: extension.id } }, () =>
+        toast.show(t('removed')),
+      )
     }
   }
 

@@ -3,10 +3,10 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { exportReturns } from '@portal/contract/return-table'
 import { monthOf, periodFor, yearOf } from '@portal/domain/days'
-import { EmptyState } from '@/components/data'
 import { TabScreen, useIsWide } from '@/components/layout'
 import { Button, Chip, IconButton, Tabs, YearStepper } from '@/components/ui'
 import { ClientSearchBar } from '@/features/clients/client-search-bar'
+import { NoClients } from '../../clients/no-clients'
 import { useClientSearch } from '@/features/clients/use-client-search'
 import { useDownload } from '@/lib/api/use-download'
 import { SelectionBar } from '../cell/selection-bar'
@@ -79,13 +79,7 @@ export function TableScreen(): ReactNode {
   ) : missing ? (
     t('noneMissing')
   ) : (
-    <EmptyState
-      message={t('noClients')}
-      action={{
-        label: t('addClients'),
-        onPress: () => router.navigate('/office/clients'),
-      }}
-    />
+    <NoClients />
   )
 
   return (

@@ -11,7 +11,16 @@ import {
 import { taxType } from '@portal/contract/returns'
 import { PagedList } from '@/components/data/paged-list'
 import { StackScreen } from '@/components/layout'
-import { Button, Checkbox, PeriodStepper, Select, Tabs } from '@/components/ui'
+import {
+  Button,
+  Checkbox,
+  IconButton,
+  PeriodStepper,
+  Select,
+  Tabs,
+} from '@/components/ui'
+import { cn } from '@/lib/theme/cn'
+import { useIsWide } from '@/lib/theme/use-is-wide'
 import { ClientSearchBar } from '@/features/clients/client-search-bar'
 import { useClientSearch } from '@/features/clients/use-client-search'
 import { RemindSheet } from '@/features/reminders/remind-sheet'
@@ -42,15 +51,18 @@ export function WorklistScreen(): ReactNode {
   const shared = useReturnsText()
   const names = useReturnNames()
   const api = useApi()
+  const isWide = useIsWide()
   const { month, show, type } = address.parse(useLocalSearchParams())
   const search = useClientSearch()
   const query = { ...search.query, month, show, type }
   const rows = usePagedRead(listWorklist, { query })
   const selection = useCellSelection(query)
   const deadlines = useRead(getReturnOutlook, {}).data?.items ?? []
+  const [searching, setSearching] = useState(false)
   const [opened, setOpened] = useState<WorklistRow>()
   const [reminded, setReminded] = useState<Array<string>>()
 
+  const filtering = isWide || searching || type !== undefined
   const selectedCount = selection.cells.size
   const settled =
     rows.items.length > 0 && !rows.isPlaceholderData && !search.isTyping
@@ -72,6 +84,12 @@ export function WorklistScreen(): ReactNode {
     setReminded([...new Set(cells.map((cell) => cell.client_id))])
   }
 
+  function toggleFilters(): void {
+    search.clear()
+    router.setParams({ type: undefined })
+    setSearching(!filtering)
+  }
+
   const header = (
     <>
       {show === 'pending' && (
@@ -80,28 +98,33 @@ export function WorklistScreen(): ReactNode {
           onPress={() => router.setParams({ show: 'overdue', type: undefined })}
         />
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <View className={cn('gap-2', isWide && 'flex-row items-start')}>
         {show !== 'overdue' && (
           <PeriodStepper
             label={t('month')}
             value={month}
-
             onChange={(next) => router.setParams({ month: next })}
           />
         )}
-        <Select
-          hideLabel
-          label={shared('type')}
-          options={[
-            { value: undefined, label: t('allTypes') },
-            ...names.typeOptions,
-          ]}
-          value={type}
-          onChange={(next) => router.setParams({ type: next })}
-          className="min-w-32 flex-1 lg:max-w-64"
-        />
+        {filtering && (
+          <>
+            <Select
+              hideLabel
+              label={shared('type')}
+              options={[
+                { value: undefined, label: t('allTypes') },
+                ...names.typeOptions,
+              ]}
+              value={type}
+              onChange={(next) => router.setParams({ type: next })}
+              className="lg:w-44"
+            />
+            <View className={cn(isWide && 'flex-1')}>
+              <ClientSearchBar search={search} />
+            </View>
+          </>
+        )}
       </View>
-      <ClientSearchBar search={search} />
       {rows.items.length > 0 && (
         <View className="-my-2 flex-row items-center justify-between gap-3 pl-[17px]">
           <Checkbox
@@ -133,6 +156,15 @@ export function WorklistScreen(): ReactNode {
     <StackScreen
       title={t('title')}
       scroll={false}
+      actions={
+        !isWide && (
+          <IconButton
+            icon={filtering ? 'close' : 'search-outline'}
+            label={t(filtering ? 'closeFilters' : 'filters')}
+            onPress={toggleFilters}
+          />
+        )
+      }
       footer={selectedCount > 0 && <SelectionBar selection={selection} />}
     >
       <Tabs

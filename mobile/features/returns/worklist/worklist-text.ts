@@ -5,6 +5,8 @@ export const useWorklistText = defineText('return-worklist', {
     title: 'Worklist',
     month: 'Month of the due dates',
     show: 'Show',
+    filters: 'Search and filter',
+    closeFilters: 'Close the search',
     allTypes: 'All types',
     view: {
       pending: 'To file',
@@ -14,7 +16,7 @@ export const useWorklistText = defineText('return-worklist', {
       filed: 'Filed',
     },
     empty: {
-      pending: 'Nothing is left to file in this month.',
+      pending: 'No tracked return is left to file in this month.',
       ready: 'No return has all its papers in yet.',
       waiting: 'No return is waiting for papers.',
       overdue: 'No return is overdue.',
@@ -35,16 +37,18 @@ export const useWorklistText = defineText('return-worklist', {
     title: 'İş listesi',
     month: 'Son günlerin ayı',
     show: 'Göster',
+    filters: 'Ara ve filtrele',
+    closeFilters: 'Aramayı kapat',
     allTypes: 'Tüm türler',
     view: {
       pending: 'Verilecek',
-      ready: 'Vermeye hazır',
+      ready: 'Beyana hazır',
       waiting: 'Evrak bekleyen',
       overdue: 'Geciken',
       filed: 'Verilen',
     },
     empty: {
-      pending: 'Bu ay verilecek beyanname kalmadı.',
+      pending: 'Takip edilenler arasında bu ay verilecek beyanname yok.',
       ready: 'Henüz evrakı tamamlanan beyanname yok.',
       waiting: 'Evrak bekleyen beyanname yok.',
       overdue: 'Geciken beyanname yok.',
