@@ -75,6 +75,28 @@ test('the home counts overdue returns, and opens them', async () => {
   expect(app.path()).toBe('/office/returns/worklist')
 })
 
+test('before anyone is late, the board reminds all who are missing', async () => {
+  const client = await office.addClient()
+  await office.addLogin(client)
+  await office.owner.post('/requests', {
+    client_ids: [client.id],
+    category: 'receipt',
+    period: '2026-12',
+  })
+  const app = await open('/office/board')
+  await app.tap('Remind')
+  await app.tap('Send reminder')
+  await app.see('1 client was reminded.')
+})
+
+test('a long address stays inside its card', async () => {
+  const email = `${'muhasebe.'.repeat(6)}birimi@example.com`
+  const { id } = await office.addClient({ email })
+  const app = await open(`/office/clients/${id}`)
+  const { x, width } = await app.text(email).boundingBox()
+  expect(x + width).toBeLessThan(360)
+})
+
 test('staff with no clients are told why their home is empty', async () => {
   await office.addClient()
   const app = await open('/office', await office.addStaff())

@@ -37,14 +37,14 @@ export function LabelValue({
     <View
       className={cn(inLine && 'flex-row items-start justify-between gap-4')}
     >
-      <Text tone="quiet" className={cn(inLine && 'max-w-[50%]')}>
+      <Text tone="quiet" className={cn(inLine && 'max-w-[50%] shrink-0')}>
         {label}
       </Text>
       {isPlain ? (
         <Text
           selectable
           variant="strong"
-          className={cn(inLine && 'flex-1 text-right')}
+          className={cn(inLine && 'min-w-0 flex-1 text-right')}
         >
           {value === 0 ? value : value || '—'}
         </Text>

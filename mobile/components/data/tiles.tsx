@@ -106,7 +106,7 @@ export function ShortcutGrid({
           key={label}
           onPress={onPress}
           className={cn(
-            'items-center gap-1.5 rounded-control py-1 web:hover:bg-canvas',
+            'items-center gap-1.5 rounded-control p-1 web:hover:bg-canvas',
             isWide ? 'w-28' : 'w-1/4',
             isTextLarge() && (isWide ? 'w-48' : 'w-1/2'),
           )}

@@ -15,12 +15,15 @@ import { useGoBack } from './use-go-back'
 import type { ReactNode } from 'react'
 import type { ScreenProps } from './screen-frame'
 
+/** About what two lines of a phone's heading hold. */
+const LONG_TITLE = 40
+
 interface HeaderProps extends Pick<
   ScreenProps,
   'title' | 'subtitle' | 'actions' | 'add'
 > {
   large?: boolean
-  /** Sets the title small on a phone, for a name that may be long. */
+  /** Sets the title small on a phone, as a long one always is. */
   dense?: boolean
   inverse?: boolean
   onBack?: () => void
@@ -34,7 +37,7 @@ export function ScreenHeader({
   actions,
   add,
   large,
-  dense,
+  dense = title.length > LONG_TITLE,
   inverse,
   onBack,
   heading,

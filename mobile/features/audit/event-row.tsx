@@ -6,7 +6,7 @@ import { useAuditText } from './audit-text'
 import { factsOf } from './event-facts'
 import type { ReactNode } from 'react'
 import type { AuditEvent } from '@portal/contract/audit'
-import type { AuditAction } from '@portal/contract/enums'
+import type { AuditAction, AuditSubject } from '@portal/contract/enums'
 import type { IconName, Tone } from '@/components/ui'
 
 const looks: Record<AuditAction, [IconName, Tone]> = {
@@ -17,6 +17,8 @@ const looks: Record<AuditAction, [IconName, Tone]> = {
   update: ['create-outline', 'brand'],
   delete: ['trash-outline', 'bad'],
 }
+
+const SENT: Array<AuditSubject> = ['request', 'reminder']
 
 export function EventRow({
   event,
@@ -40,7 +42,8 @@ export function EventRow({
     category && common(`category.${category}`),
     period && format.period(period),
   )
-  const act = `${t(`subject.${event.subject}`)} ${t(`action.${event.action}`)}`
+  const isSending = event.action === 'create' && SENT.includes(event.subject)
+  const act = `${t(`subject.${event.subject}`)} ${t(`action.${isSending ? 'send' : event.action}`)}`
   const client = event.client_name === name ? null : event.client_name
   return (
     <Row

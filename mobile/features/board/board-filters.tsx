@@ -71,9 +71,14 @@ export function StateChips({ board }: { board: Board }): ReactNode {
   const t = useBoardText()
   const requests = useRequestsText()
   const common = useCommonText()
+  const isWide = useIsWide()
   const clients = board.totals?.clients
   const sum = (states: ReadonlyArray<CollectionState>): number | undefined =>
     clients && states.reduce((total, state) => total + clients[state], 0)
+  // A desk's cells name their own state, so it needs no legend.
+  const states = collectionStates.filter(
+    (state) => !isWide || state === board.state || sum([state]) !== 0,
+  )
   return (
     <Chips<Board['state']>
       filter
@@ -87,7 +92,7 @@ export function StateChips({ board }: { board: Board }): ReactNode {
           count: sum(collectionStates),
         },
         { value: 'missing', label: t('missing'), count: sum(missingStates) },
-        ...collectionStates.map((value) => ({
+        ...states.map((value) => ({
           value,
           icon: stateLooks[value].icon,
           label: requests(`state.${value}`),

@@ -28,9 +28,9 @@ export function BoardSummary({
         </Text>
         {total > 0 && <StateBar counts={clients} />}
       </View>
-      {clients.overdue > 0 && (
+      {done < total && (
         <RemindButton
-          target={{ period, overdue: true }}
+          target={{ period, overdue: clients.overdue > 0 || undefined }}
           subtitle={format.period(period)}
         />
       )}

@@ -30,7 +30,7 @@ function TappableValue({
       onPress={() => action.run().catch(toast.error)}
       className="-my-3 min-h-11 shrink flex-row items-center gap-2"
     >
-      <Text variant="strong" tone="brand" className="shrink text-right">
+      <Text variant="strong" tone="brand" className="min-w-0 shrink text-right">
         {text}
       </Text>
       <Icon name={action.icon} size={16} tone="brand" />

@@ -36,7 +36,13 @@ export function RemindSheet({
 
   const who = target.client_ids
     ? t('who.chosen', { count: target.client_ids.length })
-    : t(target.overdue ? 'who.late' : 'who.batch')
+    : t(
+        target.overdue
+          ? 'who.late'
+          : target.batch_id
+            ? 'who.batch'
+            : 'who.period',
+      )
 
   return (
     <Sheet

@@ -9,6 +9,8 @@ export const useRemindersText = defineText('reminders', {
     who: {
       late: 'Every client whose due date has passed will be reminded.',
       batch: 'Every client who has not finished this batch will be reminded.',
+      period:
+        'Every client with papers missing for this period will be reminded.',
       chosen_one: 'This client will be reminded of their missing papers.',
       chosen_other:
         '{{count}} clients will be reminded of their missing papers.',
@@ -67,6 +69,8 @@ export const useRemindersText = defineText('reminders', {
     who: {
       late: 'Son günü geçen tüm mükelleflere hatırlatma gidecek.',
       batch: 'Bu gönderimde evrakı eksik olan mükelleflere hatırlatma gidecek.',
+      period:
+        'Bu dönemde evrakı eksik olan tüm mükelleflere hatırlatma gidecek.',
       chosen_one: 'Bu mükellefe eksik evrakı hatırlatılacak.',
       chosen_other: '{{count}} mükellefe eksik evrakı hatırlatılacak.',
     },

@@ -14,12 +14,12 @@ import type { ReactNode } from 'react'
 
 const views = [
   'open',
+  'all',
   'overdue',
   'some_sent',
   'all_sent',
   'accepted',
   'cancelled',
-  'all',
 ] as const
 
 export interface ListProps {
@@ -104,7 +104,7 @@ export function RequestList({
       }
       renderItem={(request) => (
         <RequestRow
-          byClient
+          byClient={!client_id}
           request={request}
           selected={request.id === selectedId}
           onPress={() => onOpen(request.id)}

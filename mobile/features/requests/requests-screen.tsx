@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { View } from 'react-native'
 import { ListDetail, StackScreen, useSelection } from '@/components/layout'
 import { Button, Tabs } from '@/components/ui'
+import { useClient } from '../clients/use-client'
 import { BatchDetail } from './batches/batch-detail'
 import { BatchList } from './batches/batch-list'
 import { RequestDetail } from './request-detail'
@@ -18,6 +19,7 @@ export function RequestsScreen(): ReactNode {
   const t = useRequestsText()
   const params = useLocalSearchParams<{ tab?: string; client_id?: string }>()
   const tab = params.tab === 'batches' ? 'batches' : 'requests'
+  const client = useClient(params.client_id).data
   const { List, Detail, path } = panes[tab]
   const { selectedId, open } = useSelection(
     (id) => `/office/requests${path}/${id}`,
@@ -30,6 +32,7 @@ export function RequestsScreen(): ReactNode {
     >
       <StackScreen
         title={t('title')}
+        subtitle={tab === 'requests' ? client?.name : null}
         scroll={false}
         add={{
           label: t('add'),
