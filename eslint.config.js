@@ -15,6 +15,12 @@ const unscopedDatabase = {
   message: 'Features reach data only through the Scope that they are handed.',
 }
 
+const queries = {
+  regex: '^drizzle-orm|/db/schema/',
+  allowTypeImports: true,
+  message: 'SQL belongs in a store.',
+}
+
 const upwards = (...layers) => ({
   group: layers.map((layer) => `@/${layer}/*`),
   message: 'Imports run one way: app, features, components, lib.',
@@ -48,6 +54,10 @@ export default [
     files: ['src/features/**'],
     ignores: tests,
     rules: forbid(unscopedDatabase),
+  },
+  {
+    files: ['src/features/**/*-{service,router,routes}.ts'],
+    rules: forbid(unscopedDatabase, queries),
   },
   { files: ['mobile/features/**'], rules: forbid(upwards('app')) },
   {

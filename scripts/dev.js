@@ -3,7 +3,7 @@ import { createServer, request } from 'node:http'
 import { connect } from 'node:net'
 import { join } from 'node:path'
 import { install } from './lib/install.js'
-import { root } from './lib/run.js'
+import { expoEnv, root } from './lib/run.js'
 
 // The browser app calls the origin that served it, so one port fronts both the
 // server, restarted by tsx, and Expo's bundler, which reloads the page.
@@ -51,11 +51,10 @@ const children = [
       // Not CI=1, which turns reloading off.
       env: {
         ...process.env,
+        ...expoEnv,
         CI: '0',
         // Otherwise it downloads a debugger and announces itself on the network.
         EXPO_UNSTABLE_HEADLESS: '1',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
       },
     },
   ),

@@ -7,6 +7,7 @@ import { clientsFeature } from './features/clients/clients-router'
 import { deletionFeature } from './features/deletion/deletion-router'
 import { documentsFeature } from './features/documents/documents-router'
 import { homeFeature } from './features/home/home-router'
+import { invitesFeature } from './features/invites/invites-router'
 import { invoicesFeature } from './features/invoices/invoices-router'
 import { notificationsFeature } from './features/notifications/notifications-router'
 import { officeExportFeature } from './features/office-export/office-export-router'
@@ -21,6 +22,7 @@ import type { Feature } from './integrations/feature'
 
 export const features: Array<Feature> = [
   accountsFeature,
+  invitesFeature,
   staffFeature,
   auditFeature,
   clientsFeature,

@@ -16,8 +16,8 @@ const LEDGER = `
 
 export type Migrations = Array<MigrationMeta>
 
-export function readMigrations(folder = MIGRATIONS_FOLDER): Migrations {
-  return readMigrationFiles({ migrationsFolder: folder })
+export function readMigrations(): Migrations {
+  return readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER })
 }
 
 /** How many migrations the database has had. */
@@ -56,11 +56,6 @@ export async function migrate(db: Db, migrations: Migrations): Promise<void> {
   }
 }
 
-export function applyMigrations(
-  database: Database,
-  folder?: string,
-): Promise<void> {
-  return inSystemTransaction(database, (db) =>
-    migrate(db, readMigrations(folder)),
-  )
+export function applyMigrations(database: Database): Promise<void> {
+  return inSystemTransaction(database, (db) => migrate(db, readMigrations()))
 }

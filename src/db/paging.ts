@@ -30,3 +30,15 @@ export function toPage<T>(
       : null,
   }
 }
+
+/** Every item of a list. A page is read only when the one before is used up. */
+export async function* everyItem<T>(
+  read: (cursor: string | undefined) => Promise<Page<T>>,
+): AsyncIterable<T> {
+  let cursor: string | undefined
+  do {
+    const page = await read(cursor)
+    yield* page.items
+    cursor = page.next_cursor ?? undefined
+  } while (cursor)
+}

@@ -2,6 +2,7 @@ import { DrizzleQueryError, sql } from 'drizzle-orm'
 import pg from 'pg'
 import { forbidden } from '@portal/contract/common-refusals'
 import type { SQL, SQLWrapper } from 'drizzle-orm'
+import type { Db } from './connection'
 
 /** A list as one parameter, so that its length changes neither the SQL nor the plan. */
 export function arrayOf(values: ReadonlyArray<unknown>, type: string): SQL {
@@ -45,4 +46,11 @@ export function onViolation(
   return (error) => {
     throw refusals[databaseErrorOf(error)?.constraint ?? '']?.() ?? error
   }
+}
+
+/** Transactions that name the same key take turns, from here to their end. */
+export async function waitForTurn(db: Db, key: string): Promise<void> {
+  await db.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`,
+  )
 }

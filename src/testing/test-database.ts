@@ -2,15 +2,12 @@ import { createHash, randomUUID } from 'node:crypto'
 import { existsSync, readFileSync, readdirSync } from 'node:fs'
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
-import { fileURLToPath } from 'node:url'
 import { PGlite } from '@electric-sql/pglite'
 import { connectPostgres } from '#/db/database'
 import { overPglite } from '#/db/embedded/pglite-database'
 import { applyMigrations } from '#/db/migrate'
+import { MIGRATIONS_FOLDER, PACKAGE_ROOT } from '#/paths'
 import type { Database } from '#/db/database'
-
-const root = fileURLToPath(new URL('../../', import.meta.url))
-const migrations = join(root, 'drizzle')
 
 /** A server on which the tests may create databases. Unset, they run on PGlite. */
 export const postgresUrl = process.env.TEST_DATABASE_URL
@@ -18,14 +15,15 @@ export const postgresUrl = process.env.TEST_DATABASE_URL
 /** Creating a cluster takes seconds, so a migrated one is kept for each state of the migrations. */
 async function migratedCluster(): Promise<Blob> {
   const hash = createHash('sha256')
-  for (const name of readdirSync(migrations)) {
-    if (name.endsWith('.sql')) hash.update(readFileSync(join(migrations, name)))
+  for (const name of readdirSync(MIGRATIONS_FOLDER)) {
+    if (name.endsWith('.sql'))
+      hash.update(readFileSync(join(MIGRATIONS_FOLDER, name)))
   }
-  const path = join(root, '.cache', `cluster-${hash.digest('hex')}.tar`)
+  const path = join(PACKAGE_ROOT, '.cache', `cluster-${hash.digest('hex')}.tar`)
   if (!existsSync(path)) {
     const pglite = await PGlite.create()
     const database = overPglite(pglite)
-    await applyMigrations(database, migrations)
+    await applyMigrations(database)
     const dump = await pglite.dumpDataDir('none')
     await database.close()
     const draft = `${path}.${randomUUID()}`
@@ -43,7 +41,7 @@ async function createOnPostgres(serverUrl: string): Promise<Database> {
   const url = new URL(serverUrl)
   url.pathname = name
   const database = connectPostgres(url.href)
-  await applyMigrations(database, migrations)
+  await applyMigrations(database)
   return {
     ...database,
     async close() {

@@ -1,8 +1,9 @@
 import { z } from 'zod'
-import { email, id, idParams, ids } from './fields'
+import { MAX_IDS, email, id, idParams, ids } from './fields'
 import { pageOf, pageQuery } from './paging'
 import { refusal } from './refusal'
 import { OFFICE, OWNER, route } from './route'
+import { sheetMediaTypes } from './sheets'
 
 export const INVITE_DAYS = 14
 export const RESET_CODE_HOURS = 24
@@ -66,8 +67,8 @@ export const inviteSheet = route({
   path: '/invites/sheet',
   summary: 'A spreadsheet of links for the given codes, while they are open',
   access: OFFICE,
-  body: z.object({ codes: z.array(z.string().max(40)).min(1).max(20_000) }),
-  file: ['application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'],
+  body: z.object({ codes: z.array(z.string().max(40)).min(1).max(MAX_IDS) }),
+  file: [sheetMediaTypes.xlsx],
 })
 
 export const revokeInvite = route({

@@ -12,6 +12,7 @@ import { says } from './issues'
 import { pageOf, pageQuery } from './paging'
 import { refusal } from './refusal'
 import { OFFICE, route } from './route'
+import { sheetMediaTypes } from './sheets'
 import type { InvoiceField, InvoiceProblem } from '@portal/domain/invoice-cells'
 import type { Phrase } from './phrase'
 
@@ -209,7 +210,7 @@ export const exportInvoices = route({
   summary: "A client's invoices as an xlsx sheet",
   access: OFFICE,
   query: invoiceFilter.required({ client_id: true }),
-  file: ['application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'],
+  file: [sheetMediaTypes.xlsx],
 })
 
 export const tooManyLines = refusal(422, 'too_many_lines', {

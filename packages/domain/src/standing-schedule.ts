@@ -1,3 +1,4 @@
+import { firstDueFrom } from './recurrence'
 import {
   dayInPeriod,
   daysBetween,
@@ -20,8 +21,7 @@ export interface Sending {
 
 /** The first day on or after `from` on which the rule sends. */
 export function firstSendDay(rule: StandingRule, from: Day): Day {
-  const thisMonth = dayInPeriod(periodOf(from), rule.send_day)
-  return thisMonth >= from ? thisMonth : sendDayAfter(rule, from)
+  return firstDueFrom({ rule: 'monthly', day: rule.send_day }, from)
 }
 
 /** The rule's day in the month after that of `day`. */

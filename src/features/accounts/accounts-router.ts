@@ -1,4 +1,3 @@
-import { inviteRoutes } from '../invites/invite-routes'
 import { authRoutes } from './auth-routes'
 import { meRoutes } from './me-routes'
 import type { Feature } from '#/integrations/feature'
@@ -8,7 +7,6 @@ export const accountsFeature: Feature = {
   routes(router, services) {
     authRoutes(router, services)
     meRoutes(router, services)
-    inviteRoutes(router, services)
   },
   jobs: [
     {

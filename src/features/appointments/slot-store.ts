@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm'
 import { toPage } from '#/db/paging'
-import { found } from '#/db/queries'
+import { found, waitForTurn } from '#/db/queries'
 import { slots } from '#/db/schema/appointments'
 import { inWindow, timeKey } from './time-paging'
 import type {
@@ -38,9 +38,7 @@ export async function isFree(
   { db, caller }: Scope,
   { starts_at, minutes }: SlotFields,
 ): Promise<boolean> {
-  await db.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${`slots ${caller.office_id}`}, 0))`,
-  )
+  await waitForTurn(db, `slots ${caller.office_id}`)
   const start = sql`${starts_at}::timestamptz`
   const overlapping = await db.$count(
     slots,

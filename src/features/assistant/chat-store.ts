@@ -95,11 +95,3 @@ export function clientsContaining(
     )
     .orderBy(clients.sort_key)
 }
-
-export async function currentClientIds({ db }: Scope): Promise<Array<string>> {
-  const rows = await db
-    .select({ id: clients.id })
-    .from(clients)
-    .where(eq(clients.archived, false))
-  return rows.map(({ id }) => id)
-}

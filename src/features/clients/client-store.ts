@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { id } from '@portal/contract/fields'
 import { readCursor, toPage } from '#/db/paging'
 import { prepared } from '#/db/prepared'
-import { arrayOf, found } from '#/db/queries'
+import { arrayOf, found, waitForTurn } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import {
   allConditions,
@@ -195,8 +195,6 @@ export async function lockForImport(
   numbers: Array<string>,
 ): Promise<void> {
   const key = `client-import ${scope.caller.office_id}`
-  await scope.db.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`,
-  )
+  await waitForTurn(scope.db, key)
   await lock(scope, holdsAnyOf(numbers))
 }

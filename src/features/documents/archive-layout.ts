@@ -1,3 +1,4 @@
+import { categoryNames } from '@portal/contract/category-names'
 import { dayAt } from '@portal/domain/days'
 import { createUniqueNamer, portableName } from '@portal/domain/file-names'
 import type { Review, Shelf } from '@portal/contract/documents'
@@ -9,10 +10,7 @@ import type { FullDocument } from './document-store'
 const CLIENT_FOLDER_BYTES = 80
 
 const shelfNames: Record<Shelf, Phrase> = {
-  receipt: { en: 'Receipts', tr: 'Fişler' },
-  invoice: { en: 'Invoices', tr: 'Faturalar' },
-  bank_slip: { en: 'Bank slips', tr: 'Dekontlar' },
-  certificate: { en: 'Certificates', tr: 'Resmî belgeler' },
+  ...categoryNames,
   return: { en: 'Returns', tr: 'Beyannameler' },
   other: { en: 'Other', tr: 'Diğer' },
 }

@@ -3,6 +3,7 @@ import {
   MAX_ARCHIVE_FILES,
   archiveTooLarge,
 } from '@portal/contract/document-archive'
+import { everyItem } from '#/db/paging'
 import { audit } from '#/features/audit/audit-log'
 import { unlessFileMissing } from '#/integrations/files/file-store'
 import { streamZip } from '#/integrations/http/zip-stream'
@@ -44,14 +45,13 @@ export async function sizeArchive(
 }
 
 /** A short transaction for each page, so that access lost midway ends the download. */
-async function* exportedRows({
+function exportedRows({
   inScope,
   filter,
 }: ArchiveOrder): AsyncIterable<FullDocument> {
   const audited = new Set<string>()
-  let cursor: string | undefined
-  do {
-    const page = await inScope(async (scope) => {
+  return everyItem((cursor) =>
+    inScope(async (scope) => {
       const next = await pageDocuments(scope, filter, {
         cursor,
         limit: PAGE_SIZE,
@@ -63,10 +63,8 @@ async function* exportedRows({
       await markSeen(scope, next.items)
       for (const { client_id } of clients) audited.add(client_id)
       return next
-    })
-    yield* page.items
-    cursor = page.next_cursor ?? undefined
-  } while (cursor)
+    }),
+  )
 }
 
 async function fill(add: AddEntry, order: ArchiveOrder): Promise<void> {

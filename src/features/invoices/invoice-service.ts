@@ -55,7 +55,7 @@ export async function removeInvoice(scope: Scope, id: string): Promise<void> {
 export async function invoicesToExport(
   scope: Scope,
   filter: InvoiceFilter & { client_id: string },
-): Promise<{ fileName: string; invoices: Array<Invoice> }> {
+): Promise<{ name: string; invoices: Array<Invoice> }> {
   const { client_id, period } = filter
   const client = found(await requireClients(scope, [client_id]))
   const limit = MAX_EXPORTED_INVOICES + 1
@@ -63,5 +63,5 @@ export async function invoicesToExport(
   if (invoices.length === limit) throw tooManyToExport()
   await audit(scope, 'export', 'invoice', { client_id })
   const name = period ? `${client.name} ${period}` : client.name
-  return { fileName: portableName(`${name}.xlsx`), invoices }
+  return { name: portableName(name, 250), invoices }
 }

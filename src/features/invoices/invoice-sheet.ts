@@ -1,14 +1,14 @@
 import { invoiceFieldNames } from '@portal/contract/invoices'
 import { invoiceFields } from '@portal/domain/invoice-cells'
-import { writeWorkbook } from '#/integrations/sheets/workbook'
 import type { Invoice } from '@portal/contract/invoices'
 import type { Language } from '@portal/contract/phrase'
+import type { Table } from '#/integrations/sheets/write-sheet'
 
 export function invoiceSheet(
   invoices: Array<Invoice>,
   language: Language,
-): Promise<Uint8Array> {
-  return writeWorkbook({
+): Table {
+  return {
     name: { en: 'Invoices', tr: 'Faturalar' }[language],
     header: invoiceFields.map((field) => invoiceFieldNames[field][language]),
     rows: invoices.map((invoice) => [
@@ -20,5 +20,5 @@ export function invoiceSheet(
       { money: invoice.vat },
       { money: invoice.total },
     ]),
-  })
+  }
 }

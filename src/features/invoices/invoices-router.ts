@@ -1,6 +1,5 @@
 import * as api from '@portal/contract/invoices'
-import { sheetMediaTypes } from '@portal/contract/sheets'
-import { sendFile } from '#/integrations/http/send-file'
+import { sendWorkbook } from '#/integrations/sheets/workbook'
 import * as service from './invoice-service'
 import { invoiceSheet } from './invoice-sheet'
 import type { Feature } from '#/integrations/feature'
@@ -21,13 +20,11 @@ export const invoicesFeature: Feature = {
       service.removeInvoice(scope, params.id),
     )
     serveOpen(api.exportInvoices, async ({ inScope, query, ...call }) => {
-      const { fileName, invoices } = await inScope((scope) =>
+      const { name, invoices } = await inScope((scope) =>
         service.invoicesToExport(scope, query),
       )
-      return sendFile(call.reply, {
-        body: await invoiceSheet(invoices, call.language),
-        type: sheetMediaTypes.xlsx,
-        name: fileName,
+      return sendWorkbook(call.reply, invoiceSheet(invoices, call.language), {
+        name,
       })
     })
   },

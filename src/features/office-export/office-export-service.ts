@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream'
+import { everyItem } from '#/db/paging'
 import { audit } from '#/features/audit/audit-log'
 import { createArchiveLayout } from '#/features/documents/archive-layout'
 import { pageDocuments } from '#/features/documents/document-store'
@@ -57,20 +58,18 @@ async function addDocuments(
   const folder = words[language][deleted ? 'trash' : 'documents']
   const layout = createArchiveLayout(language)
   const paths: Array<[string, string | null]> = []
-  let cursor: string | undefined
-  do {
-    const page = await inScope((scope) =>
+  const rows = everyItem((cursor) =>
+    inScope((scope) =>
       pageDocuments(scope, { deleted }, { cursor, limit: 200 }),
-    )
-    for (const row of page.items) {
-      const file = await unlessFileMissing(files.read(row.file_key))
-      const path = `${folder}/${layout.place(row)}`
-      const mtime = new Date(row.uploaded_at)
-      if (file) await add(path, file, { compress: false, mtime })
-      paths.push([row.id, file ? path : null])
-    }
-    cursor = page.next_cursor ?? undefined
-  } while (cursor)
+    ),
+  )
+  for await (const row of rows) {
+    const file = await unlessFileMissing(files.read(row.file_key))
+    const path = `${folder}/${layout.place(row)}`
+    const mtime = new Date(row.uploaded_at)
+    if (file) await add(path, file, { compress: false, mtime })
+    paths.push([row.id, file ? path : null])
+  }
   return paths
 }
 

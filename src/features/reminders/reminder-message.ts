@@ -1,7 +1,7 @@
+import { periodName } from '@portal/domain/period-names'
 import { categoryNames } from '@portal/contract/category-names'
 import { writeDay } from '@portal/domain/day-text'
 import type { Language } from '@portal/contract/phrase'
-import type { Period } from '@portal/domain/days'
 import type { Outstanding, Recipient } from './reminder-store'
 
 const words = {
@@ -23,17 +23,6 @@ const words = {
   },
 }
 
-const monthFormat = (language: Language): Intl.DateTimeFormat =>
-  new Intl.DateTimeFormat(language, {
-    month: 'long',
-    year: 'numeric',
-    timeZone: 'UTC',
-  })
-const monthFormats = { en: monthFormat('en'), tr: monthFormat('tr') }
-
-const periodName = (period: Period, language: Language): string =>
-  monthFormats[language].format(new Date(period))
-
 export function reminderMessage(
   client: Recipient,
   requests: Array<Outstanding>,
@@ -44,7 +33,7 @@ export function reminderMessage(
   const lines = requests.map(({ category, period, due_date }) =>
     [
       `• ${categoryNames[category][language]}`,
-      period && `, ${periodName(period, language)}`,
+      period && `, ${periodName(language, period)}`,
       due_date && ` (${say.due} ${writeDay(due_date)})`,
     ].join(''),
   )

@@ -1,4 +1,5 @@
 import { and, desc, eq, sql } from 'drizzle-orm'
+import { waitForTurn } from '#/db/queries'
 import { profiles } from '#/db/schema/people'
 import { returnChanges } from '#/db/schema/returns'
 import type { ChangeCause, HistoryEntry } from '@portal/contract/returns'
@@ -25,9 +26,7 @@ const HISTORY_SHOWN = 200
 
 /** Changes to returns take turns within an office, so that each starts from the current state. */
 export async function takeTurn({ db, caller }: Scope): Promise<void> {
-  await db.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${`returns ${caller.office_id}`}, 0))`,
-  )
+  await waitForTurn(db, `returns ${caller.office_id}`)
 }
 
 export async function writeSteps(

@@ -2,10 +2,8 @@ import * as rules from '@portal/contract/return-rules'
 import * as table from '@portal/contract/return-table'
 import * as marking from '@portal/contract/return-marking'
 import * as api from '@portal/contract/returns'
-import { sheetMediaTypes } from '@portal/contract/sheets'
 import { dayAt } from '@portal/domain/days'
-import { sendFile } from '#/integrations/http/send-file'
-import { writeWorkbook } from '#/integrations/sheets/workbook'
+import { sendWorkbook } from '#/integrations/sheets/workbook'
 import { listClientReturns, readReturn } from './client-returns-service'
 import {
   addExtension,
@@ -29,11 +27,7 @@ export const returnsFeature: Feature = {
       async ({ inScope, query, language, reply }) => {
         const rows = await readWholeTable(inScope, query)
         const sheet = tableSheet(rows, query, dayAt(clock()), language)
-        return sendFile(reply, {
-          body: await writeWorkbook(sheet),
-          type: sheetMediaTypes.xlsx,
-          name: `${sheet.name}.xlsx`,
-        })
+        return sendWorkbook(reply, sheet)
       },
     )
 

@@ -1,4 +1,5 @@
 import { periodsOfYear } from '@portal/domain/return-periods'
+import { everyItem } from '#/db/paging'
 import { audit } from '../audit/audit-log'
 import { requireClients } from '../clients/client-access'
 import { loadOfficeCalendar } from './office-calendar'
@@ -70,14 +71,12 @@ export async function readWholeTable(
   filters: TableFilters,
 ): Promise<Array<NumberedRow>> {
   const rows: Array<NumberedRow> = []
-  let cursor: string | undefined
-  do {
-    const page = await inScope((scope) =>
+  const table = everyItem((cursor) =>
+    inScope((scope) =>
       listTable(scope, { ...filters, limit: EXPORT_PAGE, cursor }),
-    )
-    rows.push(...page.items)
-    cursor = page.next_cursor ?? undefined
-  } while (cursor)
+    ),
+  )
+  for await (const row of table) rows.push(row)
   const { type, year, client_id } = filters
   await inScope((scope) =>
     audit(

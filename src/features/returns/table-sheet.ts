@@ -1,3 +1,4 @@
+import { monthName } from '@portal/domain/period-names'
 import { taxTypeNames } from '@portal/contract/returns'
 import { periodsOfYear, standingOf } from '@portal/domain/return-periods'
 import type { Language, Phrase } from '@portal/contract/phrase'
@@ -35,11 +36,7 @@ export function tableSheet(
   language: Language,
 ): Table {
   const periods = periodsOfYear(year)
-  const monthName = new Intl.DateTimeFormat(language, {
-    month: 'long',
-    timeZone: 'UTC',
-  })
-  const months = periods.map((period) => monthName.format(new Date(period)))
+  const months = periods.map((period) => monthName(period, language))
 
   function line({ client_name, tax_id, cells }: NumberedRow): Array<SheetCell> {
     const across = (read: (cell: Cell) => SheetCell): Array<SheetCell> =>

@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { hashPassword } from 'better-auth/crypto'
-import { and, eq, gt, sql } from 'drizzle-orm'
-import { cannotJoinLogin, inviteInvalid } from '@portal/contract/auth-refusals'
-import { clients } from '#/db/schema/clients'
-import { invites } from '#/db/schema/invites'
-import { offices } from '#/db/schema/offices'
+import { cannotJoinLogin } from '@portal/contract/auth-refusals'
 import { clientLogins, profiles } from '#/db/schema/people'
 import { bindAuth } from './better-auth'
-import { hashOfCode } from './codes'
+import { readInvite, useUp } from './invite-store'
 import { createLogin, lockLogin } from './login-store'
 import { openSignIn } from './open-sign-in'
 import { lockProven, provePassword } from './passwords'
@@ -17,6 +13,7 @@ import type { SignedIn } from '@portal/contract/session'
 import type { Db } from '#/db/connection'
 import type { BoundAuth } from './better-auth'
 import type { AuthContext, Visitor, Welcome } from './context'
+import type { Invite } from './invite-store'
 import type { Login } from './login-store'
 
 export interface Joining {
@@ -26,41 +23,6 @@ export interface Joining {
     visitor: Visitor,
     welcome: Welcome,
   ) => Promise<SignedIn>
-}
-
-type Invite = typeof invites.$inferSelect & InvitePreview
-
-// Losing a client cancels one's invites for it; this covers one made in the same instant.
-const inviterStillMay = sql`exists (select from profiles inviter
-  where inviter.id = invites.invited_by and inviter.active and (inviter.role = 'owner' or exists (
-    select from staff_access a where a.staff_id = inviter.id and a.client_id = invites.client_id)))`
-
-async function readInvite(db: Db, code: string, now: Date): Promise<Invite> {
-  const [row] = await db
-    .select({
-      invite: invites,
-      office_name: offices.name,
-      name: sql<string>`coalesce(${clients.name}, ${profiles.display_name})`,
-    })
-    .from(invites)
-    .innerJoin(offices, eq(offices.id, invites.office_id))
-    .leftJoin(clients, eq(clients.id, invites.client_id))
-    .leftJoin(profiles, eq(profiles.id, invites.staff_id))
-    .where(
-      and(
-        eq(invites.code_hash, hashOfCode(code)),
-        gt(invites.expires_at, now.toISOString()),
-        inviterStillMay,
-      ),
-    )
-  if (!row) throw inviteInvalid().at('code')
-  const { invite, ...names } = row
-  return { ...invite, ...names, role: invite.staff_id ? 'staff' : 'client' }
-}
-
-async function useUp(db: Db, invite: Invite): Promise<void> {
-  const { rowCount } = await db.delete(invites).where(eq(invites.id, invite.id))
-  if (!rowCount) throw inviteInvalid().at('code')
 }
 
 /** An invite never reaches into another office or changes a role. */

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto'
 import { and, eq, lt, sql } from 'drizzle-orm'
 import { subDays } from 'date-fns/subDays'
 import { forbidden } from '@portal/contract/common-refusals'
-import { isAnyId } from '#/db/queries'
+import { isAnyId, waitForTurn } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { storedReplies } from '#/db/schema/stored-replies'
 import type { SQL } from 'drizzle-orm'
@@ -46,9 +46,7 @@ export async function runOnce<T>(
 
   // A repeat that overtakes the first call waits here for its commit.
   const [, [first]] = await Promise.all([
-    db.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${fingerprint}, 0))`,
-    ),
+    waitForTurn(db, fingerprint),
     db.select().from(storedReplies).where(isReply(caller.user_id, fingerprint)),
   ])
   if (first) {

@@ -1,4 +1,7 @@
+import { sheetMediaTypes } from '@portal/contract/sheets'
+import { sendFile } from '../http/send-file'
 import { defineWorker } from '../workers/workers'
+import type { FastifyReply } from 'fastify'
 import type { SheetFormat } from '@portal/contract/sheets'
 import type * as worker from './workbook.worker'
 import type { Table } from './write-sheet'
@@ -14,4 +17,20 @@ export function writeWorkbook(
   format: SheetFormat = 'xlsx',
 ): Promise<Uint8Array> {
   return inWorker('write', { table, format })
+}
+
+/** The file is named after its tab, unless told otherwise. */
+export async function sendWorkbook(
+  reply: FastifyReply,
+  table: Table,
+  {
+    name = table.name,
+    format = 'xlsx',
+  }: { name?: string; format?: SheetFormat } = {},
+): Promise<FastifyReply> {
+  return sendFile(reply, {
+    body: await writeWorkbook(table, format),
+    type: sheetMediaTypes[format],
+    name: `${name}.${format}`,
+  })
 }

@@ -1,10 +1,10 @@
+import { periodName } from '@portal/domain/period-names'
 import { categoryNames } from '@portal/contract/category-names'
 import { writeDay } from '@portal/domain/day-text'
 import { periodOf } from '@portal/domain/days'
 import { readSpokenPeriod } from '@portal/domain/spoken-period'
 import { listRequests } from '#/features/requests/request-service'
 import { MAX_LISTED, about, itemWords, joined } from './answer'
-import { periodName } from './period-name'
 import type { AnswerLink } from '@portal/contract/assistant'
 import type { Phrase } from '@portal/contract/phrase'
 import type { DocumentRequest } from '@portal/contract/requests'
@@ -15,7 +15,7 @@ function itemOf(request: DocumentRequest, question: Question): AnswerLink {
   const { period, overdue } = request
   const subject = joined(
     say(categoryNames[request.category]),
-    period && periodName({ from: period, to: period }, language),
+    period && periodName(language, period),
   )
   const due = request.due_date && writeDay(request.due_date)
   const deadline = overdue
@@ -57,15 +57,16 @@ export async function missingDocuments(question: Question): Promise<Findings> {
     limit: MAX_LISTED,
   } as const
   const [span] = readSpokenPeriod(sentence, periodOf(scope.today))
-  const month = span && span.from === span.to ? span : undefined
-  const ofMonth =
-    month && (await listRequests(scope, { ...filter, period: month.to }))
+  const month = span && span.from === span.to ? span.to : undefined
+  const ofMonth = month
+    ? await listRequests(scope, { ...filter, period: month })
+    : undefined
   // "Is anything missing this month?" must not hide last month's papers.
   const page = ofMonth?.items.length
     ? ofMonth
     : await listRequests(scope, filter)
   const count = say(tally(page.items.length, page.next_cursor !== null))
-  const name = month && page.items.length > 0 && periodName(month, language)
+  const name = month && page.items.length > 0 && periodName(language, month)
   const opening =
     page === ofMonth
       ? `${name}: `

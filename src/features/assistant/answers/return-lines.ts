@@ -1,10 +1,10 @@
+import { periodName } from '@portal/domain/period-names'
 import { taxTypeNames } from '@portal/contract/returns'
 import { writeDay } from '@portal/domain/day-text'
 import { shiftPeriod } from '@portal/domain/days'
 import { writeAmount } from '@portal/domain/money'
 import { standingOf } from '@portal/domain/return-periods'
 import { itemWords, joined } from './answer'
-import { periodName } from './period-name'
 import type { AnswerLink } from '@portal/contract/assistant'
 import type { Phrase } from '@portal/contract/phrase'
 import type { NamedCell } from '@portal/contract/returns'
@@ -14,8 +14,8 @@ function nameOf(
   { type, period, months }: NamedCell,
   { language, say }: Question,
 ): string {
-  const span = { from: shiftPeriod(period, 1 - months), to: period }
-  return joined(say(taxTypeNames[type]), periodName(span, language))
+  const first = shiftPeriod(period, 1 - months)
+  return joined(say(taxTypeNames[type]), periodName(language, first, period))
 }
 
 function payment({ amount, pay_by, due_date }: NamedCell): Phrase | null {

@@ -1,3 +1,4 @@
+import { periodName } from '@portal/domain/period-names'
 import { periodOf } from '@portal/domain/days'
 import { asksWhatToPay, returnTypesIn } from '@portal/domain/question'
 import {
@@ -6,13 +7,12 @@ import {
   taxTypes,
 } from '@portal/domain/return-periods'
 import { readSpokenPeriod } from '@portal/domain/spoken-period'
+import { readClientIds } from '#/features/clients/client-store'
 import {
   listClientReturns,
   returnsForPeriods,
 } from '#/features/returns/client-returns-service'
-import { currentClientIds } from '../chat-store'
 import { MAX_LISTED, about } from './answer'
-import { periodName } from './period-name'
 import { returnItem, tallyLines } from './return-lines'
 import type { NamedCell } from '@portal/contract/returns'
 import type { TaxType } from '@portal/domain/return-periods'
@@ -30,7 +30,7 @@ async function latestCells(
     const { items } = await listClientReturns(scope, client.id)
     return items.filter(({ type }) => types.includes(type))
   }
-  const ids = await currentClientIds(scope)
+  const ids = await readClientIds(scope, {})
   const byType = types.map((type) =>
     returnsForPeriods(scope, ids, [periodNowDue(type, scope.today)], [type]),
   )
@@ -43,7 +43,7 @@ async function cellsIn(
   spans: Array<PeriodSpan>,
   types: ReadonlyArray<TaxType>,
 ): Promise<Array<NamedCell>> {
-  const ids = client ? [client.id] : await currentClientIds(scope)
+  const ids = client ? [client.id] : await readClientIds(scope, {})
   for (const { from, to } of spans) {
     const cells = await returnsForPeriods(
       scope,
@@ -105,7 +105,7 @@ export async function returnStatus(question: Question): Promise<Findings> {
 
   if (cells.length === 0) {
     const when = spans[0]
-      ? periodName(spans[0], language)
+      ? periodName(language, spans[0].from, spans[0].to)
       : say({ en: 'the latest period', tr: 'Son dönem' })
     const none = {
       en: `No such return is tracked for ${when}.`,
