@@ -40,8 +40,8 @@ function gathered(starts: Array<string>): SQL {
   return sql`${documents.id} = any(array(${sql.join(places, sql` intersect `)}))`
 }
 
-/** The rarest word gives the candidates, if it has fewer places than `under`. */
-async function byRarest(
+/** The words with fewer places than `under` give the candidates, if there is such a word. */
+async function byRarer(
   { db }: Scope,
   starts: Array<string>,
   under: number,
@@ -55,16 +55,9 @@ async function byRarest(
       return { start, places: found(rows).places }
     }),
   )
-  const [rarest] = counts
-    .filter(({ places }) => places < under)
-    .sort((a, b) => a.places - b.places)
-  return (
-    rarest &&
-    and(
-      gathered([rarest.start]),
-      lookedUp(starts.filter((start) => start !== rarest.start)),
-    )
-  )
+  const rarer = counts.filter(({ places }) => places < under).map(({ start }) => start)
+  if (rarer.length === 0) return undefined
+  return and(gathered(rarer), lookedUp(starts.filter((start) => !rarer.includes(start))))
 }
 
 /** Looks the words up in document after document until the page is full, and gives up when finds grow scarce. */
@@ -109,9 +102,9 @@ export async function findWords(
   const starts = searchWords(question, MAX_ASKED_WORDS)
   if (starts.length === 0) return sql`false`
   return (
-    (await byRarest(scope, starts, RARE)) ??
+    (await byRarer(scope, starts, RARE)) ??
     (page && (await byWalking(scope, starts, among, page))) ??
-    (await byRarest(scope, starts, UNCOMMON)) ??
+    (await byRarer(scope, starts, UNCOMMON)) ??
     gathered(starts)
   )
 }
