@@ -79,6 +79,8 @@ export const staffAccess = pgTable(
   },
   (t) => [
     primaryKey({ columns: [t.staff_id, t.client_id] }),
+    // Every policy reads a staff member's clients, and this spares it the table.
+    index().on(t.office_id, t.staff_id, t.client_id),
     index().on(t.client_id),
     refersTo(t, t.staff_id, profiles),
     refersTo(t, t.client_id, clients),

@@ -17,7 +17,7 @@ import type {
 } from '@portal/contract/board'
 import type { Page } from '@portal/contract/paging'
 import type { CollectionState } from '@portal/domain/collection'
-import type { Period } from '@portal/domain/days'
+import type { Day, Period } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
 
 type Cell<TKey extends keyof BoardCell> = Pick<BoardCell, 'category' | TKey> & {
@@ -26,8 +26,13 @@ type Cell<TKey extends keyof BoardCell> = Pick<BoardCell, 'category' | TKey> & {
 
 const cursorKey = z.tuple([text(1000), id])
 
-function judged({ period, category }: BoardScope): SQL {
-  return sql`r.period = ${period} ${category ? sql`and r.category = ${category}` : sql``}`
+/** Looked up for each row of `clients`, so that no estimate can turn it into a scan for each. */
+function clientState(
+  { period, category }: BoardScope,
+  today: Day,
+): SQL<CollectionState> {
+  return sql`(select ${leastState(today)} from document_requests r
+    where r.client_id = ${clients}.id and r.period = ${period} ${category ? sql`and r.category = ${category}` : sql``})`
 }
 
 export async function pageClients(
@@ -36,8 +41,7 @@ export async function pageClients(
 ): Promise<Page<Omit<BoardRow, 'cells'>>> {
   const { q, staff_id, state: wanted, limit } = query
   const after = readCursor(query.cursor, cursorKey)
-  const state = sql<CollectionState>`(select ${leastState(today)} from document_requests r
-    where r.client_id = ${clients}.id and ${judged(query)})`
+  const state = clientState(query, today)
   const rows = await db
     .select({
       client_id: clients.id,
@@ -99,10 +103,7 @@ export async function countClientsByState(
 ): Promise<Array<{ state: CollectionState; count: number }>> {
   const { rows } = await db.execute<{ state: CollectionState; count: number }>(
     sql`
-    select coalesce(asked.state, 'not_asked') as state, count(*)::int as count
-    from clients left join (
-      select r.client_id, ${leastState(today)} as state from document_requests r
-      where ${judged(query)} group by r.client_id) asked on asked.client_id = clients.id
+    select ${clientState(query, today)} as state, count(*)::int as count from clients
     where ${clientMatches({ q: query.q, staff_id: query.staff_id })}
     group by 1`,
   )
@@ -121,11 +122,11 @@ export async function countByCategory(
   const { rows } = await db.execute<CategoryTotal>(sql`
     select category, count(*)::int as asked,
       count(*) filter (where state <> all(${arrayOf(missingStates, 'text')}))::int as complete
-    from (
-      select r.category, ${leastState(today)} as state
-      from document_requests r join clients on clients.id = r.client_id
-      where r.period = ${period} and r.stage <> 'cancelled' and ${clientMatches({ q, staff_id })}
-      group by r.client_id, r.category) cells
+    from clients cross join lateral (
+      select r.category, ${leastState(today)} as state from document_requests r
+      where r.client_id = clients.id and r.period = ${period} and r.stage <> 'cancelled'
+      group by r.category) cells
+    where ${clientMatches({ q, staff_id })}
     group by category`)
   return rows
 }

@@ -21,8 +21,9 @@ const conditions = {
   kind: (value) => sql`${clients.kind} = ${value}`,
   joined: (value) => sql`${hasJoined} = ${value}`,
   assigned: (value) => sql`${hasActiveStaff} = ${value}`,
+  // `is true` keeps it a filter on the register's order. As a join, all their clients would be fetched and sorted.
   staff_id: (value) =>
-    sql`${clients.id} in (select access.client_id from staff_access access where access.staff_id = ${value})`,
+    sql`(${clients.id} in (select access.client_id from staff_access access where access.staff_id = ${value})) is true`,
   digits: (value) => sql`strpos(${clients.search_text}, ${value}) > 0`,
   patterns: (value) => sql`${names} like all (${value}::text[])`,
 } satisfies Record<string, (value: SQLWrapper) => SQL>

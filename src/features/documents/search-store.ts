@@ -55,9 +55,14 @@ async function byRarer(
       return { start, places: found(rows).places }
     }),
   )
-  const rarer = counts.filter(({ places }) => places < under).map(({ start }) => start)
+  const rarer = counts
+    .filter(({ places }) => places < under)
+    .map(({ start }) => start)
   if (rarer.length === 0) return undefined
-  return and(gathered(rarer), lookedUp(starts.filter((start) => !rarer.includes(start))))
+  return and(
+    gathered(rarer),
+    lookedUp(starts.filter((start) => !rarer.includes(start))),
+  )
 }
 
 /** Looks the words up in document after document until the page is full, and gives up when finds grow scarce. */
