@@ -77,3 +77,22 @@ test('acceptance check 8: the second client to ask for a slot sees "slot taken"'
   await second.see(/slot taken/i)
   expect((await cinar.get('/appointments')).body.items).toEqual([])
 })
+
+test('a slot that was removed meanwhile leaves the list once asking for it is refused', async () => {
+  const { owner, kaya } = await officeWithClients()
+  const { body: slot } = await owner.post('/slots', {
+    starts_at: '2027-03-02T10:00:00+03:00',
+    minutes: 30,
+  })
+  const app = await browser.open({
+    as: kaya,
+    path: '/client/appointments',
+    now,
+  })
+  await app.tap('10:00–10:30')
+  await owner.delete(`/slots/${slot.id}`)
+  await app.tap('Send the request')
+  await app.role('alert').waitFor()
+  await app.tap('Close')
+  await app.seeNo('10:00–10:30')
+})

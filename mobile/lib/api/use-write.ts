@@ -4,7 +4,9 @@ import { ApiError } from '@portal/api-client'
 import { multipart } from '@/lib/device/local-file'
 import { toast } from '@/lib/feedback'
 import { useApi, useRefresh } from '@/lib/session/account'
+import { FILE_TIMEOUT_MS } from '@/lib/session/connect'
 import { checkConnection, online } from '@/lib/session/connection'
+import { isRefused } from '@/lib/session/query-cache'
 import { createSendOnce } from './send-once'
 import type { ApiClient } from '@portal/api-client'
 import type { Route, RouteInput, RouteReply } from '@portal/contract/route'
@@ -29,7 +31,6 @@ export interface Write<T extends Route> {
   isPending: boolean
 }
 
-const FILE_TIMEOUT_MS = 10 * 60_000
 const senders = new WeakMap<ApiClient, SendOnce>()
 
 function senderOf(api: ApiClient): SendOnce {
@@ -75,9 +76,9 @@ export function useWrite<T extends Route>(
         if (refresh) void refreshShown()
         return reply as RouteReply<T>
       } catch (error) {
-        // A conflict means that the screen is behind.
-        if (error instanceof ApiError && error.status === 409)
-          void refreshShown()
+        // A conflict, or a row that is gone, means that the screen is behind.
+        const isConflict = error instanceof ApiError && error.status === 409
+        if (isConflict || isRefused(error)) void refreshShown()
         throw error
       } finally {
         setPending((count) => count - 1)

@@ -3,6 +3,9 @@ import { currentLanguage } from '@/lib/i18n/language'
 import { checkConnection, online } from './connection'
 import type { ApiClient, ClientSettings } from '@portal/api-client'
 
+/** For a call that carries a file. */
+export const FILE_TIMEOUT_MS = 10 * 60_000
+
 /** An API client that speaks the user's language and notices a lost connection. */
 export function connect(settings: ClientSettings): ApiClient {
   const client = createApiClient({ ...settings, language: currentLanguage })

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query'
 import { useApi } from '@/lib/session'
+import { FILE_TIMEOUT_MS } from '@/lib/session/connect'
 import type { Route, RouteInput } from '@portal/contract/route'
 import type { Read } from '@/lib/api'
 
-const FILE_TIMEOUT_MS = 10 * 60_000
 /** Long enough to step back to, without a month of files piling up in memory. */
 const KEPT_MS = 20_000
 
