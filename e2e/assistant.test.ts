@@ -186,9 +186,6 @@ it("adds, corrects and exports a client's invoices", async () => {
   await app.see('₺1,358.02')
   expect(await invoices()).toMatchObject([{ vat: '123.46', source: 'manual' }])
 
-  const [download] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.tap('Export to Excel'),
-  ])
-  expect(download.suggestedFilename()).toMatch(/Kaya Gıda.*\.xlsx$/)
+  const file = await app.download('Export to Excel')
+  expect(file.name).toMatch(/Kaya Gıda.*\.xlsx$/)
 })

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises'
 import sharp from 'sharp'
 import { expect, test } from 'vitest'
 import { PDFDocument } from 'pdf-lib'
@@ -62,17 +61,6 @@ async function arrange() {
   return { office, owner: office.owner, client, login, request_id, send }
 }
 
-async function saved(app, button) {
-  const [download] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.tap(button),
-  ])
-  return {
-    name: download.suggestedFilename(),
-    bytes: await readFile(await download.path()),
-  }
-}
-
 test('an opened file stops being new, even when its details arrive before its bytes', async () => {
   const { owner, client, send } = await arrange()
   const { id } = await send('fis.jpg', receipt(1))
@@ -122,7 +110,7 @@ test("accepting a client's month takes two taps, and exporting it two", async ()
   const exporting = await app.countTaps(async () => {
     await app.tap('Export')
     await app.see(/^3 files · /)
-    zip = await saved(app, 'Download ZIP')
+    zip = await app.download('Download ZIP')
   })
   expect(exporting).toBe(2)
   expect(zip.name).toBe(`Documents ${lastMonth}.zip`)
@@ -194,7 +182,7 @@ test('the viewer steps with the arrow keys, zooms, rotates and downloads', async
   expect(await inkOn(app, 'Page 40')).toBeGreaterThan(0)
   await expect.poll(() => app.page.locator('canvas').count()).toBeLessThan(6)
 
-  const file = await saved(app, 'Download')
+  const file = await app.download('Download')
   expect(file.name).toBe('Şubat ödeme İş.pdf')
   expect(file.bytes.equals(bytes)).toBe(true)
   await app.page.keyboard.press('ArrowLeft')

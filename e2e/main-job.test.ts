@@ -82,7 +82,7 @@ test('the main job runs from an empty server to a filed return, and survives a r
   await owner.tap('Send an invite')
   await owner.field('E-mail').fill('zeynep@example.com')
   await owner.tap('Create the invite')
-  const code = await owner.page.getByTestId('code').innerText()
+  const code = await owner.shownCode()
   await owner.tap('Close')
   await owner.tap('Back')
 
@@ -125,9 +125,7 @@ test('the main job runs from an empty server to a filed return, and survives a r
 
   // A device that has cached nothing.
   const later = await browser.open()
-  await later.field('E-mail').fill('ayse@example.com')
-  await later.field('Password').fill(PASSWORD)
-  await later.tap('Sign in')
+  await later.signIn('ayse@example.com', PASSWORD)
   await later.tap('Clients')
   await later.see('Çınar Eczanesi')
   await later.see('Işık İnşaat')

@@ -1,31 +1,16 @@
-import sharp from 'sharp'
 import { expect, test } from 'vitest'
-import { open as openZip } from 'yauzl'
+import { fromBuffer as openZip } from 'yauzl'
 import { reminderJob } from '#/features/reminders/reminders-router'
 import { standingJob } from '#/features/standing-requests/standing-router'
 import { createOffice } from '#/testing/builders'
 import { useServer } from '#/testing/use-server'
+import { smallPhoto } from './support/photos'
 import { useBrowser } from './support/use-browser'
 
 const server = await useServer()
 const browser = await useBrowser(server)
 
-const photos = await Promise.all(
-  [1, 2, 3].map(async (number) => ({
-    name: `fis-${number}.jpg`,
-    mimeType: 'image/jpeg',
-    buffer: await sharp({
-      create: {
-        width: 600,
-        height: 800,
-        channels: 3,
-        background: { r: number * 60, g: 200, b: 200 },
-      },
-    })
-      .jpeg()
-      .toBuffer(),
-  })),
-)
+const photos = await Promise.all([1, 2, 3].map(smallPhoto))
 
 /** Moves the server's clock, runs what it runs by itself, and gives the instant. */
 async function dawn(day: string) {
@@ -36,9 +21,9 @@ async function dawn(day: string) {
   return now
 }
 
-const entriesIn = (path: string) =>
+const entriesIn = (bytes: Buffer) =>
   new Promise((resolve, reject) =>
-    openZip(path, (error, zip) =>
+    openZip(bytes, (error, zip) =>
       error ? reject(error) : resolve(zip.entryCount),
     ),
   )
@@ -103,15 +88,13 @@ test('the month collects itself, in few taps', async () => {
   await desk.see('2 of 2 clients complete')
   await desk.button('Kaya Gıda, Receipts: Accepted, 3 files').waitFor()
 
-  const download = desk.page.waitForEvent('download')
+  let zip
   const exporting = await desk.countTaps(async () => {
     await desk.tap('Documents')
     await desk.tap('Export')
-    await desk.tap('Download ZIP')
+    zip = await desk.download('Download ZIP')
   })
   expect(exporting).toBeLessThanOrEqual(3)
   const indexSheet = 1
-  expect(await entriesIn(await (await download).path())).toBe(
-    photos.length + indexSheet,
-  )
+  expect(await entriesIn(zip.bytes)).toBe(photos.length + indexSheet)
 })

@@ -18,7 +18,7 @@ test('uploads are announced as one, and the toast opens them', async () => {
   const { owner, login } = await arrange()
   const app = await browser.open({ as: owner, path: '/office' })
   await app.button('Notifications').waitFor()
-  await app.page.getByTestId('loading').first().waitFor({ state: 'hidden' })
+  await app.loaded()
   await upload(login, { name: 'ocak.pdf' })
   await upload(login, { name: 'şubat.pdf' })
 

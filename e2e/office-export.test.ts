@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises'
 import { expect, test } from 'vitest'
 import { createOffice } from '#/testing/builders'
 import { upload } from '#/testing/papers'
@@ -23,12 +22,9 @@ test("the owner downloads all of the office's data from Settings", async () => {
   await app.see(/Şifreli değildir/)
   await app.screenshot('office-export')
   await app.expectAccessible()
-  const [download] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.tap('İndir'),
-  ])
+  const file = await app.download('İndir')
 
-  const content = await contentOf(await readFile(await download.path()))
+  const content = await contentOf(file.bytes)
   expect(content).toContain(
     'Evraklar/Işık Gıda/Dönemsiz/Faturalar/fatura.pdf\n%PDF',
   )

@@ -14,7 +14,7 @@ async function picture(name, width, screens) {
   for (const [as, path, language = 'en'] of screens) {
     const app = await browser.open({ as, path, width, language })
     await app.role('heading').first().waitFor()
-    await app.page.getByTestId('loading').first().waitFor({ state: 'hidden' })
+    await app.loaded()
     await app.page.waitForTimeout(THUMBNAILS_MS)
     shots.push(await app.page.screenshot())
   }

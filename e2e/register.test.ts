@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises'
 import { expect, test } from 'vitest'
 import { sheetMediaTypes } from '@portal/contract/sheets'
 import { makeTaxNo } from '@portal/domain/tax-numbers'
@@ -125,11 +124,8 @@ test('search and filters narrow the list, and the export follows them', async ()
   await app.tap('Done')
   await app.see('1 client')
   await app.tap('Export')
-  const [download] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.tap(/xlsx/),
-  ])
-  const [rows] = await readSheets(await readFile(await download.path()))
+  const file = await app.download(/xlsx/)
+  const [rows] = await readSheets(file.bytes)
   expect(rows.map(({ cells }) => cells[0])).toEqual(['Name', 'Kaya Gıda'])
 })
 

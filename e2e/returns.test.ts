@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises'
 import { beforeEach, expect, test } from 'vitest'
 import { readSheets } from '#/integrations/sheets/read-sheets'
 import { createOffice } from '#/testing/builders'
@@ -75,11 +74,8 @@ test('at a desk the table works from the keyboard, and exports', async () => {
     pay_by: '2027-01-28',
   })
 
-  const [download] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.tap('Export to Excel'),
-  ])
-  const [rows] = await readSheets(await readFile(await download.path()))
+  const file = await app.download('Export to Excel')
+  const [rows] = await readSheets(file.bytes)
   expect(rows.map((row) => row.cells[0])).toEqual(['Client', 'Işık', 'Kaya'])
 })
 

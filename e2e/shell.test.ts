@@ -25,14 +25,14 @@ test('each side is closed to the other, and to someone who is signed out', async
   const office = await createOffice(server)
   const login = await office.addLogin(await office.addClient())
   const client = await browser.open({ as: login, path: '/office/clients' })
-  await expect.poll(() => client.path()).toBe('/client')
+  await client.expectAt('/client')
   const owner = await browser.open({
     as: office.owner,
     path: '/client/documents',
   })
-  await expect.poll(() => owner.path()).toBe('/office')
+  await owner.expectAt('/office')
   const nobody = await browser.open({ path: '/office/clients' })
-  await expect.poll(() => nobody.path()).toBe('/sign-in')
+  await nobody.expectAt('/sign-in')
 })
 
 test('a 401 returns to sign-in and wipes the cached replies', async () => {
@@ -44,7 +44,7 @@ test('a 401 returns to sign-in and wipes the cached replies', async () => {
 
   await office.owner.post('/auth/logout')
   await app.goto('/office/clients')
-  await expect.poll(() => app.path()).toBe('/sign-in')
+  await app.expectAt('/sign-in')
   await expect.poll(() => cachedReplies(app)).toBe('')
 })
 
@@ -89,7 +89,7 @@ test('an unsaved form asks before any way out, and offline it cannot be saved', 
   ]) {
     await leave()
     await app.tap('Keep editing')
-    await expect.poll(() => app.path()).toBe('/office/tasks/new')
+    await app.expectAt('/office/tasks/new')
     expect(await app.field('Title').inputValue()).toBe('Pay the rent')
   }
 
@@ -101,7 +101,7 @@ test('an unsaved form asks before any way out, and offline it cannot be saved', 
 
   await app.page.evaluate('history.back()')
   await app.tap('Discard')
-  await expect.poll(() => app.path()).toBe('/office/tasks')
+  await app.expectAt('/office/tasks')
   expect((await office.owner.get('/tasks')).body.items).toEqual([])
 })
 
@@ -114,7 +114,7 @@ test("the rail leads everywhere, and the browser's Back retraces the way", async
   })
   const visit = async (name, path) => {
     await app.role('link', name).click()
-    await expect.poll(() => app.path()).toBe(path)
+    await app.expectAt(path)
   }
   await visit('Clients', '/office/clients')
   await visit('Appointments', '/office/appointments')
@@ -122,7 +122,7 @@ test("the rail leads everywhere, and the browser's Back retraces the way", async
   await visit('Clients', '/office/clients')
   for (const path of ['/office/tasks', '/office/appointments']) {
     await app.page.goBack()
-    await expect.poll(() => app.path()).toBe(path)
+    await app.expectAt(path)
   }
   await app.role('heading', 'Appointments').waitFor()
 })

@@ -15,14 +15,6 @@ import { useBrowser } from './support/use-browser'
 const server = await useServer()
 const browser = await useBrowser(server)
 
-const expectAt = (app, path) => expect.poll(() => app.path()).toBe(path)
-
-async function signIn(app, email, password = PASSWORD) {
-  await app.field('E-mail').fill(email)
-  await app.field('Password').fill(password)
-  await app.tap('Sign in')
-}
-
 async function askForCode(app, email) {
   await server.takeMail()
   await app.field('E-mail').fill(email)
@@ -46,13 +38,13 @@ test('an owner registers, signs out, slips on the password and signs in', async 
   await app.expectAccessible()
   await app.field('Password').fill(PASSWORD)
   await app.tap('Create the office')
-  await expectAt(app, '/office')
+  await app.expectAt('/office')
 
   await app.goto('/office/settings')
   await app.tap('Sign out')
-  await signIn(app, email, 'not the password')
+  await app.signIn(email, 'not the password')
   await app.see('The e-mail address or the password is wrong.')
-  await signIn(app, email)
+  await app.signIn(email, PASSWORD)
   await expect.poll(() => app.path()).toMatch(/^\/office/)
 })
 
@@ -62,7 +54,7 @@ test('a mailed code signs in, and another replaces a forgotten password', async 
   await first.tap('Sign in with an e-mailed code')
   await askForCode(first, email)
   await first.tap('Sign in')
-  await expectAt(first, '/office')
+  await first.expectAt('/office')
 
   const second = await browser.open()
   await second.tap('Forgot your password?')
@@ -71,11 +63,11 @@ test('a mailed code signs in, and another replaces a forgotten password', async 
   await second.field('New password').fill('a new password')
   await second.expectAccessible()
   await second.tap('Save and sign in')
-  await expectAt(second, '/office')
+  await second.expectAt('/office')
 
   // The reset ended the first sign-in, and a 401 leads back to the door.
   await first.goto('/office/clients')
-  await expectAt(first, '/sign-in')
+  await first.expectAt('/sign-in')
 })
 
 test("a client is invited, joins by the link, and later resets with the owner's code", async () => {
@@ -85,7 +77,7 @@ test("a client is invited, joins by the link, and later resets with the owner's 
   const owner = await browser.open({ as: office.owner, path })
   await owner.tap('Invite')
   await owner.tap('Create the invite')
-  const code = await owner.page.getByTestId('code').innerText()
+  const code = await owner.shownCode()
   const link = `${browser.origin}/app/invite?code=${code}`
   expect(await readBarcodes(await owner.page.screenshot())).toMatchObject([
     { text: link },
@@ -102,16 +94,16 @@ test("a client is invited, joins by the link, and later resets with the owner's 
   await guest.field('Password').fill(PASSWORD)
   await guest.expectAccessible()
   await guest.tap('Join')
-  await expectAt(guest, '/client')
+  await guest.expectAt('/client')
 
   await owner.goto(path)
   await owner.see(/invited by Ayşe Yılmaz/)
   await owner.tap('Reset code for Zeynep Kaya')
-  const reset = await owner.page.getByTestId('code').innerText()
+  const reset = await owner.shownCode()
   const forgetful = await browser.open({ path: `/reset?code=${reset}` })
   await forgetful.field('New password').fill('a new password')
   await forgetful.tap('Save and sign in')
-  await expectAt(forgetful, '/client')
+  await forgetful.expectAt('/client')
 
   await owner.tap('Close')
   await owner.tap('Remove Zeynep Kaya')
@@ -172,7 +164,7 @@ test('the next user of a device sees nothing of the last, even with no answer fr
   await expect.poll(async () => (await first.get('/me')).status).toBe(401)
 
   await app.page.route(/\/clients(\?|$)/, (route) => route.abort())
-  await signIn(app, second.email)
+  await app.signIn(second.email, PASSWORD)
   await app.tap('Clients')
   await app.see(/could not be reached/)
   expect(await app.page.content()).not.toContain('Gizli Holding')

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises'
 import { expect, test } from 'vitest'
 import { readSheets } from '#/integrations/sheets/read-sheets'
 import { PASSWORD, accept, givePassword, newAddress } from '#/testing/accounts'
@@ -24,7 +23,7 @@ test('acceptance check 5: staff see only their client, and another is refused', 
   await app.field('Name').fill('Elif Şahin')
   await app.field('E-mail').fill(newAddress())
   await app.tap('Create the invite')
-  const code = await app.page.getByTestId('code').innerText()
+  const code = await app.shownCode()
   await app.tap('Close')
   await app.tap(/^No clients/)
   await app.tap(/^Kaya Gıda/)
@@ -47,7 +46,7 @@ test('acceptance check 5: staff see only their client, and another is refused', 
   expect(refusal.status()).toBe(403)
   await elif.see('You do not have access to this.')
   await elif.goto(path)
-  await expect.poll(() => elif.path()).toBe('/office')
+  await elif.expectAt('/office')
 })
 
 test('a leaver hands over to a colleague, and the owner reviews their invitee and reads the trail', async () => {
@@ -120,12 +119,9 @@ test('clients are invited together, and those with no address get a sheet of lin
   await app.see('Leave without the links?')
   await app.tap('Cancel')
 
-  const [download] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.tap('Download the sheet'),
-  ])
-  const [rows] = await readSheets(await readFile(await download.path()))
+  const file = await app.download('Download the sheet')
+  const [rows] = await readSheets(file.bytes)
   expect(JSON.stringify(rows)).toMatch(/Kaya Gıda.*\/app\/invite\?code=/)
   await app.tap('Done')
-  await expect.poll(() => app.path()).toBe('/office/clients')
+  await app.expectAt('/office/clients')
 })

@@ -270,7 +270,7 @@ test('signing out with a file waiting warns first, and the file is kept for that
   await app.tap('Sign out')
   await app.see('1 file has not been sent')
   await app.tap('Sign out anyway')
-  await expect.poll(() => app.path()).toBe('/sign-in')
+  await app.expectAt('/sign-in')
   await app.page.unroute(isUpload)
 
   const signIn = async ({ token, profile }) => {

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises'
 import { fileURLToPath } from 'node:url'
 import axe from 'axe-core'
 import { expect } from 'vitest'
@@ -79,6 +80,38 @@ export class AppPage {
     await chooser.setFiles(files)
   }
 
+  /** Presses what starts a download, and gives the file. */
+  async download(name: Name): Promise<{ name: string; bytes: Buffer }> {
+    const [file] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.tap(name),
+    ])
+    return {
+      name: file.suggestedFilename(),
+      bytes: await readFile(await file.path()),
+    }
+  }
+
+  /** The invite or reset code that is on screen. */
+  shownCode(): Promise<string> {
+    return this.page.getByTestId('code').innerText()
+  }
+
+  async signIn(email: string, password: string): Promise<void> {
+    await this.field('E-mail').fill(email)
+    await this.field('Password').fill(password)
+    await this.tap('Sign in')
+  }
+
+  /** Waits until nothing on screen is loading. */
+  async loaded(): Promise<void> {
+    await this.page
+      .getByTestId('loading')
+      .filter({ visible: true })
+      .first()
+      .waitFor({ state: 'hidden' })
+  }
+
   /** Loads an address under `/app` afresh. */
   async goto(path: string): Promise<void> {
     await this.page.goto(`${this.origin}/app${path}`)
@@ -94,6 +127,10 @@ export class AppPage {
     await this.page.setViewportSize(viewportOf(width))
   }
 
+  async expectAt(path: string): Promise<void> {
+    await expect.poll(() => this.path()).toBe(path)
+  }
+
   async setOffline(offline: boolean): Promise<void> {
     await this.page.context().setOffline(offline)
   }
@@ -106,14 +143,8 @@ export class AppPage {
   }
 
   /** Saves `e2e/screenshots/<name>-<width>.png`, once nothing is loading. */
-  async screenshot(name: string, { whileLoading = false } = {}): Promise<void> {
-    if (!whileLoading) {
-      await this.page
-        .getByTestId('loading')
-        .filter({ visible: true })
-        .first()
-        .waitFor({ state: 'hidden' })
-    }
+  async screenshot(name: string): Promise<void> {
+    await this.loaded()
     await this.nextFrame()
     const file = new URL(
       `${name}-${this.page.viewportSize()?.width}.png`,
