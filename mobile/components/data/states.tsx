@@ -73,7 +73,7 @@ export function ErrorState({
 
 interface QueryStateProps<T> {
   query: Pick<Read<T>, 'data'> & Partial<Pick<Read<T>, 'error' | 'refetch'>>
-  children: (data: T) => ReactNode
+  children?: (data: T) => ReactNode
 }
 
 /** Shows a read's reply, or else that it is loading or has failed. */
@@ -81,7 +81,7 @@ export function QueryState<T>({
   query,
   children,
 }: QueryStateProps<T>): ReactNode {
-  if (query.data !== undefined) return children(query.data)
+  if (query.data !== undefined) return children?.(query.data)
   return query.error ? (
     <ErrorState error={query.error} onRetry={() => query.refetch?.()} />
   ) : (

@@ -70,7 +70,7 @@ export function InviteClientsScreen(): ReactNode {
         />
       ) : (
         <View className="p-4">
-          <QueryState query={uninvited}>{() => null}</QueryState>
+          <QueryState query={uninvited} />
         </View>
       )}
     </StackScreen>

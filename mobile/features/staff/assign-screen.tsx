@@ -63,7 +63,7 @@ export function AssignScreen(): ReactNode {
         <ClientPicker value={client_ids} onChange={setPicked} />
       ) : (
         <View className="p-4">
-          <QueryState query={member}>{() => null}</QueryState>
+          <QueryState query={member} />
         </View>
       )}
     </StackScreen>

@@ -44,7 +44,7 @@ export function EditStandingScreen(): ReactNode {
     />
   ) : (
     <StackScreen title={t('one')} width="narrow">
-      <QueryState query={standing}>{() => null}</QueryState>
+      <QueryState query={standing} />
     </StackScreen>
   )
 }

@@ -107,7 +107,7 @@ export function EditTaskScreen(): ReactNode {
   if (task.data) return <TaskForm task={task.data} />
   return (
     <StackScreen title={t('edit')} width="narrow">
-      <QueryState query={task}>{() => null}</QueryState>
+      <QueryState query={task} />
     </StackScreen>
   )
 }

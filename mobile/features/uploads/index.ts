@@ -1,2 +1,4 @@
 export { RequestUploadStatus } from './upload-status'
-export { openUploadSheet, useComingCount, useConfirmSignOut } from './use-queue'
+export { openUploadSheet } from './sheet-target'
+export { useConfirmSignOut } from './unsent-questions'
+export { useComingCount } from './use-queue'

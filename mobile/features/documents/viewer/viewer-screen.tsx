@@ -48,7 +48,7 @@ export function DocumentViewer({
   if (!document) {
     return (
       <StackScreen title={t('title')}>
-        <QueryState query={read}>{() => null}</QueryState>
+        <QueryState query={read} />
       </StackScreen>
     )
   }

@@ -121,7 +121,7 @@ export function EditClientScreen(): ReactNode {
   if (query.data) return <EditForm key={id} client={query.data} />
   return (
     <StackScreen title={t('editTitle')} width="narrow">
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState query={query} />
     </StackScreen>
   )
 }
