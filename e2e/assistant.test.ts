@@ -80,9 +80,16 @@ it('offers questions to tap when it does not understand', async () => {
 
 it('keeps what was typed when it cannot be sent', async () => {
   const { owner } = await arrange()
-  const app = await browser.open({ as: owner, path: '/office/assistant' })
+  const app = await browser.open({
+    as: owner,
+    path: '/office/assistant',
+    context: { permissions: ['clipboard-read', 'clipboard-write'] },
+  })
   const lines = 'A-1;27.08.2024;X;1;0\n'.repeat(2001)
-  await send(app, lines)
+  // A real paste: `fill` inserts line by line, which a busy machine does not finish.
+  await app.page.evaluate((text) => navigator.clipboard.writeText(text), lines)
+  await app.field('Message').press('ControlOrMeta+V')
+  await app.tap('Send')
   await app.see(/^At most 2,000 lines/)
   expect(await app.field('Message').inputValue()).toBe(lines)
 })
