@@ -52,6 +52,25 @@ test('80 uploads are 80 rows and one group, for the owner and assigned staff', a
   expect([await listOf(other), await listOf(login)]).toEqual([[], []])
 })
 
+test('notices about no client group by themselves', async () => {
+  const { owner, client, addStaff } = await arrange()
+  const staff = await addStaff([client])
+  const subjects = [null, null, client.id].map((client_id) => ({
+    id: client.id,
+    client_id,
+  }))
+  await staff.inScope((scope) =>
+    notify(scope, 'owner', 'deletion_request', subjects),
+  )
+  const groups = await listOf(owner, 'grouped=true')
+  expect(
+    groups.map(({ count, client_id }) => [count, client_id]).sort(),
+  ).toEqual([
+    [1, client.id],
+    [2, null],
+  ])
+})
+
 test('reading a group leaves what joined it afterwards unread', async () => {
   const { owner, upload } = await arrange()
   await upload(3)

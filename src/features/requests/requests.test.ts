@@ -206,3 +206,24 @@ test('filters narrow the list, and pages neither skip nor repeat', async () => {
   }
   expect([seen.length, new Set(seen).size]).toEqual([5, 5])
 })
+
+test('a name that many clients share finds their requests and no others', async () => {
+  const { owner, addClient } = await createOffice(server)
+  const clients = []
+  for (let n = 0; n < 60; n += 1) {
+    clients.push(
+      await addClient({ name: `${n < 55 ? 'Gıda' : 'Tekstil'} ${n}` }),
+    )
+  }
+  await owner.post('/requests', {
+    client_ids: clients.map(({ id }) => id),
+    category: 'invoice',
+  })
+  const namesFor = async (q) =>
+    (await owner.get(`/requests?limit=500&q=${q}`)).body.items.map(
+      ({ client_name }) => client_name,
+    )
+  const names = clients.map(({ name }) => name)
+  expect(await namesFor('gida')).toEqual(names.slice(0, 55))
+  expect(await namesFor('tekstil')).toEqual(names.slice(55))
+})
