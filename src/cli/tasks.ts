@@ -13,7 +13,7 @@ export interface Report {
   ok: boolean
 }
 
-export interface TaskContext {
+interface TaskContext {
   installation: Installation
   app: () => Promise<App>
 }

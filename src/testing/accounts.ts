@@ -10,7 +10,7 @@ import type { TestServer } from './test-server'
 
 export const PASSWORD = 'doğru at pil zımba'
 
-export interface RealUser extends HttpCaller, SignedIn {
+interface RealUser extends HttpCaller, SignedIn {
   id: string
   email: Profile['email']
 }

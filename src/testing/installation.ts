@@ -12,7 +12,7 @@ import { startTestServer } from './test-server'
 import type { Installation } from '#/operations/installation'
 import type { TestServer } from './test-server'
 
-export interface TestInstallation extends Installation {
+interface TestInstallation extends Installation {
   /** For archives. The data folder lies within it. */
   folder: string
   /** A server on what the installation holds now. */

@@ -10,7 +10,7 @@ export interface Call {
   key?: string
 }
 
-export interface Answer {
+interface Answer {
   status: number
   body: any
   bytes: Buffer

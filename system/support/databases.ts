@@ -6,7 +6,7 @@ import type { Postgres } from '#/testing/postgres'
 
 export const DATABASES = ['embedded', 'PostgreSQL'] as const
 
-export interface Databases {
+interface Databases {
   postgres: Postgres
   /** For a new server that keeps its port from one start to the next. */
   settingsFor: (kind: (typeof DATABASES)[number]) => Promise<NodeJS.ProcessEnv>

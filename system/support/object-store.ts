@@ -9,7 +9,7 @@ import type { Run } from '#/testing/server-process'
 
 export const hasSeaweed = canRun('weed', 'version')
 
-export interface ObjectStore {
+interface ObjectStore {
   url: string
   start: () => Promise<void>
   stop: () => Promise<unknown>

@@ -8,13 +8,13 @@ import type { Call, Office } from './calls'
 
 const RETRY_MS = 100
 
-export const sha256 = (bytes: Uint8Array): string =>
+const sha256 = (bytes: Uint8Array): string =>
   createHash('sha256').update(bytes).digest('hex')
 
 export const somePdf = (size: number): Buffer =>
   Buffer.concat([Buffer.from('%PDF-1.7\n'), randomBytes(size)])
 
-export interface Workload {
+interface Workload {
   /** How many writes were acknowledged, and how many were told to try again. */
   counts: { done: number; unavailable: number }
   /** Resolves once this many more are acknowledged. */

@@ -19,7 +19,7 @@ export const slot = z.object({
 })
 export type Slot = z.infer<typeof slot>
 
-export const appointment = z.object({
+const appointment = z.object({
   id: z.string(),
   slot_id: z.string().nullable(),
   client_id: z.string(),

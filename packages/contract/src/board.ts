@@ -7,7 +7,7 @@ import { OFFICE, route } from './route'
 
 const state = z.enum(collectionStates)
 
-export const boardCell = z.object({
+const boardCell = z.object({
   category: z.enum(categories),
   state,
   request_id: z.string().nullable().describe('The least advanced one'),
@@ -15,7 +15,7 @@ export const boardCell = z.object({
 })
 export type BoardCell = z.infer<typeof boardCell>
 
-export const boardRow = z.object({
+const boardRow = z.object({
   client_id: z.string(),
   client_name: z.string(),
   state: state.describe('That of the least advanced cell that was asked'),
@@ -50,7 +50,7 @@ export const getBoard = route({
   reply: pageOf(boardRow),
 })
 
-export const boardTotals = z.object({
+const boardTotals = z.object({
   clients: z.record(state, z.number()).describe('Clients in each state'),
   categories: z
     .array(

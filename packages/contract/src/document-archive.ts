@@ -6,7 +6,7 @@ import { documentFilter } from './documents'
 
 export const MAX_ARCHIVE_FILES = 50_000
 
-export const archiveFilter = documentFilter.extend({
+const archiveFilter = documentFilter.extend({
   only_new: flag.optional().describe('Only files that I have not exported'),
 })
 export type ArchiveFilter = z.output<typeof archiveFilter>
@@ -21,7 +21,7 @@ export const getArchive = route({
 })
 
 const amount = z.object({ files: z.number(), bytes: z.number() })
-export const archiveSize = z.object({ all: amount, new: amount })
+const archiveSize = z.object({ all: amount, new: amount })
 export type ArchiveSize = z.infer<typeof archiveSize>
 
 export const getArchiveSize = route({

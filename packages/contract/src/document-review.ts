@@ -7,7 +7,7 @@ import { clientDocument } from './documents'
 
 const reviewedIds = z.object({ ids: z.array(z.string()) })
 
-export const acceptance = z
+const acceptance = z
   .object({
     ids: ids.optional(),
     client_id: id.optional().describe("All of this client's waiting files"),
@@ -56,7 +56,7 @@ export const rejectDocument = route({
   reply: clientDocument,
 })
 
-export const inboxEntry = z.object({
+const inboxEntry = z.object({
   client_id: z.string(),
   client_name: z.string(),
   waiting: z.number(),

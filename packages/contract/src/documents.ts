@@ -19,7 +19,6 @@ export type Review = (typeof reviews)[number]
 
 /** `return` is a filed return or its slip, which the return table attached. */
 export const origins = ['client', 'office', 'return'] as const
-export type Origin = (typeof origins)[number]
 
 export const previews = ['pending', 'ready', 'locked', 'damaged'] as const
 export type PreviewState = (typeof previews)[number]
@@ -157,7 +156,7 @@ export const restoreDocument = route({
 export const shelves = [...categories, 'return'] as const
 export type Shelf = (typeof shelves)[number]
 
-export const clientShelves = z.object({
+const clientShelves = z.object({
   shelves: z
     .array(
       z.object({

@@ -79,7 +79,7 @@ function explain(issue: Issue): Phrase {
   }
 }
 
-export type Checked<T> =
+type Checked<T> =
   { ok: true; value: T } | { ok: false; fields: Record<string, Phrase> }
 
 /** Validates for forms and routes alike. Keys are paths: `officers.0.full_name`. */

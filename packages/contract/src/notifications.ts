@@ -5,7 +5,7 @@ import { pageOf, pageQuery } from './paging'
 import { SIGNED_IN, route } from './route'
 import type { NotificationKind } from './enums'
 
-export const notification = z.object({
+const notification = z.object({
   id: z.string(),
   user_id: z.string(),
   kind: z.enum(notificationKinds),

@@ -5,7 +5,7 @@ import { languages } from './phrase'
 import { OFFICE, OWNER, route } from './route'
 
 /** Each member narrows the waiting requests whose clients are reminded. */
-export const reminderTarget = z.object({
+const reminderTarget = z.object({
   client_ids: ids.min(1).optional(),
   batch_id: id.optional(),
   period: period.optional(),
@@ -14,7 +14,7 @@ export const reminderTarget = z.object({
 export type ReminderTarget = z.output<typeof reminderTarget>
 
 /** Numbers of clients. */
-export const reminderResult = z.object({
+const reminderResult = z.object({
   reminded: z.number(),
   already_reminded: z.number().describe('Had their one message today'),
   unreachable: z

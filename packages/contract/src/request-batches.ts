@@ -5,7 +5,7 @@ import { day, idParams } from './fields'
 import { pageOf, pageQuery } from './paging'
 import { OFFICE, route } from './route'
 
-export const requestBatch = z.object({
+const requestBatch = z.object({
   id: z.string(),
   categories: z.array(z.enum(categories)),
   period: z.string().nullable(),

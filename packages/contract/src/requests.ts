@@ -13,7 +13,7 @@ import { CLIENT, OFFICE, SIGNED_IN, route } from './route'
 
 export const MAX_CLIENTS_ASKED = 5000
 
-export const documentRequest = z.object({
+const documentRequest = z.object({
   id: z.string(),
   office_id: z.string(),
   client_id: z.string(),
@@ -35,7 +35,7 @@ export const documentRequest = z.object({
 })
 export type DocumentRequest = z.infer<typeof documentRequest>
 
-export const askedClients = ids.min(1).max(MAX_CLIENTS_ASKED)
+const askedClients = ids.min(1).max(MAX_CLIENTS_ASKED)
 export const askedCategories = z
   .array(z.enum(categories))
   .min(1)
@@ -120,7 +120,7 @@ export const updateRequest = route({
   reply: documentRequest,
 })
 
-export const requestAnswers = ['all_sent', 'nothing', 'more'] as const
+const requestAnswers = ['all_sent', 'nothing', 'more'] as const
 export type RequestAnswer = (typeof requestAnswers)[number]
 
 export const answerRequest = route({

@@ -16,7 +16,7 @@ import { OFFICE, OWNER, route } from './route'
 
 const MAX_OBLIGATIONS = 100
 
-export const obligation = z
+const obligation = z
   .object({
     type: taxType,
     frequency: z.enum(frequencies),

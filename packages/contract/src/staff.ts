@@ -8,7 +8,7 @@ import { refusal } from './refusal'
 import { OFFICE, OWNER, route } from './route'
 
 /** The owner or a staff member. */
-export const colleague = z.object({
+const colleague = z.object({
   id: z.string(),
   display_name: z.string(),
   email: z.string().nullable(),

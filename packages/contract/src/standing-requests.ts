@@ -7,7 +7,7 @@ import { refusal } from './refusal'
 import { MAX_CLIENTS_ASKED, askedCategories, requestNote } from './requests'
 import { OFFICE, route } from './route'
 
-export const standingRequest = z.object({
+const standingRequest = z.object({
   id: z.string(),
   categories: z.array(z.enum(categories)),
   note: z.string(),

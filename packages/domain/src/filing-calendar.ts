@@ -24,7 +24,7 @@ const STANDING_DAY: Record<TaxType, { monthsLater: number; day: number }> = {
 /** A return falls due at most this many months after its period, moved days included. */
 export const LONGEST_WAIT_MONTHS = 5
 
-export interface FilingCalendar {
+interface FilingCalendar {
   isPublicHoliday: (day: Day) => boolean
   /** The due date before any extension, moved past weekends and public holidays. */
   dueDate: (type: TaxType, period: Period) => Day

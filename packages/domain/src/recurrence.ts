@@ -2,9 +2,9 @@ import { dayInPeriod, monthOf, periodOf, shiftDay, shiftPeriod } from './days'
 import type { Day } from './days'
 
 export const recurrenceRules = ['monthly', 'quarterly', 'yearly'] as const
-export type RecurrenceRule = (typeof recurrenceRules)[number]
+type RecurrenceRule = (typeof recurrenceRules)[number]
 
-export interface Recurrence {
+interface Recurrence {
   rule: RecurrenceRule
   day: number
   /** The month that quarters and years count from; January without one. */

@@ -20,7 +20,7 @@ export const REOPENED: Progress = {
 }
 
 /** What the office closed by hand, no file and no client opens again. */
-export function isClosedByOffice({ stage, outcome }: Progress): boolean {
+function isClosedByOffice({ stage, outcome }: Progress): boolean {
   return stage === 'cancelled' || outcome === 'on_paper' || outcome === 'closed'
 }
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { and, desc, eq, lt, sql } from 'drizzle-orm'
-import { z } from 'zod'
-import { readCursor, toPage } from '#/db/paging'
+import { and, eq, sql } from 'drizzle-orm'
+import { keyset } from '#/db/keyset'
 import { found, isAnyId } from '#/db/queries'
 import { chatMessages as messages } from '#/db/schema/chat'
 import { clients } from '#/db/schema/clients'
@@ -21,21 +20,20 @@ interface Exchange {
   client_ids: Array<string>
 }
 
-const cursorKey = z.tuple([z.int().min(0)])
+const order = keyset(messages, ['position'], 'desc')
 
 export async function pageMessages(
   { db, caller }: UserScope,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ChatMessage>> {
-  const after = readCursor(cursor, cursorKey)
   const { id, position, user_id, role, body, payload, created_at } = messages
   const rows = await db
     .select({ id, position, user_id, role, body, payload, created_at })
     .from(messages)
-    .where(and(eq(user_id, caller.user_id), after && lt(position, after[0])))
-    .orderBy(desc(position))
+    .where(and(eq(user_id, caller.user_id), order.after(cursor)))
+    .orderBy(...order.by)
     .limit(limit + 1)
-  return toPage(rows, limit, (row) => [row.position])
+  return order.page(rows, limit)
 }
 
 /** Gives the answer's id. */

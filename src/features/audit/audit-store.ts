@@ -1,7 +1,5 @@
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm'
-import { z } from 'zod'
-import { id, instant } from '@portal/contract/fields'
-import { readCursor, toPage } from '#/db/paging'
+import { and, eq, getTableColumns, sql } from 'drizzle-orm'
+import { keyset } from '#/db/keyset'
 import { found } from '#/db/queries'
 import { auditEvents as events } from '#/db/schema/audit'
 import { clients } from '#/db/schema/clients'
@@ -11,7 +9,7 @@ import type { AuditEvent, AuditFilter } from '@portal/contract/audit'
 import type { Page } from '@portal/contract/paging'
 import type { Scope } from '#/db/scope'
 
-const cursorKey = z.tuple([instant, id])
+const order = keyset(events, ['at', 'id'], 'desc')
 
 // Names are looked up when the trail is read, so that erasing a person or a file leaves none here.
 const subjectName = sql<string | null>`case
@@ -47,7 +45,6 @@ export async function pageEvents(
   if (actor_id)
     found(await db.select().from(profiles).where(eq(profiles.id, actor_id)))
 
-  const after = readCursor(cursor, cursorKey)
   const rows = await db
     .select({
       ...getTableColumns(events),
@@ -62,10 +59,10 @@ export async function pageEvents(
         client_id ? eq(events.client_id, client_id) : undefined,
         actor_id ? eq(events.actor_id, actor_id) : undefined,
         action && eq(events.action, action),
-        after && sql`(${events.at}, ${events.id}) < (${after[0]}, ${after[1]})`,
+        order.after(cursor),
       ),
     )
-    .orderBy(desc(events.at), desc(events.id))
+    .orderBy(...order.by)
     .limit(limit + 1)
-  return toPage(rows, limit, (row) => [row.at, row.id])
+  return order.page(rows, limit)
 }

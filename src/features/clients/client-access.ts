@@ -3,7 +3,7 @@ import { isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import type { Scope } from '#/db/scope'
 
-export interface ReachedClient {
+interface ReachedClient {
   id: string
   name: string
   archived: boolean

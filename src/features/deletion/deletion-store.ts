@@ -1,7 +1,5 @@
-import { and, desc, eq, getTableColumns, lte, sql } from 'drizzle-orm'
-import { z } from 'zod'
-import { id, instant } from '@portal/contract/fields'
-import { readCursor, toPage } from '#/db/paging'
+import { and, eq, getTableColumns, lte } from 'drizzle-orm'
+import { keyset } from '#/db/keyset'
 import { found } from '#/db/queries'
 import { deletionRequests as requests } from '#/db/schema/deletion'
 import { offices } from '#/db/schema/offices'
@@ -13,7 +11,7 @@ import type { Scope, UserScope } from '#/db/scope'
 
 export type RequestRow = typeof requests.$inferSelect
 
-const cursorKey = z.tuple([instant, id])
+const order = keyset(requests, ['created_at', 'id'], 'desc')
 
 function selectRequests(
   { db }: Scope,
@@ -26,7 +24,7 @@ function selectRequests(
     .from(requests)
     .leftJoin(profiles, eq(profiles.id, requests.user_id))
     .where(where)
-    .orderBy(desc(requests.created_at), desc(requests.id))
+    .orderBy(...order.by)
     .limit(limit)
 }
 
@@ -34,14 +32,12 @@ export async function pageRequests(
   scope: UserScope,
   { mine, cursor, limit }: DeletionFilter,
 ): Promise<Page<DeletionRequest>> {
-  const after = readCursor(cursor, cursorKey)
   const where = and(
     mine ? eq(requests.user_id, scope.caller.user_id) : undefined,
-    after &&
-      sql`(${requests.created_at}, ${requests.id}) < (${after[0]}, ${after[1]})`,
+    order.after(cursor),
   )
   const rows = await selectRequests(scope, where, limit + 1)
-  return toPage(rows, limit, (row) => [row.created_at, row.id])
+  return order.page(rows, limit)
 }
 
 /** A person has one request at most. `isNew` is false where they had made it before. */

@@ -62,7 +62,7 @@ const words = {
   },
 }
 
-export interface ArchiveLayout {
+interface ArchiveLayout {
   /** Gives a document its path in the ZIP, and its line in the index. */
   place: (row: FullDocument) => string
   noteLost: (row: FullDocument) => void

@@ -26,7 +26,7 @@ import type { FullDocument } from './document-store'
 const PAGE_SIZE = 200
 const RECORD_BATCH = 1000
 
-export interface ArchiveOrder {
+interface ArchiveOrder {
   inScope: InScope<UserScope>
   files: FileStore
   filter: ArchiveFilter

@@ -46,7 +46,7 @@ export async function fileDocuments(
   }
 }
 
-export type ReturnPaper = Pick<
+type ReturnPaper = Pick<
   DocumentRow,
   'client_id' | 'period' | 'file_key' | 'file_name' | 'size_bytes' | 'sha256'
 >

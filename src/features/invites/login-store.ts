@@ -1,8 +1,6 @@
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
-import { z } from 'zod'
-import { id } from '@portal/contract/fields'
-import { readCursor, toPage } from '#/db/paging'
+import { keyset } from '#/db/keyset'
 import { found } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { resetCodes } from '#/db/schema/invites'
@@ -18,7 +16,7 @@ export interface LoginKey {
 }
 
 const inviters = alias(profiles, 'inviters')
-const cursorKey = z.tuple([id, id])
+const order = keyset(logins, ['client_id', 'user_id'])
 const MOST_FOR_ONE_CLIENT = 500
 
 function isLogin({ client_id, user_id }: LoginKey): SQL | undefined {
@@ -46,7 +44,7 @@ function selectLogins(
     .innerJoin(profiles, eq(profiles.id, logins.user_id))
     .leftJoin(inviters, eq(inviters.id, logins.invited_by))
     .where(where)
-    .orderBy(logins.client_id, logins.user_id)
+    .orderBy(...order.by)
     .limit(limit)
 }
 
@@ -62,14 +60,9 @@ export async function pageLoginsToReview(
   scope: Scope,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ClientLogin>> {
-  const after = readCursor(cursor, cursorKey)
-  const where = and(
-    eq(logins.needs_review, true),
-    after &&
-      sql`(${logins.client_id}, ${logins.user_id}) > (${after[0]}, ${after[1]})`,
-  )
+  const where = and(eq(logins.needs_review, true), order.after(cursor))
   const rows = await selectLogins(scope, where, limit + 1)
-  return toPage(rows, limit, (row) => [row.client_id, row.user_id])
+  return order.page(rows, limit)
 }
 
 /** A trigger ends the login's sign-ins for that client. */

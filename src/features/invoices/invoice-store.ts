@@ -1,8 +1,6 @@
-import { and, between, desc, eq, sql } from 'drizzle-orm'
-import { z } from 'zod'
-import { day, id } from '@portal/contract/fields'
+import { and, between, eq, sql } from 'drizzle-orm'
 import { dayInPeriod } from '@portal/domain/days'
-import { readCursor, toPage } from '#/db/paging'
+import { keyset } from '#/db/keyset'
 import { found } from '#/db/queries'
 import { invoices } from '#/db/schema/invoices'
 import type { SQL } from 'drizzle-orm'
@@ -16,7 +14,7 @@ import type { Page, PageQuery } from '@portal/contract/paging'
 import type { InvoiceLine } from '@portal/domain/invoice-cells'
 import type { Scope } from '#/db/scope'
 
-const cursorKey = z.tuple([day, id])
+const order = keyset(invoices, ['date', 'id'], 'desc')
 
 function matching({ client_id, period }: InvoiceFilter): SQL | undefined {
   return and(
@@ -31,20 +29,13 @@ export async function pageInvoices(
   { db }: Scope,
   query: InvoiceFilter & PageQuery,
 ): Promise<Page<Invoice>> {
-  const after = readCursor(query.cursor, cursorKey)
   const rows = await db
     .select()
     .from(invoices)
-    .where(
-      and(
-        matching(query),
-        after &&
-          sql`(${invoices.date}, ${invoices.id}) < (${after[0]}, ${after[1]})`,
-      ),
-    )
-    .orderBy(desc(invoices.date), desc(invoices.id))
+    .where(and(matching(query), order.after(query.cursor)))
+    .orderBy(...order.by)
     .limit(query.limit + 1)
-  return toPage(rows, query.limit, (row) => [row.date, row.id])
+  return order.page(rows, query.limit)
 }
 
 export function invoicesInBookOrder(

@@ -14,7 +14,7 @@ export interface Digest {
   lines: Array<Headlined>
 }
 
-export interface DigestWindow {
+interface DigestWindow {
   /** Older ones are stale, as when mail is first set up. */
   since: Day
   /** Someone's oldest unmailed notification must be this old. */

@@ -17,7 +17,7 @@ import type { FilingState } from '../returns/change-store'
 import type { NewDroppedFile } from './dropped-store'
 
 /** A stored PDF and the cell that it is for. */
-export interface MatchedPaper {
+interface MatchedPaper {
   cell: StoredCell
   file: NewDroppedFile
   kind: PaperKind

@@ -29,7 +29,7 @@ import type { Job } from '#/integrations/jobs/job'
 import type { Choice, DroppedFile } from './dropped-store'
 import type { Register } from './matching'
 
-export interface Reviewed {
+interface Reviewed {
   file: DroppedFile
   item: ReviewItem
 }

@@ -1,7 +1,5 @@
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm'
-import { z } from 'zod'
-import { day, id } from '@portal/contract/fields'
-import { readCursor, toPage } from '#/db/paging'
+import { eq, getTableColumns, sql } from 'drizzle-orm'
+import { keyset } from '#/db/keyset'
 import { arrayOf, found } from '#/db/queries'
 import { returnExtensions as extensions } from '#/db/schema/returns'
 import type { Page, PageQuery } from '@portal/contract/paging'
@@ -9,7 +7,7 @@ import type { Scope } from '#/db/scope'
 
 export type ExtensionRow = typeof extensions.$inferSelect
 
-const cursorKey = z.tuple([day, id])
+const order = keyset(extensions, ['due_date', 'id'], 'desc')
 
 /** An office enters a handful a year. */
 export function readAllExtensions({ db }: Scope): Promise<Array<ExtensionRow>> {
@@ -20,20 +18,16 @@ export async function pageExtensions(
   { db }: Scope,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ExtensionRow & { client_count: number }>> {
-  const after = readCursor(cursor, cursorKey)
   const rows = await db
     .select({
       ...getTableColumns(extensions),
       client_count: sql<number>`(select count(*)::int from return_extension_clients where extension_id = return_extensions.id)`,
     })
     .from(extensions)
-    .where(
-      after &&
-        sql`(${extensions.due_date}, ${extensions.id}) < (${after[0]}, ${after[1]})`,
-    )
-    .orderBy(desc(extensions.due_date), desc(extensions.id))
+    .where(order.after(cursor))
+    .orderBy(...order.by)
     .limit(limit + 1)
-  return toPage(rows, limit, (row) => [row.due_date, row.id])
+  return order.page(rows, limit)
 }
 
 export async function insertExtension(

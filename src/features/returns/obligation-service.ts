@@ -3,11 +3,8 @@ import { changedMeanwhile } from '@portal/contract/common-refusals'
 import { taxTypes } from '@portal/domain/return-periods'
 import { audit } from '../audit/audit-log'
 import { requireClients } from '../clients/client-access'
-import {
-  lockClient,
-  readObligations,
-  replaceObligations,
-} from './obligation-store'
+import { lockClient } from '../clients/client-store'
+import { readObligations, replaceObligations } from './obligation-store'
 import type { Obligation } from '@portal/domain/return-periods'
 import type { Scope } from '#/db/scope'
 
@@ -38,6 +35,7 @@ export async function setObligations(
   clientId: string,
   { items, revision }: { items: Array<Obligation>; revision?: string },
 ): Promise<Obligations> {
+  // A change of book type holds the same row, so the two never interleave.
   await lockClient(scope, clientId)
   const current = await listObligations(scope, clientId)
   if (revision && revision !== current.revision)

@@ -1,6 +1,4 @@
 import { eq, sql } from 'drizzle-orm'
-import { found } from '#/db/queries'
-import { clients } from '#/db/schema/clients'
 import { returnObligations } from '#/db/schema/returns'
 import type { Obligation } from '@portal/domain/return-periods'
 import type { Scope } from '#/db/scope'
@@ -15,20 +13,6 @@ export function readObligations(
     .from(returnObligations)
     .where(eq(client_id, clientId))
     .orderBy(type, sql`${starts} nulls first`)
-}
-
-/** A change of book type holds the same row, so the two never interleave. */
-export async function lockClient(
-  { db }: Scope,
-  clientId: string,
-): Promise<void> {
-  found(
-    await db
-      .select({ id: clients.id })
-      .from(clients)
-      .where(eq(clients.id, clientId))
-      .for('no key update'),
-  )
 }
 
 export async function replaceObligations(

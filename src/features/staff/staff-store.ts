@@ -1,8 +1,6 @@
 import { and, eq, ne, sql } from 'drizzle-orm'
-import { z } from 'zod'
-import { id, instant } from '@portal/contract/fields'
 import { alreadyColleague } from '@portal/contract/staff'
-import { readCursor, toPage } from '#/db/paging'
+import { keyset } from '#/db/keyset'
 import { found, onViolation } from '#/db/queries'
 import { invites, resetCodes } from '#/db/schema/invites'
 import { profiles } from '#/db/schema/people'
@@ -13,7 +11,7 @@ import type { Scope } from '#/db/scope'
 
 type ProfileValues = typeof profiles.$inferInsert
 
-const cursorKey = z.tuple([instant, id])
+const order = keyset(profiles, ['created_at', 'id'])
 const inOffice = ne(profiles.role, 'client')
 const refuseSecondAddress = onViolation({
   one_colleague_per_address: () => alreadyColleague().at('email'),
@@ -44,15 +42,10 @@ export async function pageColleagues(
   scope: Scope,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Colleague>> {
-  const after = readCursor(cursor, cursorKey)
-  const rows = await colleagues(
-    scope,
-    after &&
-      sql`(${profiles.created_at}, ${profiles.id}) > (${after[0]}, ${after[1]})`,
-  )
-    .orderBy(profiles.created_at, profiles.id)
+  const rows = await colleagues(scope, order.after(cursor))
+    .orderBy(...order.by)
     .limit(limit + 1)
-  return toPage(rows, limit, (row) => [row.created_at, row.id])
+  return order.page(rows, limit)
 }
 
 export async function readColleague(

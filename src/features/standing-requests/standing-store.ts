@@ -1,7 +1,5 @@
 import { and, eq, getTableColumns, lte, sql } from 'drizzle-orm'
-import { z } from 'zod'
-import { id, instant } from '@portal/contract/fields'
-import { readCursor, toPage } from '#/db/paging'
+import { keyset } from '#/db/keyset'
 import { arrayOf, found } from '#/db/queries'
 import {
   standingRequests as standing,
@@ -17,6 +15,8 @@ import type { Ask } from '../requests/batch-service'
 export type StandingRow = typeof standing.$inferSelect
 type NewStanding = typeof standing.$inferInsert
 
+const order = keyset(standing, ['created_at', 'id'])
+
 function selectStanding(
   { db }: Scope,
   where: SQL | undefined,
@@ -31,7 +31,7 @@ function selectStanding(
     })
     .from(standing)
     .where(where)
-    .orderBy(standing.created_at, standing.id)
+    .orderBy(...order.by)
     .limit(limit)
 }
 
@@ -39,12 +39,8 @@ export async function pageStanding(
   scope: Scope,
   { cursor, limit }: PageQuery,
 ): Promise<Page<StandingRequest>> {
-  const key = readCursor(cursor, z.tuple([instant, id]))
-  const where =
-    key &&
-    sql`(${standing.created_at}, ${standing.id}) > (${key[0]}, ${key[1]})`
-  const rows = await selectStanding(scope, where, limit + 1)
-  return toPage(rows, limit, (row) => [row.created_at, row.id])
+  const rows = await selectStanding(scope, order.after(cursor), limit + 1)
+  return order.page(rows, limit)
 }
 
 export async function readStanding(

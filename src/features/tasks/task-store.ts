@@ -1,7 +1,5 @@
 import { and, eq, getTableColumns, lte, max, sql } from 'drizzle-orm'
-import { z } from 'zod'
-import { day, id } from '@portal/contract/fields'
-import { readCursor, toPage } from '#/db/paging'
+import { keyset } from '#/db/keyset'
 import { found } from '#/db/queries'
 import { profiles, staffAccess } from '#/db/schema/people'
 import { taskOccurrences, recurringTasks as tasks } from '#/db/schema/tasks'
@@ -12,7 +10,7 @@ import type { Task } from '@portal/contract/tasks'
 import type { Day } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
 
-export type TaskRow = typeof tasks.$inferSelect
+type TaskRow = typeof tasks.$inferSelect
 type NewTask = typeof tasks.$inferInsert
 
 interface TaskCondition {
@@ -21,7 +19,7 @@ interface TaskCondition {
   dueBy?: Day
 }
 
-const cursorKey = z.tuple([day, id])
+const order = keyset(tasks, ['next_due', 'id'])
 
 function matching({
   active,
@@ -51,7 +49,7 @@ function selectTasks(
     })
     .from(tasks)
     .where(where)
-    .orderBy(tasks.next_due, tasks.id)
+    .orderBy(...order.by)
     .limit(limit)
 }
 
@@ -60,13 +58,9 @@ export async function pageTasks(
   condition: TaskCondition,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Task>> {
-  const after = readCursor(cursor, cursorKey)
-  const where = and(
-    matching(condition),
-    after && sql`(${tasks.next_due}, ${tasks.id}) > (${after[0]}, ${after[1]})`,
-  )
+  const where = and(matching(condition), order.after(cursor))
   const rows = await selectTasks(scope, where, limit + 1)
-  return toPage(rows, limit, (row) => [row.next_due, row.id])
+  return order.page(rows, limit)
 }
 
 export function countTasks(

@@ -5,7 +5,7 @@ import pLimit from 'p-limit'
 import { Tinypool } from 'tinypool'
 import { Refusal } from '@portal/contract/refusal'
 
-export interface WorkerSettings {
+interface WorkerSettings {
   /** `x` for the file `x.worker.ts`. Unique, because the build puts all workers in one folder. */
   name: string
   /** The `import.meta.url` of a module in the worker's folder. */
@@ -35,7 +35,7 @@ type Output<T> = T extends (input: never) => infer TOutput
   : never
 
 /** Input and output are cloned: plain data only, and a `Buffer` arrives as a `Uint8Array`. */
-export type RunInWorker<TModule> = <TName extends keyof TModule & string>(
+type RunInWorker<TModule> = <TName extends keyof TModule & string>(
   name: TName,
   input: Input<TModule[TName]>,
   /** Called when the wait is over. It throws if the result is no longer wanted. */

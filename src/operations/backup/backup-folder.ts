@@ -15,7 +15,7 @@ import type { BackupResult, CopyFile } from './write-backup'
 
 // The backups in BACKUP_DIR share one `files/` folder, so each file is copied once.
 
-export type Occasion = 'nightly' | 'before-upgrade' | 'before-restore'
+type Occasion = 'nightly' | 'before-upgrade' | 'before-restore'
 
 const SHARING = /^(nightly|before-upgrade|before-restore)-[\d-]+\.tar$/
 

@@ -19,7 +19,7 @@ import type { CheckResult } from '../check'
 import type { Installation } from '../installation'
 import type { Manifest } from './manifest'
 
-export interface RestoreResult extends CheckResult {
+interface RestoreResult extends CheckResult {
   madeAt: string
   /** Where the replaced data was backed up. */
   replaced?: string

@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises'
 import { pipeline } from 'node:stream/promises'
 import { pack } from 'tar-stream'
 
-export type AddFile = (name: string, path: string) => Promise<void>
+type AddFile = (name: string, path: string) => Promise<void>
 
 /** Writes a tar file of the local files that `fill` adds, one at a time. */
 export async function writeTar<T>(

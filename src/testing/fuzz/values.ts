@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 /** The part of JSON Schema that the OpenAPI document uses. */
-export interface Schema {
+interface Schema {
   type?: string
   format?: string
   enum?: Array<unknown>

@@ -8,7 +8,7 @@ import type { Call, CallOptions } from './cases'
 
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g
 
-export interface Request extends CallOptions {
+interface Request extends CallOptions {
   line: string
   body?: object
 }

@@ -35,7 +35,7 @@ export interface CallOptions {
 export type Call = string | [line: string, body?: object, options?: CallOptions]
 
 /** Who may read a table's rows. The first three include those after them. */
-export type Readers =
+type Readers =
   | 'client'
   | 'staff'
   | 'owner'

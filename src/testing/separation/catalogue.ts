@@ -1,6 +1,6 @@
 import type { TestServer } from '../test-server'
 
-export interface TableFacts {
+interface TableFacts {
   name: string
   secured: boolean
   /** Whether the application's role has any privilege on it. */

@@ -13,7 +13,7 @@ interface Operation {
   requestBody?: { content: Record<string, { schema: Schema }> }
 }
 
-export interface RouteInput {
+interface RouteInput {
   route: string
   /** Such as `['officers', 'role']`. */
   path: Array<string>

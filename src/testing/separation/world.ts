@@ -8,18 +8,18 @@ import type { Cases, Ids, Side } from './cases'
 
 export type AnyCases = Cases<Record<string, string>>
 
-export interface SeededSide extends Side {
+interface SeededSide extends Side {
   ids: Map<AnyCases, Ids<Record<string, string>>>
 }
 
-export interface Outsider {
+interface Outsider {
   name: string
   user: TestUser
   /** Their own side, whose ids they may name. */
   side: SeededSide
 }
 
-export interface World {
+interface World {
   /** The client whose data everyone else is after. */
   target: SeededSide
   outsiders: Array<Outsider>

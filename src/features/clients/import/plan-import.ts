@@ -9,7 +9,7 @@ import type { ClientDefaults } from '../complete-client'
 import type { WrittenField } from './client-cells'
 import type { ListedClient } from './read-row'
 
-export type KnownClient = ClientValues & { id: string }
+type KnownClient = ClientValues & { id: string }
 
 type Outcome =
   | { status: 'faulty'; fault: Phrase }
@@ -23,7 +23,7 @@ type Outcome =
 
 export type PlannedRow = Outcome & { listed: ListedClient }
 
-export interface Register {
+interface Register {
   /** The caller's clients that have one of the list's numbers. */
   known: Array<KnownClient>
   /** The list's numbers that any client of the office has. */
