@@ -1,9 +1,9 @@
 import { and, asc, desc, eq, getTableColumns, sql } from 'drizzle-orm'
 import { slotTaken } from '@portal/contract/appointments'
+import { clientNameOf } from '#/db/client-name-sql'
 import { toPage } from '#/db/paging'
 import { found, onViolation } from '#/db/queries'
 import { appointments } from '#/db/schema/appointments'
-import { clientNameOf } from '../clients/client-name-sql'
 import { inWindow, timeKey } from './time-paging'
 import type { SQL } from 'drizzle-orm'
 import type {

@@ -2,13 +2,13 @@ import { and, desc, eq, lt, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { id, instant } from '@portal/contract/fields'
 import { dayAt } from '@portal/domain/days'
+import { clientNameOf } from '#/db/client-name-sql'
 import { readCursor, toPage } from '#/db/paging'
 import { isAnyId } from '#/db/queries'
 import {
   notifications as n,
   notificationSettings as settings,
 } from '#/db/schema/notifications'
-import { clientNameOf } from '../clients/client-name-sql'
 import type {
   Notification,
   NotificationFilter,

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm'
 import { requestStates } from '@portal/domain/collection'
+import { clientNameOf } from '#/db/client-name-sql'
 import { isAnyId } from '#/db/queries'
-import { clientNameOf } from '../clients/client-name-sql'
 import { requestState } from './papers-sql'
 import type { SQL } from 'drizzle-orm'
 import type { RequestBatch } from '@portal/contract/request-batches'
