@@ -23,6 +23,8 @@ export default {
   content: ['./{app,components,features,lib}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise a browser sets fifty variables on every element.
+  experimental: { optimizeUniversalDefaults: isWeb },
   theme: {
     colors,
     fontFamily: { sans: [fonts.regular], strong: [fonts.strong] },

@@ -11,14 +11,15 @@ const first = require.context(
   true,
   /(_layout|^\.\/(office\/|client\/)?index|sign-in)\.tsx$/,
 )
-const rest = () => import('./all-routes')
+let fetched
+const rest = async () => (fetched = (await import('./all-routes')).routes)
 // Only for its file names: the modules resolve to nothing.
 const names = require.context('..', true, /^\.\/app\/.*\.tsx$/)
 
 export function ctx(name) {
-  return first.keys().includes(name)
-    ? first(name)
-    : rest().then(({ routes }) => routes(name))
+  if (first.keys().includes(name)) return first(name)
+  // Given a promise, React shows nothing for 300 ms, even if it settles at once.
+  return fetched ? fetched(name) : rest().then((routes) => routes(name))
 }
 ctx.keys = () => names.keys().map((name) => name.replace('./app/', './'))
 

@@ -1,15 +1,15 @@
-import { View } from 'react-native'
 import { cn } from '@/lib/theme/cn'
 import { isTextLarge } from '@/lib/theme/large-text'
 import { Icon } from '../ui/icon'
 import { Heading, Text } from '../ui/text'
+import { Box } from '../elements'
 import type { ReactNode } from 'react'
-import type { ViewProps } from 'react-native'
+import type { BoxProps } from '../elements'
 import type { IconName } from '../ui/icon'
 
-export function Card({ className, ...props }: ViewProps): ReactNode {
+export function Card({ className, ...props }: BoxProps): ReactNode {
   return (
-    <View
+    <Box
       className={cn(
         'gap-3 rounded-control border border-line bg-paper p-4',
         className,
@@ -20,7 +20,7 @@ export function Card({ className, ...props }: ViewProps): ReactNode {
 }
 
 export function Divider(): ReactNode {
-  return <View className="h-px bg-line" />
+  return <Box className="h-px bg-line" />
 }
 
 /** A line of a detail card. An empty value shows a dash. */
@@ -34,9 +34,7 @@ export function LabelValue({
   const isPlain = typeof value !== 'object' || value === null
   const inLine = !isTextLarge()
   return (
-    <View
-      className={cn(inLine && 'flex-row items-start justify-between gap-4')}
-    >
+    <Box className={cn(inLine && 'flex-row items-start justify-between gap-4')}>
       <Text tone="quiet" className={cn(inLine && 'max-w-[50%] shrink-0')}>
         {label}
       </Text>
@@ -49,11 +47,11 @@ export function LabelValue({
           {value === 0 ? value : value || '—'}
         </Text>
       ) : (
-        <View className={cn('flex-row', inLine && 'flex-1 justify-end')}>
+        <Box className={cn('flex-row', inLine && 'flex-1 justify-end')}>
           {value}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   )
 }
 
@@ -76,9 +74,9 @@ export function Section({
   children,
 }: SectionProps): ReactNode {
   return (
-    <View className={cn('gap-3', className)}>
-      <View className="gap-0.5">
-        <View
+    <Box className={cn('gap-3', className)}>
+      <Box className="gap-0.5">
+        <Box
           className={cn(
             'flex-row items-center gap-2',
             isTextLarge() && action ? 'flex-wrap' : null,
@@ -93,16 +91,16 @@ export function Section({
             {title}
           </Heading>
           {action ? (
-            <View className="-my-2.5 flex-row items-center">{action}</View>
+            <Box className="-my-2.5 flex-row items-center">{action}</Box>
           ) : null}
-        </View>
+        </Box>
         {hint ? (
           <Text variant="small" tone="quiet">
             {hint}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   )
 }

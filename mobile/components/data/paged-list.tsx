@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
-import { View } from 'react-native'
 import { cn } from '@/lib/theme/cn'
+import { Box } from '../elements'
 import { Spinner } from '../ui/button'
 import { EmptyState, ErrorState, QueryState } from './states'
 import { usePullToRefresh } from './use-pull-to-refresh'
@@ -37,6 +37,9 @@ type Items<T> =
   | { query: { data: ReadonlyArray<T> | undefined }; items?: undefined }
   | { items: ReadonlyArray<T> }
 
+/** A phone's default. A browser's is twice that, and every row drawn ahead slows a tap. */
+const DRAW_DISTANCE = 250
+
 /** Leaves room for the floating add button. */
 const contentStyle = { paddingHorizontal: 12, paddingBottom: 88 }
 
@@ -58,37 +61,38 @@ export function PagedList<T>({
       data={items ?? query.data}
       keyExtractor={keyOf}
       renderItem={({ item, index, target }) => (
-        <View
+        <Box
           className={cn(
             target === 'StickyHeader' ? 'px-4' : 'px-1',
             !flush && 'pb-2',
           )}
         >
           {renderItem(item, index)}
-        </View>
+        </Box>
       )}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
+      drawDistance={DRAW_DISTANCE}
       refreshControl={usePullToRefresh()}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={
-        <View className={cn('gap-3 px-1 pt-1', header ? 'pb-3' : null)}>
+        <Box className={cn('gap-3 px-1 pt-1', header ? 'pb-3' : null)}>
           {header}
-        </View>
+        </Box>
       }
       ListEmptyComponent={
-        <View className="px-1">
+        <Box className="px-1">
           <QueryState query={query}>
             {() =>
               typeof empty === 'string' ? <EmptyState message={empty} /> : empty
             }
           </QueryState>
-        </View>
+        </Box>
       }
       ListFooterComponent={
-        <View className="gap-3 px-1 pt-2">
+        <Box className="gap-3 px-1 pt-2">
           {query.isLoadingMore && <Spinner />}
           {stalled && (
             <ErrorState
@@ -97,7 +101,7 @@ export function PagedList<T>({
             />
           )}
           {footer}
-        </View>
+        </Box>
       }
       {...list}
     />

@@ -1,6 +1,6 @@
-import { View } from 'react-native'
 import { cn } from '@/lib/theme/cn'
 import { isTextLarge } from '@/lib/theme/large-text'
+import { Box } from '../elements'
 import { Icon, IconBox } from '../ui/icon'
 import { Text } from '../ui/text'
 import { CheckMark } from '../ui/toggles'
@@ -57,13 +57,13 @@ export function Row({
     typeof value === 'string' || typeof value === 'number' ? (
       <Text variant="strong">{value}</Text>
     ) : value ? (
-      <View className={cn(isStacked && 'items-start')}>{value}</View>
+      <Box className={cn(isStacked && 'items-start')}>{value}</Box>
     ) : null
   const content = (
     <>
       {isCheckbox && <CheckMark value={checked} />}
       {leading ?? (icon && !isStacked && <IconBox name={icon} tone={tone} />)}
-      <View className="flex-1 gap-0.5">
+      <Box className="flex-1 gap-0.5">
         <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
@@ -74,9 +74,9 @@ export function Row({
         ) : null}
         {isStacked && shownValue}
         {badges ? (
-          <View className="flex-row flex-wrap gap-1.5 pt-1">{badges}</View>
+          <Box className="flex-row flex-wrap gap-1.5 pt-1">{badges}</Box>
         ) : null}
-      </View>
+      </Box>
       {!isStacked && shownValue}
       {onPress && !isCheckbox && !trailing && (
         <Icon name="chevron-forward" size={16} tone="quiet" />
@@ -88,7 +88,7 @@ export function Row({
     isStacked && 'min-w-[70%]',
   )
   return (
-    <View
+    <Box
       testID={testID}
       className={cn(
         'rounded-control border',
@@ -97,7 +97,7 @@ export function Row({
         className,
       )}
     >
-      <View
+      <Box
         className={cn(
           'flex-row items-center',
           isStacked && 'flex-wrap justify-end',
@@ -113,20 +113,20 @@ export function Row({
             {content}
           </Touchable>
         ) : (
-          <View className={contentClass}>{content}</View>
+          <Box className={contentClass}>{content}</Box>
         )}
         {trailing ? (
-          <View
+          <Box
             className={cn(
               '-ml-2 flex-row items-center gap-1 pr-2',
               isStacked && 'py-2',
             )}
           >
             {trailing}
-          </View>
+          </Box>
         ) : null}
-      </View>
-      {children ? <View className="gap-2 px-4 pb-3">{children}</View> : null}
-    </View>
+      </Box>
+      {children ? <Box className="gap-2 px-4 pb-3">{children}</Box> : null}
+    </Box>
   )
 }

@@ -1,6 +1,6 @@
-import { View } from 'react-native'
 import { ApiError } from '@portal/api-client'
 import { errorMessage, useCommonText } from '@/lib/i18n'
+import { Box } from '../elements'
 import { Button } from '../ui/button'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
@@ -11,16 +11,16 @@ import type { IconName } from '../ui/icon'
 export function LoadingState(): ReactNode {
   const t = useCommonText()
   return (
-    <View
+    <Box
       role="progressbar"
       aria-label={t('loading')}
       testID="loading"
       className="gap-2"
     >
-      <View className="h-16 rounded-control bg-quiet-tint" />
-      <View className="h-16 rounded-control bg-quiet-tint" />
-      <View className="h-16 rounded-control bg-quiet-tint" />
-    </View>
+      <Box className="h-16 rounded-control bg-quiet-tint" />
+      <Box className="h-16 rounded-control bg-quiet-tint" />
+      <Box className="h-16 rounded-control bg-quiet-tint" />
+    </Box>
   )
 }
 
@@ -37,13 +37,13 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactNode {
   return (
-    <View className="items-center gap-3 rounded-control border border-dashed border-line-strong bg-canvas px-4 py-6">
+    <Box className="items-center gap-3 rounded-control border border-dashed border-line-strong bg-canvas px-4 py-6">
       {icon && <Icon name={icon} size={28} tone="quiet" />}
       <Text tone="quiet" className="max-w-[420px] text-center">
         {message}
       </Text>
       {action && <Button variant="tinted" size="small" {...action} />}
-    </View>
+    </Box>
   )
 }
 
@@ -57,7 +57,7 @@ export function ErrorState({
   const t = useCommonText()
   const isFinal = error instanceof ApiError && [403, 404].includes(error.status)
   return (
-    <View role="alert" testID="failed">
+    <Box role="alert" testID="failed">
       <EmptyState
         icon="alert-circle-outline"
         message={errorMessage(error)}
@@ -67,7 +67,7 @@ export function ErrorState({
             : { label: t('retry'), icon: 'refresh', onPress: onRetry }
         }
       />
-    </View>
+    </Box>
   )
 }
 

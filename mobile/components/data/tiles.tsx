@@ -1,9 +1,9 @@
 import { Children } from 'react'
-import { View } from 'react-native'
 import { cn } from '@/lib/theme/cn'
 import { isTextLarge } from '@/lib/theme/large-text'
 import { tintClass } from '@/lib/theme/tones'
 import { useIsWide } from '@/lib/theme/use-is-wide'
+import { Box } from '../elements'
 import { CountDot } from '../ui/badge'
 import { Icon, IconBox } from '../ui/icon'
 import { Text } from '../ui/text'
@@ -29,17 +29,17 @@ export function Grid({
   const count = isTextLarge() ? Math.ceil(usual / 2) : usual
   const width = `${100 / count}%` as const
   return (
-    <View className="-m-1.5 flex-row flex-wrap">
+    <Box className="-m-1.5 flex-row flex-wrap">
       {Children.map(
         children,
         (child) =>
           child && (
-            <View className="p-1.5" style={{ width }}>
+            <Box className="p-1.5" style={{ width }}>
               {child}
-            </View>
+            </Box>
           ),
       )}
-    </View>
+    </Box>
   )
 }
 
@@ -61,18 +61,18 @@ export function Tile({
   tone = 'brand',
   onPress,
 }: TileProps): ReactNode {
-  const Frame = onPress ? Touchable : View
+  const Frame = onPress ? Touchable : Box
   return (
     <Frame
       {...(onPress && { onPress })}
       className={cn('grow gap-0.5 rounded-tile border p-3', tintClass[tone])}
     >
-      <View className="mb-1.5 flex-row items-center justify-between">
-        <View className="h-8 w-8 items-center justify-center rounded-[10px] bg-paper">
+      <Box className="mb-1.5 flex-row items-center justify-between">
+        <Box className="h-8 w-8 items-center justify-center rounded-[10px] bg-paper">
           <Icon name={icon} size={18} tone={tone} />
-        </View>
+        </Box>
         {onPress && <Icon name="chevron-forward" size={14} tone={tone} />}
-      </View>
+      </Box>
       <Text variant="label" tone="quiet">
         {label}
       </Text>
@@ -100,7 +100,7 @@ export function ShortcutGrid({
 }): ReactNode {
   const isWide = useIsWide()
   return (
-    <View className="-mx-1 flex-row flex-wrap gap-y-3">
+    <Box className="-mx-1 flex-row flex-wrap gap-y-3">
       {items.map(({ icon, label, onPress, count = 0 }) => (
         <Touchable
           key={label}
@@ -111,17 +111,17 @@ export function ShortcutGrid({
             isTextLarge() && (isWide ? 'w-48' : 'w-1/2'),
           )}
         >
-          <View>
+          <Box>
             <IconBox name={icon} />
             {count > 0 && (
               <CountDot count={count} className="absolute -right-1.5 -top-1" />
             )}
-          </View>
+          </Box>
           <Text variant="small" className="text-center">
             {label}
           </Text>
         </Touchable>
       ))}
-    </View>
+    </Box>
   )
 }

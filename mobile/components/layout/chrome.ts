@@ -23,6 +23,9 @@ export interface Chrome {
   status?: ReactNode
 }
 
+/** A day at the desk is hundreds of visits. Older screens are drawn afresh when Back reaches them. */
+export const SCREENS_KEPT = 8
+
 export const ChromeContext = createContext<Chrome>({ tabs: [], rail: [] })
 
 /** True within a detail that stands beside its list. */

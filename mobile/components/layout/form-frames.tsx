@@ -1,7 +1,7 @@
-import { View } from 'react-native'
 import { confirmDiscard, useUnsavedChanges } from '@/lib/form/unsaved-changes'
 import { useCommonText } from '@/lib/i18n'
 import { useIsWide } from '@/lib/theme/use-is-wide'
+import { Box } from '../elements'
 import { Button } from '../ui/button'
 import { Notice } from '../ui/notice'
 import { Sheet } from '../ui/sheet'
@@ -28,12 +28,12 @@ export function FormFooter({
   return (
     <>
       {error ? <Notice tone="bad" message={error} /> : null}
-      <View className="flex-row flex-wrap justify-end gap-x-3 gap-y-2">
+      <Box className="flex-row flex-wrap justify-end gap-x-3 gap-y-2">
         {secondary && (
           <Button variant="secondary" className="shrink" {...secondary} />
         )}
         <Button className={isWide ? 'min-w-40' : 'shrink grow'} {...primary} />
-      </View>
+      </Box>
     </>
   )
 }

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router'
-import { View } from 'react-native'
 import { useIsWide } from '@/lib/theme/use-is-wide'
+import { Box } from '../elements'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
 import { BesideListContext } from './chrome'
@@ -41,28 +41,28 @@ export function ListDetail({
 }: ListDetailProps): ReactNode {
   const isWide = useIsWide()
   return (
-    <View className="flex-1 flex-row bg-paper">
-      <View
+    <Box className="flex-1 flex-row bg-paper">
+      <Box
         className={
           isWide ? 'w-[42%] max-w-[520px] border-r border-line' : 'flex-1'
         }
       >
         {children}
-      </View>
+      </Box>
       {isWide && (
-        <View className="flex-1">
+        <Box className="flex-1">
           <BesideListContext value>
             {detail || (
-              <View className="flex-1 items-center justify-center gap-3 p-8">
+              <Box className="flex-1 items-center justify-center gap-3 p-8">
                 <Icon name="reader-outline" size={32} tone="quiet" />
                 <Text tone="quiet" className="text-center">
                   {placeholder}
                 </Text>
-              </View>
+              </Box>
             )}
           </BesideListContext>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   )
 }

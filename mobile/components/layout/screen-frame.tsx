@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { page } from '@/lib/device/page'
 import { cn } from '@/lib/theme/cn'
 import { useIsWide } from '@/lib/theme/use-is-wide'
+import { Box } from '../elements'
 import { usePullToRefresh } from '../data/use-pull-to-refresh'
 import { AddButton } from '../ui/add-button'
 import { Scroller } from '../ui/scroller'
@@ -74,17 +75,17 @@ export function ScreenFrame({
   useFocusEffect(useCallback(() => page.setTitle(title), [title]))
 
   const top = (
-    <View className={headerClassName}>
+    <Box className={headerClassName}>
       {!isBesideList && <OfflineBanner />}
-      <View className={column}>
+      <Box className={column}>
         {header}
         {(scroll || !isShort) && subheader}
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 
   return (
-    <View
+    <Box
       className="flex-1 bg-paper"
       style={{
         paddingBottom: bar ? 0 : insets.bottom,
@@ -99,36 +100,36 @@ export function ScreenFrame({
           className="flex-1"
           onLayout={measure}
         >
-          <View className={headerClassName} style={{ height: insets.top }} />
+          <Box className={headerClassName} style={{ height: insets.top }} />
           {!headerScrolls && top}
           <View className="flex-1" onLayout={measureContent}>
             {scroll ? (
               <Scroller key={scrollKey} refreshControl={refreshControl}>
                 {headerScrolls && top}
-                <View className={column}>
-                  <View
+                <Box className={column}>
+                  <Box
                     className={cn('gap-6 px-4 pt-2', add ? 'pb-24' : 'pb-6')}
                   >
                     {children}
-                  </View>
-                </View>
+                  </Box>
+                </Box>
               </Scroller>
             ) : (
-              <View className={cn('flex-1', column)}>{children}</View>
+              <Box className={cn('flex-1', column)}>{children}</Box>
             )}
             {add && !isWide && <AddButton {...add} />}
           </View>
           {footer ? (
-            <View className="border-t border-line">
-              <View className={column}>
-                <View className="gap-2 px-4 py-3">{footer}</View>
-              </View>
-            </View>
+            <Box className="border-t border-line">
+              <Box className={column}>
+                <Box className="gap-2 px-4 py-3">{footer}</Box>
+              </Box>
+            </Box>
           ) : null}
         </View>
       </KeyboardAvoidingView>
       {!isWide && !footer && status}
       {bar}
-    </View>
+    </Box>
   )
 }

@@ -1,17 +1,17 @@
-import { usePathname } from 'expo-router'
-import { use, useState } from 'react'
-import { View } from 'react-native'
+import { useRoute } from 'expo-router'
+import { use } from 'react'
 import { useCommonText } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
 import { isTextLarge } from '@/lib/theme/large-text'
 import { useIsWide } from '@/lib/theme/use-is-wide'
+import { Box } from '../elements'
 import { AddButton } from '../ui/add-button'
 import { IconButton } from '../ui/button'
 import { Heading, Text } from '../ui/text'
 import { BesideListContext, ChromeContext } from './chrome'
 import { ScreenFrame } from './screen-frame'
 import { TabBar } from './tab-bar'
-import { useGoBack } from './use-go-back'
+import { goBack } from './go-back'
 import type { ReactNode } from 'react'
 import type { ScreenProps } from './screen-frame'
 
@@ -46,7 +46,7 @@ export function ScreenHeader({
   const isWide = useIsWide()
   const tone = inverse ? 'inverse' : 'ink'
   return (
-    <View
+    <Box
       className={cn(
         'flex-row items-center gap-1 py-2',
         isWide ? 'min-h-[72px] pr-4' : 'min-h-16 pr-2',
@@ -63,7 +63,7 @@ export function ScreenHeader({
           onPress={onBack}
         />
       )}
-      <View className={cn('flex-1', isTextLarge() && 'min-w-[60%]')}>
+      <Box className={cn('flex-1', isTextLarge() && 'min-w-[60%]')}>
         {heading ?? (
           <>
             <Heading
@@ -87,12 +87,12 @@ export function ScreenHeader({
             ) : null}
           </>
         )}
-      </View>
-      <View className={cn('flex-row items-center', isWide && 'gap-2')}>
+      </Box>
+      <Box className={cn('flex-row items-center', isWide && 'gap-2')}>
         {actions}
         {add && isWide && <AddButton {...add} />}
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 }
 
@@ -131,12 +131,11 @@ export function StackScreen({
 }: ScreenProps & Pick<HeaderProps, 'onBack' | 'dense'>): ReactNode {
   const { rail } = use(ChromeContext)
   const isBesideList = use(BesideListContext)
-  const [path] = useState(usePathname())
-  const goBack = useGoBack()
+  const place = useRoute().name.replace(/\/index$/, '')
   const inRail =
     useIsWide() &&
     !isBesideList &&
-    rail.flat().some(({ href }) => href === path)
+    rail.flat().some(({ href }) => href.replace(/^\/\w+\//, '') === place)
   return (
     <ScreenFrame
       {...screen}

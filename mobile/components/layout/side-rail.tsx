@@ -1,9 +1,10 @@
 import { usePathname } from 'expo-router'
 import { use } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { cn } from '@/lib/theme/cn'
 import { textScale } from '@/lib/theme/text-scale'
+import { Box } from '../elements'
 import { useKitText } from '../kit-text'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
@@ -25,7 +26,7 @@ export function SideRail({
   const open = destinationOf(rail.flat(), usePathname())
   const insets = useSafeAreaInsets()
   return (
-    <View
+    <Box
       role="navigation"
       aria-label={t('navigation')}
       className="border-r border-line bg-canvas"
@@ -36,20 +37,20 @@ export function SideRail({
         paddingLeft: insets.left,
       }}
     >
-      <View className="min-h-[72px] flex-row items-center gap-1 py-3 pl-5 pr-2">
-        <View className="flex-1">
+      <Box className="min-h-[72px] flex-row items-center gap-1 py-3 pl-5 pr-2">
+        <Box className="flex-1">
           <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="small" tone="quiet" numberOfLines={1}>
             {subtitle}
           </Text>
-        </View>
+        </Box>
         {actions}
-      </View>
+      </Box>
       <ScrollView contentContainerClassName="px-2 pb-2">
         {rail.map((group, index) => (
-          <View
+          <Box
             key={index}
             className={cn(index > 0 && 'mt-1.5 border-t border-line pt-1.5')}
           >
@@ -80,10 +81,10 @@ export function SideRail({
                 </Touchable>
               )
             })}
-          </View>
+          </Box>
         ))}
       </ScrollView>
       {status}
-    </View>
+    </Box>
   )
 }

@@ -5,13 +5,14 @@ import { useUnsavedChanges } from '@/lib/form/unsaved-changes'
 import { useCommonText } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
 import { isTextLarge } from '@/lib/theme/large-text'
+import { Box } from '../elements'
 import { useKitText } from '../kit-text'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
 import { FormFooter } from './form-frames'
 import { ScreenFrame } from './screen-frame'
 import { ScreenHeader } from './screens'
-import { useGoBack } from './use-go-back'
+import { goBack } from './go-back'
 import type { ReactNode } from 'react'
 import type { ButtonProps } from '../ui/button'
 import type { ScreenProps } from './screen-frame'
@@ -26,7 +27,7 @@ interface Steps {
 function StepMarks({ steps, step }: Steps): ReactNode {
   const t = useKitText()
   const rule = (hidden: boolean): ReactNode => (
-    <View className={cn('h-px flex-1', !hidden && 'bg-paper/40')} />
+    <Box className={cn('h-px flex-1', !hidden && 'bg-paper/40')} />
   )
   return (
     <View
@@ -40,10 +41,10 @@ function StepMarks({ steps, step }: Steps): ReactNode {
       className="flex-row px-4 pb-4"
     >
       {steps.map((title, index) => (
-        <View key={title} className="flex-1 items-center gap-1.5">
-          <View className="flex-row items-center self-stretch">
+        <Box key={title} className="flex-1 items-center gap-1.5">
+          <Box className="flex-row items-center self-stretch">
             {rule(index === 0)}
-            <View
+            <Box
               className={cn(
                 'h-7 w-7 items-center justify-center rounded-full border',
                 index === step ? 'border-paper bg-paper' : 'border-paper/60',
@@ -59,9 +60,9 @@ function StepMarks({ steps, step }: Steps): ReactNode {
                   {index + 1}
                 </Text>
               )}
-            </View>
+            </Box>
             {rule(index === steps.length - 1)}
-          </View>
+          </Box>
           <Text
             variant={
               isTextLarge() ? 'tight' : index === step ? 'label' : 'small'
@@ -71,7 +72,7 @@ function StepMarks({ steps, step }: Steps): ReactNode {
           >
             {title}
           </Text>
-        </View>
+        </Box>
       ))}
     </View>
   )
@@ -103,7 +104,6 @@ export function StepScreen({
   ...screen
 }: StepScreenProps): ReactNode {
   const t = useCommonText()
-  const goBack = useGoBack()
   const isFocused = useIsFocused()
   useUnsavedChanges(isDirty)
   return (
@@ -134,11 +134,9 @@ export function StepScreen({
         </>
       }
     >
-      <View
-        className={cn('pt-3', screen.scroll === false ? 'flex-1' : 'gap-6')}
-      >
+      <Box className={cn('pt-3', screen.scroll === false ? 'flex-1' : 'gap-6')}>
         {children}
-      </View>
+      </Box>
     </ScreenFrame>
   )
 }

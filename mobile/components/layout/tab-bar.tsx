@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router'
-import { use } from 'react'
-import { View } from 'react-native'
+import { memo, use } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Box } from '../elements'
 import { useKitText } from '../kit-text'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
@@ -9,13 +9,13 @@ import { Touchable } from '../ui/touchable'
 import { ChromeContext, destinationOf, iconOf, openDestination } from './chrome'
 import type { ReactNode } from 'react'
 
-export function TabBar(): ReactNode {
+export const TabBar = memo(function PlainTabBar(): ReactNode {
   const t = useKitText()
   const { tabs } = use(ChromeContext)
   const open = destinationOf(tabs, usePathname())
   const { bottom } = useSafeAreaInsets()
   return (
-    <View
+    <Box
       role="navigation"
       aria-label={t('navigation')}
       className="flex-row border-t border-line bg-paper"
@@ -40,6 +40,6 @@ export function TabBar(): ReactNode {
           </Touchable>
         )
       })}
-    </View>
+    </Box>
   )
-}
+})

@@ -1,6 +1,6 @@
-import { View } from 'react-native'
 import { cn } from '@/lib/theme/cn'
 import { tintClass } from '@/lib/theme/tones'
+import { Box } from '../elements'
 import { Icon } from './icon'
 import { Text } from './text'
 import type { ReactNode } from 'react'
@@ -21,7 +21,7 @@ export function Badge({
   className,
 }: BadgeProps): ReactNode {
   return (
-    <View
+    <Box
       className={cn(
         'min-h-[22px] max-w-full flex-row items-center gap-1 self-start rounded-full px-2',
         tintClass[tone],
@@ -32,7 +32,7 @@ export function Badge({
       <Text variant="label" tone={tone} className="shrink">
         {label}
       </Text>
-    </View>
+    </Box>
   )
 }
 
@@ -46,7 +46,7 @@ export function CountDot({
   className?: string
 }): ReactNode {
   return (
-    <View
+    <Box
       aria-hidden
       className={cn(
         'min-w-[18px] items-center rounded-full bg-bad px-1 py-px',
@@ -56,6 +56,6 @@ export function CountDot({
       <Text variant="tight" tone="inverse">
         {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </Text>
-    </View>
+    </Box>
   )
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator } from 'react-native'
 import { toast } from '@/lib/feedback'
 import { cn } from '@/lib/theme/cn'
 import { glyphColor } from '@/lib/theme/tones'
+import { Box } from '../elements'
 import { CountDot } from './badge'
 import { Icon } from './icon'
 import { Text } from './text'
@@ -146,8 +147,8 @@ export function IconButton({
 /** Decoration: say in words what is being waited for. */
 export function Spinner({ tone = 'brand' }: { tone?: InkTone }): ReactNode {
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <ActivityIndicator size="small" color={glyphColor(tone)} />
-    </View>
+    </Box>
   )
 }

@@ -1,6 +1,7 @@
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import { cn } from '@/lib/theme/cn'
 import { useIsWide } from '@/lib/theme/use-is-wide'
+import { Box } from '../elements'
 import { Field } from './field'
 import { Icon } from './icon'
 import { Text } from './text'
@@ -40,7 +41,7 @@ export function Chip({
       className="min-h-11 max-w-full justify-center rounded-full"
       {...props}
     >
-      <View
+      <Box
         className={cn(
           'min-h-[38px] min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
           selected ? 'border-brand bg-brand-tint' : 'border-line bg-paper',
@@ -60,7 +61,7 @@ export function Chip({
             {count}
           </Text>
         )}
-      </View>
+      </Box>
     </Touchable>
   )
 }
@@ -84,13 +85,13 @@ function ChipGroup({
 }): ReactNode {
   const scrolls = !useIsWide() && filter
   const group = (
-    <View
+    <Box
       role={role}
       aria-label={field.label}
       className={cn('flex-row gap-x-2', scrolls ? 'px-4' : 'flex-wrap')}
     >
       {children}
-    </View>
+    </Box>
   )
   return (
     <Field hideLabel={filter} {...field}>

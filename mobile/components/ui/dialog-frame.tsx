@@ -10,6 +10,7 @@ import { useCommonText } from '@/lib/i18n'
 import { createStore } from '@/lib/store'
 import { cn } from '@/lib/theme/cn'
 import { useIsWide } from '@/lib/theme/use-is-wide'
+import { Box } from '../elements'
 import { IconButton } from './button'
 import { Scroller } from './scroller'
 import { Heading, Text } from './text'
@@ -48,20 +49,20 @@ export function DialogFrame({
   const [isShort, measure] = useIsShort()
   const headerScrolls = isShort && scroll
   const header = (
-    <View className="flex-row items-start gap-2 py-2 pl-4 pr-2">
-      <View className="min-h-11 flex-1 justify-center">
+    <Box className="flex-row items-start gap-2 py-2 pl-4 pr-2">
+      <Box className="min-h-11 flex-1 justify-center">
         <Heading level={2} variant="sheet">
           {title}
         </Heading>
         {subtitle ? <Text tone="quiet">{subtitle}</Text> : null}
-      </View>
+      </Box>
       <IconButton
         icon="close"
         tone="quiet"
         label={t('close')}
         onPress={onClose}
       />
-    </View>
+    </Box>
   )
   return (
     <Modal
@@ -98,7 +99,7 @@ export function DialogFrame({
             onPress={onClose}
             className="absolute inset-0 web:cursor-default"
           />
-          <View
+          <Box
             style={{ paddingBottom: isWide ? 8 : insets.bottom }}
             className={cn(
               'w-full overflow-hidden bg-paper',
@@ -109,23 +110,23 @@ export function DialogFrame({
             )}
           >
             {!isWide && !isShort && (
-              <View className="mt-2 h-1 w-10 self-center rounded-full bg-line-strong" />
+              <Box className="mt-2 h-1 w-10 self-center rounded-full bg-line-strong" />
             )}
             {!headerScrolls && header}
             {scroll ? (
               <Scroller className="shrink grow-0">
                 {headerScrolls && header}
-                <View className="gap-4 px-4 pb-4 pt-1">{children}</View>
+                <Box className="gap-4 px-4 pb-4 pt-1">{children}</Box>
               </Scroller>
             ) : (
-              <View className="flex-1">{children}</View>
+              <Box className="flex-1">{children}</Box>
             )}
             {footer ? (
-              <View className="gap-2 border-t border-line px-4 py-3">
+              <Box className="gap-2 border-t border-line px-4 py-3">
                 {footer}
-              </View>
+              </Box>
             ) : null}
-          </View>
+          </Box>
           {overlay}
         </View>
       </KeyboardAvoidingView>

@@ -1,6 +1,6 @@
-import { View } from 'react-native'
 import { useCommonText } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
+import { Box } from '../elements'
 import { useKitText } from '../kit-text'
 import { IconButton } from './button'
 import { Icon } from './icon'
@@ -39,7 +39,7 @@ export function Field({
 }: FieldLabels & { children: ReactNode }): ReactNode {
   const t = useCommonText()
   return (
-    <View className={cn('gap-1.5', className)}>
+    <Box className={cn('gap-1.5', className)}>
       {!hideLabel && (
         <Text variant="label" tone="quiet">
           {label}
@@ -63,7 +63,7 @@ export function Field({
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   )
 }
 
@@ -109,7 +109,7 @@ export function PickerField({
   const shown = text || (placeholder ?? common('choose'))
   return (
     <Field {...field}>
-      <View className={boxClass(field)}>
+      <Box className={boxClass(field)}>
         <Touchable
           aria-label={`${field.label}: ${shown}`}
           disabled={field.disabled}
@@ -133,7 +133,7 @@ export function PickerField({
             onPress={onClear}
           />
         ) : null}
-      </View>
+      </Box>
     </Field>
   )
 }

@@ -1,11 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons'
-import { View } from 'react-native'
 import { cn } from '@/lib/theme/cn'
 import { glyphColor, tintClass } from '@/lib/theme/tones'
-import type { ComponentProps, ReactNode } from 'react'
+import { Box, Glyph } from '../elements'
+import type { ReactNode } from 'react'
+import type { GlyphProps } from '../elements'
 import type { InkTone, Tone } from '@/lib/theme/tones'
 
-export type IconName = ComponentProps<typeof Ionicons>['name']
+export type IconName = GlyphProps['name']
 
 interface IconProps {
   name: IconName
@@ -15,15 +15,7 @@ interface IconProps {
 
 /** Decoration: the control around it carries the name. */
 export function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactNode {
-  return (
-    <View
-      aria-hidden
-      style={{ width: size, height: size }}
-      className="items-center justify-center"
-    >
-      <Ionicons name={name} size={size} color={glyphColor(tone)} />
-    </View>
-  )
+  return <Glyph name={name} size={size} color={glyphColor(tone)} />
 }
 
 /** An icon on a tinted square, to lead a row or a shortcut. */
@@ -37,7 +29,7 @@ export function IconBox({
   className?: string
 }): ReactNode {
   return (
-    <View
+    <Box
       className={cn(
         'h-11 w-11 items-center justify-center rounded-tile',
         tone ? tintClass[tone] : 'bg-icon-tint',
@@ -45,6 +37,6 @@ export function IconBox({
       )}
     >
       <Icon name={name} size={22} tone={tone} />
-    </View>
+    </Box>
   )
 }

@@ -1,6 +1,6 @@
-import { View } from 'react-native'
 import { cn } from '@/lib/theme/cn'
 import { tintClass } from '@/lib/theme/tones'
+import { Box } from '../elements'
 import { Icon } from './icon'
 import { Text } from './text'
 import type { ReactNode } from 'react'
@@ -33,7 +33,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactNode {
   return (
-    <View
+    <Box
       role={tone === 'bad' ? 'alert' : undefined}
       className={cn(
         'flex-row gap-2 rounded-control border p-3',
@@ -41,7 +41,7 @@ export function Notice({
       )}
     >
       <Icon name={icon ?? icons[tone]} tone={tone} />
-      <View className="flex-1 gap-1">
+      <Box className="flex-1 gap-1">
         {title ? (
           <Text variant="strong" tone={tone}>
             {title}
@@ -49,9 +49,9 @@ export function Notice({
         ) : null}
         <Text tone={tone}>{message}</Text>
         {children ? (
-          <View className="flex-row flex-wrap gap-2 pt-1">{children}</View>
+          <Box className="flex-row flex-wrap gap-2 pt-1">{children}</Box>
         ) : null}
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react'
-import { View } from 'react-native'
 import {
   MONTHS,
   periodFor,
@@ -9,6 +8,7 @@ import {
 } from '@portal/domain/days'
 import { today, useFormat } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
+import { Box } from '../elements'
 import { useKitText } from '../kit-text'
 import { Button, IconButton } from './button'
 import { PickerField } from './field'
@@ -44,7 +44,7 @@ export function YearStepper({
 }: StepperProps<number>): ReactNode {
   const t = useKitText()
   return (
-    <View className={cn(stepperClass, className)}>
+    <Box className={cn(stepperClass, className)}>
       <IconButton
         icon="chevron-back"
         label={t('previousYear')}
@@ -58,7 +58,7 @@ export function YearStepper({
         label={t('nextYear')}
         onPress={() => onChange(value + 1)}
       />
-    </View>
+    </Box>
   )
 }
 
@@ -75,11 +75,11 @@ function MonthSheet({
   return (
     <Sheet title={label} onClose={onClose}>
       <YearStepper value={year} onChange={setYear} />
-      <View className="-m-1 flex-row flex-wrap">
+      <Box className="-m-1 flex-row flex-wrap">
         {MONTHS.map((month) => {
           const period = periodFor(year, month)
           return (
-            <View key={month} className="w-1/3 p-1">
+            <Box key={month} className="w-1/3 p-1">
               <Button
                 size="small"
                 label={format.month(month)}
@@ -91,10 +91,10 @@ function MonthSheet({
                   onClose()
                 }}
               />
-            </View>
+            </Box>
           )
         })}
-      </View>
+      </Box>
     </Sheet>
   )
 }
@@ -128,7 +128,7 @@ export function PeriodStepper({
   const [open, setOpen] = useState(false)
   const { label, value, onChange, min, max } = choice
   return (
-    <View className={cn(stepperClass, className)}>
+    <Box className={cn(stepperClass, className)}>
       <IconButton
         icon="chevron-back"
         label={t('previousMonth')}
@@ -149,6 +149,6 @@ export function PeriodStepper({
         onPress={() => onChange(shiftPeriod(value, 1))}
       />
       {open && <MonthSheet {...choice} onClose={() => setOpen(false)} />}
-    </View>
+    </Box>
   )
 }

@@ -1,5 +1,6 @@
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import { cn } from '@/lib/theme/cn'
+import { Box } from '../elements'
 import { Badge } from './badge'
 import { Text } from './text'
 import { Touchable } from './touchable'
@@ -24,13 +25,13 @@ export function Tabs<T>({
   className,
 }: TabsProps<T>): ReactNode {
   return (
-    <View className={cn('border-b border-line', className)}>
+    <Box className={cn('border-b border-line', className)}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"
       >
-        <View role="tablist" aria-label={label} className="grow flex-row">
+        <Box role="tablist" aria-label={label} className="grow flex-row">
           {options.map((option) => {
             const selected = option.value === value
             return (
@@ -57,8 +58,8 @@ export function Tabs<T>({
               </Touchable>
             )
           })}
-        </View>
+        </Box>
       </ScrollView>
-    </View>
+    </Box>
   )
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react'
-import { TextInput, View } from 'react-native'
+import { TextInput } from 'react-native'
 import { cn } from '@/lib/theme/cn'
 import { colors } from '@/lib/theme/tokens'
+import { Box } from '../elements'
 import { useKitText } from '../kit-text'
 import { IconButton } from './button'
 import { Field, boxClass, inputClass } from './field'
@@ -55,7 +56,7 @@ export function TextField({
   const isSecret = kind === 'password' || kind === 'newPassword'
   return (
     <Field {...{ label, hint, error, optional, hideLabel, className }}>
-      <View className={cn(boxClass({ error, disabled }), icon && 'pl-3')}>
+      <Box className={cn(boxClass({ error, disabled }), icon && 'pl-3')}>
         {icon && <Icon name={icon} size={18} tone="quiet" />}
         <TextInput
           aria-label={label}
@@ -82,7 +83,7 @@ export function TextField({
           />
         )}
         {trailing}
-      </View>
+      </Box>
     </Field>
   )
 }

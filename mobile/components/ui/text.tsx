@@ -1,11 +1,11 @@
-import { Text as NativeText } from 'react-native'
 import { cn } from '@/lib/theme/cn'
 import { textScale } from '@/lib/theme/text-scale'
 import { typeScale } from '@/lib/theme/tokens'
 import { inkClass } from '@/lib/theme/tones'
+import { Words } from '../elements'
 import type { ReactNode } from 'react'
-import type { TextProps as NativeTextProps } from 'react-native'
 import type { InkTone } from '@/lib/theme/tones'
+import type { WordsProps } from '../elements'
 
 const variants = {
   title: 'font-strong text-title',
@@ -23,7 +23,7 @@ const variants = {
 const sizes: Partial<Record<string, readonly [number, number, number?]>> =
   typeScale
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends WordsProps {
   variant?: keyof typeof variants
   tone?: InkTone
 }
@@ -38,7 +38,7 @@ export function Text({
   const mostGrowth = sizes[variant]?.[2]
   const growth = Math.max(1, Math.min(textScale(), mostGrowth ?? Infinity))
   return (
-    <NativeText
+    <Words
       className={cn(variants[variant], inkClass[tone], className)}
       maxFontSizeMultiplier={mostGrowth}
       // Larger text gets more lines, so that as much of it shows.

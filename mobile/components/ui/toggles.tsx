@@ -1,6 +1,7 @@
 import { Switch as NativeSwitch, Platform, View } from 'react-native'
 import { cn } from '@/lib/theme/cn'
 import { colors } from '@/lib/theme/tokens'
+import { Box } from '../elements'
 import { Icon } from './icon'
 import { Text } from './text'
 import { Touchable } from './touchable'
@@ -20,21 +21,21 @@ function Caption({
   hint,
 }: Pick<ToggleProps, 'label' | 'hint'>): ReactNode {
   return (
-    <View className="shrink grow">
+    <Box className="shrink grow">
       <Text>{label}</Text>
       {hint ? (
         <Text variant="small" tone="quiet">
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   )
 }
 
 /** The box alone, for a row that is the checkbox itself. */
 export function CheckMark({ value }: { value: boolean | 'mixed' }): ReactNode {
   return (
-    <View
+    <Box
       className={cn(
         'h-[22px] w-[22px] items-center justify-center rounded-md border',
         value ? 'border-brand bg-brand' : 'border-quiet bg-paper',
@@ -47,7 +48,7 @@ export function CheckMark({ value }: { value: boolean | 'mixed' }): ReactNode {
           tone="inverse"
         />
       )}
-    </View>
+    </Box>
   )
 }
 
@@ -100,14 +101,14 @@ function Knob({ value }: { value: boolean }): ReactNode {
     )
   }
   return (
-    <View
+    <Box
       className={cn(
         'w-11 rounded-full p-0.5',
         value ? 'items-end bg-brand' : 'items-start bg-quiet',
       )}
     >
-      <View className="h-[22px] w-[22px] rounded-full bg-paper" />
-    </View>
+      <Box className="h-[22px] w-[22px] rounded-full bg-paper" />
+    </Box>
   )
 }
 

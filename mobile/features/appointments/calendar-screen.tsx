@@ -7,7 +7,7 @@ import {
   periodOf,
   shiftPeriod,
 } from '@portal/domain/days'
-import { QueryState, Section } from '@/components/data'
+import { Section } from '@/components/data'
 import { StackScreen, useIsWide } from '@/components/layout'
 import { PeriodStepper } from '@/components/ui'
 import { usePagedRead } from '@/lib/api'
@@ -92,9 +92,7 @@ export function CalendarScreen(): ReactNode {
           title={format.longDay(day)}
           className={cn(isWide && 'flex-1')}
         >
-          <QueryState query={slots}>
-            {() => <DaySlots day={day} slots={daySlots} />}
-          </QueryState>
+          <DaySlots day={day} slots={daySlots} month={slots} />
         </Section>
       </View>
       {adding && (

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { deleteSlot, listAppointments } from '@portal/contract/appointments'
 import { instantOf, shiftDay, timeAt } from '@portal/domain/days'
-import { EmptyState, Row } from '@/components/data'
+import { EmptyState, QueryState, Row } from '@/components/data'
 import { IconButton } from '@/components/ui'
 import { useRead, useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
@@ -11,13 +11,17 @@ import { timeSpan } from './slot-times'
 import type { ReactNode } from 'react'
 import type { Slot } from '@portal/contract/appointments'
 import type { Day } from '@portal/domain/days'
+import type { Read } from '@/lib/api'
 
 export function DaySlots({
   day,
   slots,
+  month,
 }: {
   day: Day
   slots: Array<Slot>
+  /** The read that the slots come from. The day's appointments do not wait for it. */
+  month: Read<unknown>
 }): ReactNode {
   const t = useAppointmentsText()
   const remove = useWrite(deleteSlot)
@@ -61,6 +65,15 @@ export function DaySlots({
     )
   }
 
-  if (slots.length === 0) return <EmptyState message={t('noSlots')} />
-  return <View className="gap-2">{slots.map(row)}</View>
+  return (
+    <QueryState query={month}>
+      {() =>
+        slots.length === 0 ? (
+          <EmptyState message={t('noSlots')} />
+        ) : (
+          <View className="gap-2">{slots.map(row)}</View>
+        )
+      }
+    </QueryState>
+  )
 }

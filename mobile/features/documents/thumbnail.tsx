@@ -1,5 +1,4 @@
-import { Image } from 'expo-image'
-import { View } from 'react-native'
+import { Box, Picture } from '@/components/elements'
 import { Icon } from '@/components/ui'
 import { cn } from '@/lib/theme/cn'
 import { useThumbnailUri } from './documents-queries'
@@ -8,8 +7,6 @@ import type { ClientDocument } from '@portal/contract/documents'
 import type { IconName } from '@/components/ui'
 
 type Pictured = Pick<ClientDocument, 'id' | 'mime' | 'preview'>
-
-const fill = { width: '100%', height: '100%' } as const
 
 function iconOf({ mime, preview }: Pictured): IconName {
   if (preview === 'locked') return 'lock-closed-outline'
@@ -26,7 +23,7 @@ export function Thumbnail({
 }): ReactNode {
   const uri = useThumbnailUri(document)
   return (
-    <View
+    <Box
       aria-hidden
       className={cn(
         'h-14 w-11 items-center justify-center overflow-hidden rounded-md border border-line bg-quiet-tint',
@@ -34,17 +31,10 @@ export function Thumbnail({
       )}
     >
       {uri ? (
-        <Image
-          source={{ uri }}
-          recyclingKey={document.id}
-          cachePolicy="none"
-          contentPosition="top"
-          accessibilityLabel=""
-          style={fill}
-        />
+        <Picture uri={uri} label="" position="top" />
       ) : (
         <Icon name={iconOf(document)} size={22} tone="quiet" />
       )}
-    </View>
+    </Box>
   )
 }

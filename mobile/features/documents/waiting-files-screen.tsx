@@ -4,12 +4,7 @@ import { getArchiveSize } from '@portal/contract/document-archive'
 import { listRequests } from '@portal/contract/requests'
 import { EmptyState } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'
-import {
-  FormFooter,
-  StackScreen,
-  useGoBack,
-  useIsWide,
-} from '@/components/layout'
+import { FormFooter, StackScreen, goBack, useIsWide } from '@/components/layout'
 import {
   Badge,
   Button,
@@ -159,7 +154,6 @@ export function WaitingFiles({
 
 export function WaitingFilesScreen(): ReactNode {
   const { clientId } = useLocalSearchParams<{ clientId: string }>()
-  const goBack = useGoBack()
   const leave = (): void =>
     router.canGoBack() ? goBack() : router.replace('/office/documents')
   return <WaitingFiles clientId={clientId} onDone={leave} />

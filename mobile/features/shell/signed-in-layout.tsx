@@ -1,7 +1,8 @@
-import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router'
-import { useMemo, useState } from 'react'
+import { Redirect, useUnstableGlobalHref } from 'expo-router'
+import { memo, useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { ChromeContext } from '@/components/layout/chrome'
+import { ScreenStack } from '@/components/layout/screen-stack'
 import { SideRail } from '@/components/layout/side-rail'
 import { ProfileRefresher } from '@/features/account/profile-refresher'
 import { NotificationBell } from '@/features/notifications/notification-bell'
@@ -18,10 +19,8 @@ import { useMenus } from './menus'
 import type { ReactNode } from 'react'
 import type { Side } from '@/lib/address'
 
-/** A day at the desk is hundreds of visits. Older screens are drawn afresh when Back reaches them. */
-const SCREENS_KEPT = 8
-
-function Shell(): ReactNode {
+/** Memoised, because the guard around it is drawn again at each change of address. */
+const Shell = memo(function PlainShell(): ReactNode {
   const profile = useProfile()
   const home = useHome()
   const isWide = useIsWide()
@@ -50,26 +49,12 @@ function Shell(): ReactNode {
           />
         )}
         <View className="flex-1">
-          <Stack
-            screenLayout={({ route, navigation, children }) => {
-              const recent = navigation.getState().routes.slice(-SCREENS_KEPT)
-              return (
-                <>{recent.some(({ key }) => key === route.key) && children}</>
-              )
-            }}
-            screenOptions={({ route }) => ({
-              headerShown: false,
-              ...(isTab(route.name) && {
-                animation: 'none',
-                gestureEnabled: false,
-              }),
-            })}
-          />
+          <ScreenStack isTab={isTab} />
         </View>
       </View>
     </ChromeContext>
   )
-}
+})
 
 /** Guards one side of the app, and gives its screens the account and the navigation. */
 export function SignedInLayout({ side }: { side: Side }): ReactNode {

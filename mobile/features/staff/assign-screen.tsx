@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { assignClients, getStaff } from '@portal/contract/staff'
 import { QueryState } from '@/components/data'
-import { FormFooter, StackScreen, useGoBack } from '@/components/layout'
+import { FormFooter, StackScreen, goBack } from '@/components/layout'
 import { Text } from '@/components/ui'
 import { ClientPicker } from '@/features/clients/client-picker'
 import { useRead, useWrite } from '@/lib/api'
@@ -16,7 +16,6 @@ import type { ReactNode } from 'react'
 export function AssignScreen(): ReactNode {
   const t = useStaffText()
   const common = useCommonText()
-  const goBack = useGoBack()
   const { id } = useLocalSearchParams<{ id: string }>()
   const member = useRead(getStaff, { params: { id } })
   const assign = useWrite(assignClients)

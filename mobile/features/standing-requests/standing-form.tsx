@@ -2,7 +2,7 @@ import { View } from 'react-native'
 import { standingFields } from '@portal/contract/standing-requests'
 import { periodOf, shiftPeriod } from '@portal/domain/days'
 import { firstSendDay } from '@portal/domain/standing-schedule'
-import { useGoBack } from '@/components/layout'
+import { goBack } from '@/components/layout'
 import { Notice, NumberField, Switch, Text } from '@/components/ui'
 import { toast } from '@/lib/feedback'
 import { useForm } from '@/lib/form'
@@ -42,7 +42,6 @@ export function StandingForm({
   const format = useFormat()
   const subject = useSubject()
   const ruleWords = useRuleWords()
-  const goBack = useGoBack()
   const isOwner = useProfile().role === 'owner'
   const form = useForm({
     schema: standingFields,

@@ -8,7 +8,7 @@ import {
 import { MONTHS, monthOf } from '@portal/domain/days'
 import { recurrenceRules } from '@portal/domain/recurrence'
 import { QueryState } from '@/components/data'
-import { FormScreen, StackScreen, useGoBack } from '@/components/layout'
+import { FormScreen, StackScreen, goBack } from '@/components/layout'
 import { Chips, NumberField, Select, Switch, TextField } from '@/components/ui'
 import {
   personOption,
@@ -27,7 +27,6 @@ import type { Task } from '@portal/contract/tasks'
 export function TaskForm({ task }: { task?: Task }): ReactNode {
   const t = useTasksText()
   const format = useFormat()
-  const goBack = useGoBack()
   const me = useProfile()
   const colleagues = useColleagues()
   const create = useWrite(createTask)

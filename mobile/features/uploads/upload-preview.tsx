@@ -1,14 +1,12 @@
-import { Image } from 'expo-image'
 import { useEffect, useState } from 'react'
 import { View } from 'react-native'
+import { Picture } from '@/components/elements'
 import { Icon, Text } from '@/components/ui'
 import { release } from '@/lib/device/file-bytes'
 import { cn } from '@/lib/theme/cn'
 import { shelf } from './queue/shelf'
 import type { ReactNode } from 'react'
 import type { Upload } from './queue/upload'
-
-const fill = { position: 'absolute', width: '100%', height: '100%' } as const
 
 function useCopyUri(upload: Upload): string | undefined {
   const [uri, setUri] = useState<string>()
@@ -43,13 +41,10 @@ export function UploadPreview({
       )}
     >
       {uri && !unreadable ? (
-        <Image
-          source={{ uri }}
-          alt=""
-          accessibilityLabel={upload.name}
-          contentFit={fit}
-          cachePolicy="none"
-          style={fill}
+        <Picture
+          uri={uri}
+          label={upload.name}
+          fit={fit}
           onError={() => setUnreadable(true)}
         />
       ) : (

@@ -3,8 +3,8 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query'
-import { useIsFocused } from 'expo-router'
-import { useMemo } from 'react'
+import { use, useMemo } from 'react'
+import { ScreenShownContext } from '@/lib/screen-shown'
 import { useApi } from '@/lib/session/account'
 import { REPLIES, isRefused } from '@/lib/session/query-cache'
 import type { Page } from '@portal/contract/paging'
@@ -63,7 +63,7 @@ export function useRead<T extends Route>(
       queryFn: ({ signal }) => api.call(route, input, { signal }),
       placeholderData: keepPrevious ? keepPreviousData : undefined,
       // A screen under another one catches up when it is shown again.
-      subscribed: useIsFocused(),
+      subscribed: use(ScreenShownContext),
       ...options,
     })
   return {
@@ -93,7 +93,7 @@ export function usePagedRead<T extends Route>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next_cursor,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    subscribed: useIsFocused(),
+    subscribed: use(ScreenShownContext),
     ...options,
   })
   const pages = isRefused(result.error) ? undefined : result.data?.pages

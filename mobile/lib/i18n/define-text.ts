@@ -42,15 +42,20 @@ export function defineText<T extends Catalogue>(
 ): TextHook<KeyOf<T>> {
   const translator = (language: Language): Translate<string> => {
     i18n.addResourceBundle(language, namespace, catalogues[language])
+    const wording = (key: string): string | undefined =>
+      i18n.getResource(language, namespace, key)
+    // Not `i18n.t`, which needs Intl.PluralRules (Hermes has none) and is slow enough to show in a list.
     return (key, values = {}) => {
-      // Hermes has no Intl.PluralRules, and both languages only tell one from many.
-      const forms = [
-        ...(values.count === 0 ? [`${key}_zero`] : []),
-        ...(values.count === 1 ? [`${key}_one`] : []),
-        `${key}_other`,
-        key,
-      ]
-      return i18n.t(forms, { lng: language, ns: namespace, replace: values })
+      // Both languages only tell one from many.
+      const text =
+        (values.count === 0 ? wording(`${key}_zero`) : undefined) ??
+        (values.count === 1 ? wording(`${key}_one`) : undefined) ??
+        wording(`${key}_other`) ??
+        wording(key) ??
+        key
+      return text.includes('{{')
+        ? i18n.services.interpolator.interpolate(text, values, language, {})
+        : text
     }
   }
   const translators = { en: translator('en'), tr: translator('tr') }

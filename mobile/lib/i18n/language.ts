@@ -1,9 +1,9 @@
 import { getLocales } from 'expo-localization'
 import { createInstance } from 'i18next'
-import { initReactI18next, useTranslation } from 'react-i18next'
 import { languages } from '@portal/contract/phrase'
 import { page } from '@/lib/device/page'
 import { secureStore } from '@/lib/device/secure-store'
+import { createStore, useStore } from '@/lib/store'
 import type { Language } from '@portal/contract/phrase'
 
 const KEY = 'language'
@@ -19,28 +19,29 @@ function startingLanguage(): Language {
   return languages.find((language) => language === wanted) ?? 'tr'
 }
 
+const chosen = createStore(startingLanguage())
+page.setLanguage(chosen.get())
+
+/** Each call names its language. */
 export const i18n = createInstance()
-i18n.on('languageChanged', page.setLanguage)
-void i18n.use(initReactI18next).init({
-  lng: startingLanguage(),
+void i18n.init({
   resources: {},
   initAsync: false,
   showSupportNotice: false,
   // React escapes what it draws.
   interpolation: { escapeValue: false },
-  react: { useSuspense: false },
 })
 
 export function currentLanguage(): Language {
-  return i18n.language as Language
+  return chosen.get()
 }
 
 export function setLanguage(language: Language): void {
   secureStore.set(KEY, language)
-  void i18n.changeLanguage(language)
+  page.setLanguage(language)
+  chosen.set(language)
 }
 
 export function useLanguage(): Language {
-  useTranslation()
-  return currentLanguage()
+  return useStore(chosen)
 }

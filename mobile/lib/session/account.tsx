@@ -3,11 +3,8 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { createContext, use, useEffect, useMemo, useState } from 'react'
 import { connect } from './connect'
 import { online } from './connection'
-import {
-  createQueryClient,
-  persistenceFor,
-  refreshReplies,
-} from './query-cache'
+import { persistenceFor } from './offline-copy'
+import { createQueryClient, refreshReplies } from './query-cache'
 import { useServerOrigin } from './server-origin'
 import { accountKey, endSession, session } from './session-store'
 import type { ReactNode } from 'react'

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { useEffect } from 'react'
 import { getDocument } from '@portal/contract/documents'
 import { QueryState } from '@/components/data'
-import { StackScreen, useGoBack } from '@/components/layout'
+import { StackScreen, goBack } from '@/components/layout'
 import { IconButton } from '@/components/ui'
 import { useRead } from '@/lib/api'
 import { neighboursOf, readFilter } from '../document-links'
@@ -89,7 +89,7 @@ export function ViewerScreen(): ReactNode {
       id={params.id}
       filter={params.listed ? readFilter(params) : undefined}
       onOpen={(id) => router.setParams({ id })}
-      onClose={useGoBack()}
+      onClose={goBack}
     />
   )
 }

@@ -4,7 +4,7 @@ import { ApiError } from '@portal/api-client'
 import { newClient } from '@portal/contract/client-fields'
 import { clientDetail, updateClient } from '@portal/contract/clients'
 import { QueryState } from '@/components/data'
-import { FormScreen, StackScreen, useGoBack } from '@/components/layout'
+import { FormScreen, StackScreen, goBack } from '@/components/layout'
 import { Button, Sheet, Text } from '@/components/ui'
 import { useClient } from '@/features/clients/use-client'
 import { useWrite } from '@/lib/api'
@@ -64,7 +64,6 @@ function ConflictSheet({
 function EditForm({ client }: { client: Client }): ReactNode {
   const t = useFormText()
   const common = useCommonText()
-  const goBack = useGoBack()
   const update = useWrite(updateClient)
   // What the form's values were made from. A refresh in the background must not move it.
   const [base, setBase] = useState(client)

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { categories } from '@portal/contract/enums'
 import { period as periodField } from '@portal/contract/fields'
 import { createRequests, newRequests } from '@portal/contract/requests'
-import { useGoBack } from '@/components/layout'
+import { goBack } from '@/components/layout'
 import { DateField, Notice, PeriodField } from '@/components/ui'
 import { useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
@@ -27,7 +27,6 @@ export function NewRequestScreen(): ReactNode {
   const ask = useAskText()
   const format = useFormat()
   const subject = useSubject()
-  const goBack = useGoBack()
   const given = useLocalSearchParams<{
     client_id?: string
     category?: string

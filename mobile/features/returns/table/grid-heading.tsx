@@ -1,5 +1,5 @@
-import { View } from 'react-native'
 import { monthOf, shiftPeriod } from '@portal/domain/days'
+import { Box } from '@/components/elements'
 import { IconButton, Text, Touchable } from '@/components/ui'
 import { useFormat } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
@@ -29,8 +29,8 @@ export function GridHeading({
   const step = (direction: number): void =>
     view.showPeriod(shiftPeriod(view.period, direction * periods.length))
   return (
-    <View className="min-h-12 flex-row border-y border-line-strong">
-      <View className="flex-1 flex-row items-center">
+    <Box className="min-h-12 flex-row border-y border-line-strong">
+      <Box className="flex-1 flex-row items-center">
         <Text variant="label" tone="quiet" numberOfLines={1} className="flex-1">
           {t('client')}
         </Text>
@@ -50,7 +50,7 @@ export function GridHeading({
             />
           </>
         )}
-      </View>
+      </Box>
       {periods.map((period) => {
         const {
           filed = 0,
@@ -91,6 +91,6 @@ export function GridHeading({
           </Touchable>
         )
       })}
-    </View>
+    </Box>
   )
 }

@@ -1,7 +1,8 @@
 import { router } from 'expo-router'
 import { memo, useEffect, useRef } from 'react'
-import { Pressable, View } from 'react-native'
+import { Pressable } from 'react-native'
 import { standingOf } from '@portal/domain/return-periods'
+import { Box } from '@/components/elements'
 import { Icon, Text, Touchable } from '@/components/ui'
 import { useFormat } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
@@ -9,6 +10,7 @@ import { tintClass } from '@/lib/theme/tones'
 import { useReturnsText } from '../returns-text'
 import { STANDING_LOOK } from '../standing'
 import { useTableText } from './table-text'
+import type { View } from 'react-native'
 import type { Row } from '@tanstack/react-table'
 import type { ReactNode, RefObject } from 'react'
 import type { TableRow } from '@portal/contract/return-table'
@@ -116,7 +118,7 @@ export const GridRow = memo(function PlainGridRow({
 }: GridRowProps): ReactNode {
   const client = row.original
   return (
-    <View
+    <Box
       style={{ width: rowWidth }}
       className="min-h-[45px] flex-row border-b border-line"
     >
@@ -145,6 +147,6 @@ export const GridRow = memo(function PlainGridRow({
           />
         )
       })}
-    </View>
+    </Box>
   )
 })

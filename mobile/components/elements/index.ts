@@ -1,0 +1,5 @@
+export { Box, Press, Words } from './elements'
+export { Glyph } from './glyph'
+export { Picture } from './picture'
+export type { BoxProps, PressProps, WordsProps } from './elements'
+export type { GlyphProps } from './glyph'

@@ -1,0 +1,4 @@
+import { createContext } from 'react'
+
+/** False within a screen that lies under another one. */
+export const ScreenShownContext = createContext(true)
