@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs'
 import { expect, test } from 'vitest'
 import { useDemoOffice } from './support/demo-office'
+import { UPRIGHT, withLargeTextAndInsets } from './support/hidden-content'
 
 const { browser, owner, staff, client } = await useDemoOffice()
 
@@ -52,6 +53,13 @@ const devices = [
 const sideOf = (screen) =>
   /^\/(office|client)\b/.exec(screen)?.[1] ?? 'signed-out'
 
+async function visit(app, screen) {
+  await app.goto(
+    screen.replace(/(\w+)\/\[\w+\]/, (_, list) => `${list}/${ids[list]}`),
+  )
+  await app.role('heading').first().waitFor()
+}
+
 test.each(
   sides.flatMap((side) => devices.map((device) => ({ ...side, ...device }))),
 )(
@@ -59,10 +67,7 @@ test.each(
   async ({ side, ...device }) => {
     const app = await browser.open(device)
     for (const screen of screens.filter((each) => sideOf(each) === side)) {
-      await app.goto(
-        screen.replace(/(\w+)\/\[\w+\]/, (_, list) => `${list}/${ids[list]}`),
-      )
-      await app.role('heading').first().waitFor()
+      await visit(app, screen)
       await app.screenshot(`every${screen.replace(/\W+/g, '-')}`)
       await app
         .expectAccessible()
@@ -75,6 +80,20 @@ test.each(
         expect
           .soft(await app.page.evaluate(findSmallTargets), screen)
           .toEqual([])
+    }
+  },
+  900_000,
+)
+
+test.each(sides)(
+  'no $side screen loses text at twice its size, within the safe areas',
+  async ({ side, as }) => {
+    const app = await browser.open({ as, width: 360, language: 'tr' })
+    const hiddenText = await withLargeTextAndInsets(app, UPRIGHT)
+    for (const screen of screens.filter((each) => sideOf(each) === side)) {
+      await visit(app, screen)
+      await app.screenshot(`large${screen.replace(/\W+/g, '-')}`)
+      expect.soft(await hiddenText(), screen).toEqual([])
     }
   },
   900_000,

@@ -57,8 +57,10 @@ test('a mailed code signs in, and another replaces a forgotten password', async 
   await first.expectAt('/office')
 
   const second = await browser.open()
+  await second.field('E-mail').fill(email)
   await second.tap('Forgot your password?')
   await second.see('Confirm that it is you with an e-mailed code.')
+  expect(await second.field('E-mail').inputValue()).toBe(email)
   await askForCode(second, email)
   await second.field('New password').fill('a new password')
   await second.expectAccessible()
@@ -94,6 +96,12 @@ test("a client is invited, joins by the link, and later resets with the owner's 
   await guest.field('Password').fill(PASSWORD)
   await guest.expectAccessible()
   await guest.tap('Join')
+  await guest.expectAt('/client')
+
+  // People look for the app where they first found it.
+  await guest.goto(`/invite?code=${code}`)
+  await guest.see('Already joined?')
+  await guest.tap('Back to the app')
   await guest.expectAt('/client')
 
   await owner.goto(path)

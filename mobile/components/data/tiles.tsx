@@ -108,7 +108,7 @@ export function ShortcutGrid({
           className={cn(
             'items-center gap-1.5 rounded-control p-1 web:hover:bg-canvas',
             isWide ? 'w-28' : 'w-1/4',
-            isTextLarge() && (isWide ? 'w-48' : 'w-1/2'),
+            isTextLarge() && 'w-1/2 max-w-[200px]',
           )}
         >
           <Box>

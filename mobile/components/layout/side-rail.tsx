@@ -12,7 +12,7 @@ import { Touchable } from '../ui/touchable'
 import { ChromeContext, destinationOf, iconOf, openDestination } from './chrome'
 import type { ReactNode } from 'react'
 
-const WIDTH = { usual: 240, most: 340 }
+const WIDTH = 240
 
 export function SideRail({
   title,
@@ -31,7 +31,7 @@ export function SideRail({
       aria-label={t('navigation')}
       className="border-r border-line bg-canvas"
       style={{
-        width: Math.min(WIDTH.usual * textScale(), WIDTH.most) + insets.left,
+        width: WIDTH * Math.max(1, textScale()) + insets.left,
         paddingTop: insets.top,
         paddingBottom: insets.bottom,
         paddingLeft: insets.left,

@@ -31,7 +31,7 @@ export const TabBar = memo(function PlainTabBar(): ReactNode {
             aria-current={isOpen ? 'page' : undefined}
             accessibilityState={{ selected: isOpen }}
             onPress={() => openDestination(tab)}
-            className="min-h-14 flex-1 items-center justify-center gap-0.5"
+            className="min-h-14 min-w-14 shrink grow items-center justify-center gap-0.5"
           >
             <Icon name={iconOf(tab, isOpen)} size={22} tone={tone} />
             <Text variant="tight" tone={tone} numberOfLines={1}>

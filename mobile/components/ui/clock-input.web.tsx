@@ -45,7 +45,7 @@ export function ClockInput({
           <View
             aria-hidden
             pointerEvents="none"
-            className="absolute inset-y-1 left-2 right-9 justify-center bg-paper pl-1"
+            className="absolute inset-y-1 left-2 right-[2.25rem] justify-center bg-paper pl-1"
           >
             <Text
               tone={value ? 'ink' : 'quiet'}

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useCommonText } from '@/lib/i18n'
 import { createStore } from '@/lib/store'
 import { cn } from '@/lib/theme/cn'
+import { isTextLarge } from '@/lib/theme/large-text'
 import { useIsWide } from '@/lib/theme/use-is-wide'
 import { Box } from '../elements'
 import { IconButton } from './button'
@@ -47,7 +48,7 @@ export function DialogFrame({
   const isCovered = useIsCovered(dialogs)
   const insets = useSafeAreaInsets()
   const [isShort, measure] = useIsShort()
-  const headerScrolls = isShort && scroll
+  const headerScrolls = scroll && (isShort || isTextLarge())
   const header = (
     <Box className="flex-row items-start gap-2 py-2 pl-4 pr-2">
       <Box className="min-h-11 flex-1 justify-center">

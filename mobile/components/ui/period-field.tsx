@@ -9,6 +9,7 @@ import {
 import { today, useFormat } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
 import { Box } from '../elements'
+import { isTextLarge } from '@/lib/theme/large-text'
 import { useKitText } from '../kit-text'
 import { Button, IconButton } from './button'
 import { PickerField } from './field'
@@ -79,7 +80,10 @@ function MonthSheet({
         {MONTHS.map((month) => {
           const period = periodFor(year, month)
           return (
-            <Box key={month} className="w-1/3 p-1">
+            <Box
+              key={month}
+              className={cn('p-1', isTextLarge() ? 'w-1/2' : 'w-1/3')}
+            >
               <Button
                 size="small"
                 label={format.month(month)}

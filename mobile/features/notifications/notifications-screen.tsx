@@ -52,7 +52,7 @@ function NotificationRow({ item }: { item: Notification }): ReactNode {
       {...(deed && item.client_name
         ? { title: item.client_name, subtitle: `${deed} · ${when}` }
         : { title: headline(item), subtitle: when })}
-      value={!item.read && <Badge tone="brand" label={t('unread')} />}
+      badges={!item.read && <Badge tone="brand" label={t('unread')} />}
       onPress={() => open(item)}
     />
   )

@@ -149,7 +149,7 @@ export const useRequestsText = defineText('requests', {
       allSent: 'Hepsi bu kadar',
       nothing: 'Bu dönem yok',
       nothingAtAll: 'Bende yok',
-      more: 'Başka evrakım var',
+      more: 'Göndereceğim evrak var',
       onPaper: 'Elden alındı',
       close: 'Talebi kapat',
       reopen: 'Yeniden aç',

@@ -115,7 +115,7 @@ export const useSignInText = defineText('sign-in', {
       label: 'Kod',
       resend: 'Yeni kod gönder',
       resent: 'Yeni kod gönderildi.',
-      otherAddress: 'Başka adres kullan',
+      otherAddress: 'Adresi değiştir',
     },
     register: {
       title: 'Ofisinizi kaydedin',

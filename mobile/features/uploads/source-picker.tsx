@@ -5,6 +5,7 @@ import { Button, Icon, Notice, Text, Touchable } from '@/components/ui'
 import { cameraReopens } from '@/lib/device/pick-photos'
 import { toast } from '@/lib/feedback'
 import { cn } from '@/lib/theme/cn'
+import { isTextLarge } from '@/lib/theme/large-text'
 import { useUploadsText } from './uploads-text'
 import type { ReactNode } from 'react'
 import type { IconName } from '@/components/ui'
@@ -32,6 +33,7 @@ export function SourcePicker({
 }: SourcePickerProps): ReactNode {
   const t = useUploadsText()
   const takesDrops = useIsWide() && Platform.OS === 'web'
+  const isStacked = isTextLarge()
   const pick = (source: Source): void => void onPick(source).catch(toast.error)
   const hints = [
     takesDrops && t('dropHint'),
@@ -47,14 +49,15 @@ export function SourcePicker({
           isDropping ? 'border-brand bg-brand-tint' : 'border-line-strong',
         )}
       >
-        <View className="flex-row gap-2">
+        <View className={cn('gap-2', !isStacked && 'flex-row')}>
           {sources.map(([source, icon]) => (
             <Touchable
               key={source}
               onPress={() => pick(source)}
               className={cn(
-                'flex-1 items-center justify-center gap-1.5 rounded-tile border border-brand-edge bg-brand-tint',
-                compact
+                'items-center justify-center gap-1.5 rounded-tile border border-brand-edge bg-brand-tint',
+                !isStacked && 'flex-1',
+                compact || isStacked
                   ? 'min-h-11 flex-row flex-wrap content-center'
                   : 'min-h-24',
               )}

@@ -85,8 +85,8 @@ export function SelectionBar({
   const common = useCommonText()
   const [marking, setMarking] = useState(false)
   return (
-    <View className="flex-row items-center gap-2">
-      <Text aria-live="polite" variant="strong" className="flex-1">
+    <View className="flex-row flex-wrap items-center justify-end gap-2">
+      <Text aria-live="polite" variant="strong" className="grow">
         {t('selected', { count: selection.cells.size })}
       </Text>
       <Button

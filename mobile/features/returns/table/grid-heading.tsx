@@ -76,7 +76,7 @@ export function GridHeading({
               {month}
             </Text>
             <Text
-              variant="caption"
+              variant="tight"
               tone={
                 overdue > 0
                   ? 'bad'
@@ -84,7 +84,7 @@ export function GridHeading({
                     ? 'good'
                     : 'quiet'
               }
-              className="text-center"
+              className="text-center font-sans"
             >
               {share}
             </Text>

@@ -117,7 +117,8 @@ export function TableScreen(): ReactNode {
       }
     >
       <View className="gap-2 px-4 pb-2">
-        {!isWide && (
+        {/* The keyboard leaves a search's results no room under these. */}
+        {!isWide && !searching && (
           <View className="flex-row gap-2">
             <MainActions className="flex-1" />
           </View>
