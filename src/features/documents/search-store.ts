@@ -8,7 +8,7 @@ import type { Scope } from '#/db/scope'
 const MAX_ASKED_WORDS = 8
 const LAST_CHARACTER = '\u{10FFFF}'
 /** A word with fewer places than this is gathered at once. */
-const RARE = 500
+const RARE = 200
 /** With fewer than this, looking the other words up costs less than gathering them too. */
 const UNCOMMON = 5000
 /** Walking pays while it takes no more documents than this to find one. */
