@@ -130,7 +130,7 @@ export const useDocumentsText = defineText('documents', {
       acceptAndClose: 'Kabul et ve talebi kapat',
       accepted_other: '{{count}} dosya kabul edildi',
       done: 'Bu mükellefin bekleyen dosyası yok.',
-      all: 'Mükellefin tüm evrakı',
+      all: 'Tüm evrakını gör',
     },
     search: {
       title: 'Evrak ara',

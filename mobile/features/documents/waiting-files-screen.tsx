@@ -24,8 +24,8 @@ import type { ReactNode } from 'react'
 import type { ClientDocument } from '@portal/contract/documents'
 
 const TILE_WIDTH = 170
-/** What the rail and the inbox leave of a desk's width. */
-const DESK_SHARE = 0.48
+/** What the rail leaves of a desk's width, with the inbox and without it. */
+const DESK_SHARE = { besideInbox: 0.48, alone: 0.8 }
 
 function DocumentTile({
   document,
@@ -66,8 +66,10 @@ function DocumentTile({
 export function WaitingFiles({
   clientId,
   onDone,
+  deskShare = DESK_SHARE.besideInbox,
 }: {
   clientId: string
+  deskShare?: number
   onDone: () => void
 }): ReactNode {
   const t = useDocumentsText()
@@ -83,7 +85,7 @@ export function WaitingFiles({
     query: { client_id: clientId, state: 'some_sent' },
   })
   const accept = useAccept()
-  const width = useWindowDimensions().width * (useIsWide() ? DESK_SHARE : 1)
+  const width = useWindowDimensions().width * (useIsWide() ? deskShare : 1)
 
   const [newest] = files.items
   const count = (files.hasMore && total.data?.all.files) || files.items.length
@@ -156,5 +158,11 @@ export function WaitingFilesScreen(): ReactNode {
   const { clientId } = useLocalSearchParams<{ clientId: string }>()
   const leave = (): void =>
     router.canGoBack() ? goBack() : router.replace('/office/documents')
-  return <WaitingFiles clientId={clientId} onDone={leave} />
+  return (
+    <WaitingFiles
+      clientId={clientId}
+      onDone={leave}
+      deskShare={DESK_SHARE.alone}
+    />
+  )
 }

@@ -58,11 +58,12 @@ export function WorklistScreen(): ReactNode {
   const rows = usePagedRead(listWorklist, { query })
   const selection = useCellSelection(query)
   const deadlines = useRead(getReturnOutlook, {}).data?.items ?? []
-  const [searching, setSearching] = useState(false)
+  const [searching, setSearching] = useState(type !== undefined)
   const [opened, setOpened] = useState<WorklistRow>()
   const [reminded, setReminded] = useState<Array<string>>()
 
-  const filtering = isWide || searching || type !== undefined
+  const filtering =
+    isWide || searching || type !== undefined || search.isNarrowed
   const selectedCount = selection.cells.size
   const settled =
     rows.items.length > 0 && !rows.isPlaceholderData && !search.isTyping
