@@ -44,7 +44,7 @@ function DocumentTile({
         document={document}
         className="h-44 w-full rounded-none border-0 border-b"
       />
-      <View className="gap-0.5 px-3 py-2">
+      <View className="gap-0.5 p-2">
         <Text variant="label" numberOfLines={1}>
           {document.file_name}
         </Text>

@@ -28,7 +28,7 @@ function TappableValue({
     <Touchable
       aria-label={action.label}
       onPress={() => action.run().catch(toast.error)}
-      className="-my-3 min-h-11 shrink flex-row items-center gap-2"
+      className="-my-3 min-h-11 shrink flex-row items-center gap-2 py-3"
     >
       <Text variant="strong" tone="brand" className="min-w-0 shrink text-right">
         {text}

@@ -95,7 +95,7 @@ export function OpenDocument({
     <StackScreen
       dense
       title={name}
-      subtitle={dotted(atOffice && document.client_name, filing(document))}
+      subtitle={dotted(filing(document), atOffice && document.client_name)}
       scroll={false}
       width="full"
       footer={footer}
