@@ -302,7 +302,7 @@ test('a file is found by its text, moved, deleted and restored', async () => {
   await app.screenshot('documents-refile')
   await app.expectAccessible()
   await app.tap('Save')
-  await app.see(/^Işık İnşaat · Invoice/)
+  await app.see(/^Invoice · .*Işık İnşaat$/)
   expect((await owner.get(`/documents/${id}`)).body.client_id).toBe(right.id)
 
   await app.tap('Details and more')
