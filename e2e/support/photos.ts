@@ -1,6 +1,6 @@
 import sharp from 'sharp'
 
-export interface ChosenFile {
+interface ChosenFile {
   name: string
   mimeType: string
   buffer: Buffer

@@ -9,7 +9,7 @@ import type { Language } from '@portal/contract/phrase'
 import type { SignedIn } from '@portal/contract/session'
 import type { TestServer } from '#/testing/test-server'
 
-export interface OpenOptions {
+interface OpenOptions {
   /** A builder's user, or the reply of a sign-in. Signed out without one. */
   as?: SignedIn
   /** Under `/app`. */
@@ -22,7 +22,7 @@ export interface OpenOptions {
   context?: BrowserContextOptions
 }
 
-export interface Browser {
+interface Browser {
   origin: string
   /** A new device, in English and at a phone's size unless told otherwise. */
   open: (options?: OpenOptions) => Promise<AppPage>

@@ -2,13 +2,13 @@ import { useCommonText } from '@/lib/i18n/common-text'
 import { errorMessage } from '@/lib/i18n/error-message'
 import { createStore } from '@/lib/store'
 
-export interface Toast {
+interface Toast {
   message: string
   failed?: boolean
   action?: { label: string; onPress: () => unknown }
 }
 
-export interface Question {
+interface Question {
   title: string
   message?: string
   /** Names the action: "Archive", never "Yes". */

@@ -2,6 +2,6 @@
 export { Card, Divider, LabelValue, Section } from './card'
 export { Row } from './row'
 export { ShowMore } from './show-more'
-export { EmptyState, ErrorState, LoadingState, QueryState } from './states'
+export { EmptyState, ErrorState, QueryState } from './states'
 export { Grid, ShortcutGrid, Tile } from './tiles'
 export type { Shortcut } from './tiles'

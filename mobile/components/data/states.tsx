@@ -1,5 +1,5 @@
-import { ApiError } from '@portal/api-client'
 import { errorMessage, useCommonText } from '@/lib/i18n'
+import { isRefused } from '@/lib/session/query-cache'
 import { Box } from '../elements'
 import { Button } from '../ui/button'
 import { Icon } from '../ui/icon'
@@ -8,7 +8,7 @@ import type { ReactNode } from 'react'
 import type { Read } from '@/lib/api'
 import type { IconName } from '../ui/icon'
 
-export function LoadingState(): ReactNode {
+function LoadingState(): ReactNode {
   const t = useCommonText()
   return (
     <Box
@@ -55,14 +55,13 @@ export function ErrorState({
   onRetry: () => unknown
 }): ReactNode {
   const t = useCommonText()
-  const isFinal = error instanceof ApiError && [403, 404].includes(error.status)
   return (
     <Box role="alert" testID="failed">
       <EmptyState
         icon="alert-circle-outline"
         message={errorMessage(error)}
         action={
-          isFinal
+          isRefused(error)
             ? undefined
             : { label: t('retry'), icon: 'refresh', onPress: onRetry }
         }

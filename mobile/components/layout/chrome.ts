@@ -13,7 +13,7 @@ export interface Destination {
 }
 
 /** What surrounds every signed-in screen. The app's shell fills it from the features. */
-export interface Chrome {
+interface Chrome {
   tabs: ReadonlyArray<Destination>
   /** The side rail's groups. */
   rail: ReadonlyArray<ReadonlyArray<Destination>>

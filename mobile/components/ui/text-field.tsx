@@ -28,7 +28,7 @@ const kinds = {
   newPassword: { ...verbatim, autoComplete: 'new-password' },
 } satisfies Record<string, TextInputProps>
 
-export interface TextFieldProps
+interface TextFieldProps
   extends FieldProps<string>, Omit<TextInputProps, keyof FieldProps<string>> {
   kind?: keyof typeof kinds
   icon?: IconName

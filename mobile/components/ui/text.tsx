@@ -23,7 +23,7 @@ const variants = {
 const sizes: Partial<Record<string, readonly [number, number, number?]>> =
   typeScale
 
-export interface TextProps extends WordsProps {
+interface TextProps extends WordsProps {
   variant?: keyof typeof variants
   tone?: InkTone
 }

@@ -2,7 +2,7 @@ import { useEffect, useId } from 'react'
 import { useStore } from '@/lib/store'
 import type { Store } from '@/lib/store'
 
-export type Pile = Store<ReadonlyArray<string>>
+type Pile = Store<ReadonlyArray<string>>
 
 /** Joins a pile while mounted, and tells whether something has been laid on top. */
 export function useIsCovered(pile: Pile): boolean {

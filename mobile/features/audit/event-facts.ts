@@ -33,7 +33,7 @@ const known = z.object({
   file_name: z.string().optional().catch(undefined),
 })
 
-export type EventFacts = z.output<typeof known> & {
+type EventFacts = z.output<typeof known> & {
   outcome?: (typeof outcomes)[number]
 }
 

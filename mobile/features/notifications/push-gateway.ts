@@ -8,7 +8,7 @@ export interface PushGateway {
   onReceive: (handler: (arrived: Array<Notification>) => void) => () => void
 }
 
-export interface PollingParts {
+interface PollingParts {
   fetchUnread: () => Promise<Array<Notification>>
   /** Whether the app is in the foreground, and when that changes. */
   focus: {

@@ -5,7 +5,7 @@ import { fillClass } from '@/lib/theme/tones'
 import { stateLooks } from './request-looks'
 import type { ReactNode } from 'react'
 
-export type StateCounts = Record<(typeof askedStates)[number], number>
+type StateCounts = Record<(typeof askedStates)[number], number>
 
 export function completion(counts: StateCounts): {
   done: number

@@ -3,7 +3,7 @@ import type { Day } from '@portal/domain/days'
 
 type Payable = Pick<Cell, 'status' | 'amount' | 'pay_by' | 'due_date'>
 
-export interface ComingPayments {
+interface ComingPayments {
   count: number
   total: string
   firstDay: Day | undefined

@@ -1,4 +1,4 @@
-export interface Device {
+interface Device {
   /** Null for the phone app, and for other programs. */
   browser: string | null
   system: string | null

@@ -1,4 +1,4 @@
-export interface CodeAndServer {
+interface CodeAndServer {
   code: string
   /** The origin that a link names. */
   server?: string

@@ -4,7 +4,7 @@ import type { Ledger } from './queue/ledger'
 import type { Sender } from './queue/sender'
 import type { Upload } from './queue/upload'
 
-export interface Queue {
+interface Queue {
   ledger: Ledger
   sender: Sender
 }

@@ -4,7 +4,7 @@ import { download } from '@/lib/device/download'
 import { useAccount } from '@/lib/session/account'
 import type { Route, RouteInput } from '@portal/contract/route'
 
-export type Download = <T extends Route>(
+type Download = <T extends Route>(
   route: T,
   input: RouteInput<T>,
   name: string,

@@ -40,7 +40,7 @@ export interface PagedRead<TItem, TPage = Page<TItem>> extends Read<
   loadMore: () => void
 }
 
-export type ItemOf<T extends Route> =
+type ItemOf<T extends Route> =
   RouteReply<T> extends { items: Array<infer TItem> } ? TItem : never
 
 /** The cache key of a read, for showing a write's result before the refresh. */

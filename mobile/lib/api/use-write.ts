@@ -13,14 +13,14 @@ import type { Route, RouteInput, RouteReply } from '@portal/contract/route'
 import type { LocalFile } from '@/lib/device/local-file'
 import type { SendOnce, Sent } from './send-once'
 
-export interface WriteOptions {
+interface WriteOptions {
   /** Makes the call multipart, with `fields` as its text parts. */
   files?: ReadonlyArray<LocalFile>
   fields?: Record<string, string | null | undefined>
   onProgress?: (fraction: number) => void
 }
 
-export interface Write<T extends Route> {
+interface Write<T extends Route> {
   /** For forms: gives the reply, or throws. */
   run: (input: RouteInput<T>, options?: WriteOptions) => Promise<RouteReply<T>>
   /** For buttons: a failure is shown as a toast. */

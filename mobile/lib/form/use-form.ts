@@ -42,7 +42,7 @@ export interface Form<TValues> extends FormStatus {
   reset: () => void
 }
 
-export interface FormOptions<TValues, TSchema extends z.ZodType> {
+interface FormOptions<TValues, TSchema extends z.ZodType> {
   /** The contract's schema, so that form and server agree. */
   schema: TSchema
   initial: TValues

@@ -3,7 +3,6 @@ import { defineText } from './define-text'
 /** Words that many screens share, and the names of the contract's enums. */
 export const useCommonText = defineText('common', {
   en: {
-    add: 'Add',
     all: 'All',
     back: 'Back',
     cancel: 'Cancel',
@@ -11,7 +10,6 @@ export const useCommonText = defineText('common', {
     clear: 'Clear',
     close: 'Close',
     copied: 'Copied',
-    copy: 'Copy',
     delete: 'Delete',
     done: 'Done',
     download: 'Download',
@@ -24,7 +22,6 @@ export const useCommonText = defineText('common', {
     retry: 'Retry',
     save: 'Save',
     saved: 'Saved',
-    search: 'Search',
     seeAll: 'See all',
     send: 'Send',
     share: 'Share',
@@ -64,7 +61,6 @@ export const useCommonText = defineText('common', {
     },
   },
   tr: {
-    add: 'Ekle',
     all: 'Tümü',
     back: 'Geri',
     cancel: 'Vazgeç',
@@ -72,7 +68,6 @@ export const useCommonText = defineText('common', {
     clear: 'Temizle',
     close: 'Kapat',
     copied: 'Kopyalandı',
-    copy: 'Kopyala',
     delete: 'Sil',
     done: 'Tamam',
     download: 'İndir',
@@ -85,7 +80,6 @@ export const useCommonText = defineText('common', {
     retry: 'Yeniden dene',
     save: 'Kaydet',
     saved: 'Kaydedildi',
-    search: 'Ara',
     seeAll: 'Tümünü gör',
     send: 'Gönder',
     share: 'Paylaş',

@@ -21,12 +21,12 @@ type Translation<T> = {
     : Translation<T[K]>
 } & { [K in keyof T as K extends `${string}_one` ? K : never]?: string }
 
-export type Translate<TKey extends string> = (
+type Translate<TKey extends string> = (
   key: TKey,
   values?: Record<string, string | number | null | undefined>,
 ) => string
 
-export interface TextHook<TKey extends string> {
+interface TextHook<TKey extends string> {
   (): Translate<TKey>
   /** For code outside components. */
   now: Translate<TKey>

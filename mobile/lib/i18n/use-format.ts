@@ -6,7 +6,7 @@ import type { Language } from '@portal/contract/phrase'
 import type { Day, Period } from '@portal/domain/days'
 import type { Formats } from './formats'
 
-export interface Format extends Formats {
+interface Format extends Formats {
   /** Today, Yesterday, Tomorrow, or the date. */
   relativeDay: (day: Day) => string
   /** Today 14:30 */

@@ -13,7 +13,7 @@ import type { Profile } from '@portal/contract/session'
 import type { Session } from './session-store'
 import type { Side } from '@/lib/address'
 
-export interface Account extends Session {
+interface Account extends Session {
   key: string
   api: ApiClient
 }

@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, useState } from 'react'
 import { colors } from '@/lib/theme/tokens'
 import type { CSSProperties, ReactNode } from 'react'
 
-export interface Space {
+interface Space {
   width: number
   height: number
 }

@@ -8,7 +8,7 @@ export interface MarkingValues {
   filed_at: Day
 }
 
-export interface CellValues extends MarkingValues {
+interface CellValues extends MarkingValues {
   amount: string
   pay_by: Day
 }

@@ -39,7 +39,7 @@ export function draftBatchOf({ request_id, client_id }: Target): string {
   return `draft:${request_id ?? client_id ?? ''}`
 }
 
-export interface Tally {
+interface Tally {
   drafts: number
   waiting: number
   failed: number
