@@ -1,5 +1,5 @@
 import { categories } from '@portal/contract/enums'
-import { collectionStates } from '@portal/domain/collection'
+import { collectionStates, missingStates } from '@portal/domain/collection'
 import * as store from './board-store'
 import type {
   BoardCell,
@@ -9,7 +9,9 @@ import type {
   BoardTotals,
 } from '@portal/contract/board'
 import type { Page } from '@portal/contract/paging'
+import type { CollectionState } from '@portal/domain/collection'
 import type { Scope } from '#/db/scope'
+import type { Standing } from './board-store'
 
 function byCell<T extends { client_id: string; category: string }>(
   rows: Array<T>,
@@ -46,18 +48,29 @@ export async function readTotals(
   scope: Scope,
   query: BoardScope,
 ): Promise<BoardTotals> {
-  const [states, asked] = await Promise.all([
-    store.countClientsByState(scope, query),
-    store.countByCategory(scope, query),
-  ])
-  const counts = collectionStates.map((state) => [
+  const standings = await store.countStandings(scope, query)
+  const count = (holds: (standing: Standing) => boolean): number =>
+    standings.filter(holds).reduce((sum, { clients }) => sum + clients, 0)
+  const judged = query.category ? [query.category] : categories
+  const leastOf = (standing: Standing): CollectionState | undefined =>
+    collectionStates.find((state) =>
+      judged.some((name) => standing[name] === state),
+    )
+
+  const clients = collectionStates.map((state) => [
     state,
-    states.find((row) => row.state === state)?.count ?? 0,
+    count((each) => leastOf(each) === state),
   ])
   return {
-    clients: Object.fromEntries(counts),
-    categories: categories.flatMap((category) =>
-      asked.filter((row) => row.category === category),
-    ),
+    clients: Object.fromEntries(clients),
+    categories: categories
+      .map((category) => {
+        const asked = count((each) => each[category] !== 'not_asked')
+        const missing = count((each) =>
+          missingStates.some((state) => state === each[category]),
+        )
+        return { category, asked, complete: asked - missing }
+      })
+      .filter(({ asked }) => asked > 0),
   }
 }

@@ -1,5 +1,6 @@
 import { and, sql } from 'drizzle-orm'
 import { z } from 'zod'
+import { categories } from '@portal/contract/enums'
 import { id, text } from '@portal/contract/fields'
 import { missingStates } from '@portal/domain/collection'
 import { readCursor, toPage } from '#/db/paging'
@@ -8,16 +9,16 @@ import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { clientMatches } from '../clients/client-filter-sql'
 import { COUNTS_AS_SENT, leastState, stateRank } from '../requests/papers-sql'
-import type { SQL } from 'drizzle-orm'
 import type {
   BoardCell,
   BoardQuery,
   BoardRow,
   BoardScope,
 } from '@portal/contract/board'
+import type { Category } from '@portal/contract/enums'
 import type { Page } from '@portal/contract/paging'
 import type { CollectionState } from '@portal/domain/collection'
-import type { Day, Period } from '@portal/domain/days'
+import type { Period } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
 
 type Cell<TKey extends keyof BoardCell> = Pick<BoardCell, 'category' | TKey> & {
@@ -26,22 +27,14 @@ type Cell<TKey extends keyof BoardCell> = Pick<BoardCell, 'category' | TKey> & {
 
 const cursorKey = z.tuple([text(1000), id])
 
-/** Looked up for each row of `clients`, so that no estimate can turn it into a scan for each. */
-function clientState(
-  { period, category }: BoardScope,
-  today: Day,
-): SQL<CollectionState> {
-  return sql`(select ${leastState(today)} from document_requests r
-    where r.client_id = ${clients}.id and r.period = ${period} ${category ? sql`and r.category = ${category}` : sql``})`
-}
-
 export async function pageClients(
   { db, today }: Scope,
   query: BoardQuery,
 ): Promise<Page<Omit<BoardRow, 'cells'>>> {
-  const { q, staff_id, state: wanted, limit } = query
+  const { period, category, q, staff_id, state: wanted, limit } = query
   const after = readCursor(query.cursor, cursorKey)
-  const state = clientState(query, today)
+  const state = sql<CollectionState>`(select ${leastState(today)} from document_requests r
+    where r.client_id = ${clients}.id and r.period = ${period} ${category ? sql`and r.category = ${category}` : sql``})`
   const rows = await db
     .select({
       client_id: clients.id,
@@ -97,36 +90,23 @@ export async function fileCounts(
   return rows
 }
 
-export async function countClientsByState(
-  { db, today }: Scope,
-  query: BoardScope,
-): Promise<Array<{ state: CollectionState; count: number }>> {
-  const { rows } = await db.execute<{ state: CollectionState; count: number }>(
-    sql`
-    select ${clientState(query, today)} as state, count(*)::int as count from clients
-    where ${clientMatches({ q: query.q, staff_id: query.staff_id })}
-    group by 1`,
-  )
-  return rows
-}
+export type Standing = Record<Category, CollectionState> & { clients: number }
 
-type CategoryTotal = Pick<BoardCell, 'category'> & {
-  asked: number
-  complete: number
-}
-
-export async function countByCategory(
+/** How many clients have each combination of states. One lookup a client, whatever the planner's estimates. */
+export async function countStandings(
   { db, today }: Scope,
   { period, q, staff_id }: BoardScope,
-): Promise<Array<CategoryTotal>> {
-  const { rows } = await db.execute<CategoryTotal>(sql`
-    select category, count(*)::int as asked,
-      count(*) filter (where state <> all(${arrayOf(missingStates, 'text')}))::int as complete
+): Promise<Array<Standing>> {
+  const states = categories.map(
+    (name) =>
+      sql`${leastState(today, sql.raw(`r.category = '${name}'`))} as ${sql.identifier(name)}`,
+  )
+  const { rows } = await db.execute<Standing>(sql`
+    select cells.*, count(*)::int as clients
     from clients cross join lateral (
-      select r.category, ${leastState(today)} as state from document_requests r
-      where r.client_id = clients.id and r.period = ${period} and r.stage <> 'cancelled'
-      group by r.category) cells
+      select ${sql.join(states, sql`, `)} from document_requests r
+      where r.client_id = clients.id and r.period = ${period}) cells
     where ${clientMatches({ q, staff_id })}
-    group by category`)
+    group by ${sql.raw(categories.map((name) => `cells.${name}`).join())}`)
   return rows
 }

@@ -107,3 +107,17 @@ test('staff see their own clients, in the totals too', async () => {
     categories: [{ asked: 1 }],
   })
 })
+
+test.each(['', 'receipt', 'invoice', 'other'])(
+  'the totals agree with the rows when judged by "%s"',
+  async (category) => {
+    const { owner } = await arrange()
+    const query = `period=${period}${category && `&category=${category}`}`
+    const { items } = (await owner.get(`/board?${query}`)).body
+    const { clients } = (await owner.get(`/board/totals?${query}`)).body
+    const states = Object.entries(clients).flatMap(([state, count]) =>
+      Array(count).fill(state),
+    )
+    expect(states.sort()).toEqual(items.map(({ state }) => state).sort())
+  },
+)

@@ -24,8 +24,9 @@ export function stateRank(today: Day): SQL<number | null> {
 }
 
 /** An aggregate over requests named `r`: the least advanced of those not cancelled. */
-export function leastState(today: Day): SQL<CollectionState> {
-  return sql`coalesce((${ORDER})[min(${stateRank(today)})], 'not_asked')`
+export function leastState(today: Day, among?: SQL): SQL<CollectionState> {
+  const filter = among ? sql` filter (where ${among})` : sql``
+  return sql`coalesce((${ORDER})[min(${stateRank(today)})${filter}], 'not_asked')`
 }
 
 /** How far a client's papers for some periods have come. `all_sent` and `accepted` are in. */
