@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list'
+import { useCallback } from 'react'
 import { cn } from '@/lib/theme/cn'
 import { Box } from '../elements'
 import { Spinner } from '../ui/button'
 import { EmptyState, ErrorState, QueryState } from './states'
 import { usePullToRefresh } from './use-pull-to-refresh'
-import type { FlashListProps } from '@shopify/flash-list'
+import type { FlashListProps, ListRenderItemInfo } from '@shopify/flash-list'
 import type { ReactNode } from 'react'
 import type { PagedRead, Read } from '@/lib/api'
 
@@ -19,7 +20,7 @@ interface PagedListProps<T> extends Pick<
 > {
   /** From `usePagedRead`, or anything whose `data` is a list. */
   query: Pick<Read<ReadonlyArray<unknown>>, 'data'> & Partial<Paging>
-  /** Rows are recycled: keep no state in them. */
+  /** Rows are recycled: keep no state in them. From `useCallback`, it spares them the screen's other changes. */
   renderItem: (item: T, index: number) => ReactNode
   /** The item's `id` by default. */
   keyOf?: (item: T) => string
@@ -56,20 +57,24 @@ export function PagedList<T>({
   ...list
 }: PagedListProps<T> & Items<T>): ReactNode {
   const stalled = query.error && query.hasMore && !query.isLoadingMore
+  const renderRow = useCallback(
+    ({ item, index, target }: ListRenderItemInfo<T>) => (
+      <Box
+        className={cn(
+          target === 'StickyHeader' ? 'px-4' : 'px-1',
+          !flush && 'pb-2',
+        )}
+      >
+        {renderItem(item, index)}
+      </Box>
+    ),
+    [renderItem, flush],
+  )
   return (
     <FlashList
       data={items ?? query.data}
       keyExtractor={keyOf}
-      renderItem={({ item, index, target }) => (
-        <Box
-          className={cn(
-            target === 'StickyHeader' ? 'px-4' : 'px-1',
-            !flush && 'pb-2',
-          )}
-        >
-          {renderItem(item, index)}
-        </Box>
-      )}
+      renderItem={renderRow}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       drawDistance={DRAW_DISTANCE}

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import { useIsWide } from '@/lib/theme/use-is-wide'
+import { useStable } from '@/lib/use-stable'
 import { Box } from '../elements'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
@@ -19,8 +20,9 @@ export function useSelection(hrefOf: (id: string) => string): Selection {
   const { selected } = useLocalSearchParams<{ selected?: string }>()
   return {
     selectedId: (isWide && selected) || undefined,
-    open: (id) =>
+    open: useStable((id: string) =>
       isWide ? router.setParams({ selected: id }) : router.push(hrefOf(id)),
+    ),
     close: () => router.setParams({ selected: undefined }),
   }
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react'
 import {
   KeyboardAvoidingView,
   Modal,
@@ -49,6 +50,8 @@ export function DialogFrame({
   const insets = useSafeAreaInsets()
   const [isShort, measure] = useIsShort()
   const headerScrolls = scroll && (isShort || isTextLarge())
+  // The scrim answers the tap, and the panel is drawn after it, in slices.
+  const hasPanel = useDeferredValue(true, false)
   const header = (
     <Box className="flex-row items-start gap-2 py-2 pl-4 pr-2">
       <Box className="min-h-11 flex-1 justify-center">
@@ -100,34 +103,36 @@ export function DialogFrame({
             onPress={onClose}
             className="absolute inset-0 web:cursor-default"
           />
-          <Box
-            style={{ paddingBottom: isWide ? 8 : insets.bottom }}
-            className={cn(
-              'w-full overflow-hidden bg-paper',
-              isWide ? 'rounded-sheet px-2 pt-2' : 'rounded-t-sheet',
-              size === 'large' ? 'max-w-[760px]' : 'max-w-[520px]',
-              isShort ? 'max-h-full' : 'max-h-[92%]',
-              !scroll && 'h-full',
-            )}
-          >
-            {!isWide && !isShort && (
-              <Box className="mt-2 h-1 w-10 self-center rounded-full bg-line-strong" />
-            )}
-            {!headerScrolls && header}
-            {scroll ? (
-              <Scroller className="shrink grow-0">
-                {headerScrolls && header}
-                <Box className="gap-4 px-4 pb-4 pt-1">{children}</Box>
-              </Scroller>
-            ) : (
-              <Box className="flex-1">{children}</Box>
-            )}
-            {footer ? (
-              <Box className="gap-2 border-t border-line px-4 py-3">
-                {footer}
-              </Box>
-            ) : null}
-          </Box>
+          {hasPanel && (
+            <Box
+              style={{ paddingBottom: isWide ? 8 : insets.bottom }}
+              className={cn(
+                'w-full overflow-hidden bg-paper',
+                isWide ? 'rounded-sheet px-2 pt-2' : 'rounded-t-sheet',
+                size === 'large' ? 'max-w-[760px]' : 'max-w-[520px]',
+                isShort ? 'max-h-full' : 'max-h-[92%]',
+                !scroll && 'h-full',
+              )}
+            >
+              {!isWide && !isShort && (
+                <Box className="mt-2 h-1 w-10 self-center rounded-full bg-line-strong" />
+              )}
+              {!headerScrolls && header}
+              {scroll ? (
+                <Scroller className="shrink grow-0">
+                  {headerScrolls && header}
+                  <Box className="gap-4 px-4 pb-4 pt-1">{children}</Box>
+                </Scroller>
+              ) : (
+                <Box className="flex-1">{children}</Box>
+              )}
+              {footer ? (
+                <Box className="gap-2 border-t border-line px-4 py-3">
+                  {footer}
+                </Box>
+              ) : null}
+            </Box>
+          )}
           {overlay}
         </View>
       </KeyboardAvoidingView>

@@ -1,15 +1,17 @@
-import { useMemo } from 'react'
-import { View } from 'react-native'
+import { memo, useCallback, useMemo } from 'react'
 import { listClientIds, listClients } from '@portal/contract/clients'
+import { Box } from '@/components/elements'
 import { PagedList } from '@/components/data/paged-list'
 import { Checkbox, IconButton, Text } from '@/components/ui'
 import { usePagedRead, useRead } from '@/lib/api'
+import { useStable } from '@/lib/use-stable'
 import { ClientRow } from './client-row'
 import { ClientSearchBar } from './client-search-bar'
 import { useClientsText } from './clients-text'
 import { NoClients } from './no-clients'
 import { useClientSearch } from './use-client-search'
 import type { ReactNode } from 'react'
+import type { ClientSummary } from '@portal/contract/clients'
 import type { ClientFilters } from './use-client-search'
 
 interface ClientPickerProps {
@@ -20,6 +22,24 @@ interface ClientPickerProps {
   /** Above the search, scrolling with the list. */
   header?: ReactNode
 }
+
+const ChoiceRow = memo(function PlainChoiceRow({
+  client,
+  checked,
+  choose,
+}: {
+  client: ClientSummary
+  checked: boolean
+  choose: (ids: Array<string>, on: boolean) => void
+}): ReactNode {
+  return (
+    <ClientRow
+      client={client}
+      checked={checked}
+      onPress={() => choose([client.id], !checked)}
+    />
+  )
+})
 
 /** Chooses clients for a bulk action. It scrolls itself: give its screen or sheet `scroll={false}`. */
 export function ClientPicker({
@@ -38,11 +58,21 @@ export function ClientPicker({
   )
   const chosen = useMemo(() => new Set(value), [value])
 
-  function choose(ids: Array<string>, on: boolean): void {
+  const choose = useStable((ids: Array<string>, on: boolean) => {
     const named = new Set(ids)
     const others = value.filter((id) => !named.has(id))
     onChange(on ? [...others, ...ids] : others)
-  }
+  })
+  const renderRow = useCallback(
+    (client: ClientSummary) => (
+      <ChoiceRow
+        client={client}
+        checked={chosen.has(client.id)}
+        choose={choose}
+      />
+    ),
+    [chosen, choose],
+  )
 
   const ids = matching.data?.ids ?? []
   const chosenHere = ids.filter((id) => chosen.has(id)).length
@@ -54,7 +84,7 @@ export function ClientPicker({
         <>
           {header}
           <ClientSearchBar search={search} withArchive />
-          <View className="-my-1 flex-row items-center justify-between gap-3 px-[17px]">
+          <Box className="-my-1 flex-row items-center justify-between gap-3 px-[17px]">
             <Checkbox
               label={
                 matching.data
@@ -65,7 +95,7 @@ export function ClientPicker({
               // Until the ids are those of the search on screen, "all" would mean other clients.
               disabled={
                 ids.length === 0 ||
-                search.isTyping ||
+                search.isBehind ||
                 matching.isPlaceholderData
               }
               onChange={(on) => choose(ids, on)}
@@ -87,16 +117,10 @@ export function ClientPicker({
                 onPress={() => onChange([])}
               />
             )}
-          </View>
+          </Box>
         </>
       }
-      renderItem={(client) => (
-        <ClientRow
-          client={client}
-          checked={chosen.has(client.id)}
-          onPress={() => choose([client.id], !chosen.has(client.id))}
-        />
-      )}
+      renderItem={renderRow}
     />
   )
 }

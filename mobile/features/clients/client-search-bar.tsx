@@ -1,5 +1,5 @@
-import { useState } from 'react'
-import { View } from 'react-native'
+import { memo, useState } from 'react'
+import { Box } from '@/components/elements'
 import { FormFooter } from '@/components/layout'
 import { Button, Chips, IconButton, SearchField, Sheet } from '@/components/ui'
 import { useCommonText } from '@/lib/i18n'
@@ -15,7 +15,7 @@ interface ClientSearchBarProps {
 }
 
 /** Search and book types in view; the other filters in a sheet, and listed once they are on. */
-export function ClientSearchBar({
+export const ClientSearchBar = memo(function PlainClientSearchBar({
   search,
   withArchive = false,
 }: ClientSearchBarProps): ReactNode {
@@ -42,8 +42,8 @@ export function ClientSearchBar({
   )
 
   return (
-    <View className="gap-2">
-      <View className="flex-row items-center gap-2">
+    <Box className="gap-2">
+      <Box className="flex-row items-center gap-2">
         <SearchField
           label={t('search')}
           value={search.text}
@@ -57,10 +57,10 @@ export function ClientSearchBar({
           className="h-12 w-12 rounded-control border border-line-strong"
           onPress={() => setOpen(true)}
         />
-      </View>
+      </Box>
       {chipsOf(bookType)}
       {applied.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           {applied.map(({ name, label }) => (
             <Button
               key={name}
@@ -72,7 +72,7 @@ export function ClientSearchBar({
               onPress={() => change({ [name]: undefined })}
             />
           ))}
-        </View>
+        </Box>
       )}
       <Sheet
         open={open}
@@ -87,6 +87,6 @@ export function ClientSearchBar({
       >
         {others.map(chipsOf)}
       </Sheet>
-    </View>
+    </Box>
   )
-}
+})

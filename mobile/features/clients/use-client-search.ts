@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useDeferredValue, useMemo, useState } from 'react'
 import { useDebounced } from '@/lib/use-debounced'
 import type { ClientFilter } from '@portal/contract/clients'
 
@@ -12,7 +12,8 @@ export interface ClientSearch {
   clear: () => void
   /** For the API. It follows the text once typing has paused. */
   query: ClientFilter
-  isTyping: boolean
+  /** `query` has yet to follow the text or the filters. */
+  isBehind: boolean
   isNarrowed: boolean
 }
 
@@ -20,18 +21,22 @@ export function useClientSearch(initial: ClientFilters = {}): ClientSearch {
   const [text, setText] = useState('')
   const [filters, setFilters] = useState(initial)
   const q = useDebounced(text.trim())
-  const query = { ...filters, q: q || undefined }
-  return {
-    text,
-    setText,
-    filters,
-    change: (changed) => setFilters({ ...filters, ...changed }),
-    clear() {
-      setText('')
-      setFilters({})
-    },
-    query,
-    isTyping: q !== text.trim(),
-    isNarrowed: Object.values(query).some((value) => value !== undefined),
-  }
+  // A chip shows its tap first, and the list follows.
+  const applied = useDeferredValue(filters)
+  return useMemo(() => {
+    const query = { ...applied, q: q || undefined }
+    return {
+      text,
+      setText,
+      filters,
+      change: (changed) => setFilters({ ...filters, ...changed }),
+      clear() {
+        setText('')
+        setFilters({})
+      },
+      query,
+      isBehind: q !== text.trim() || applied !== filters,
+      isNarrowed: Object.values(query).some((value) => value !== undefined),
+    }
+  }, [text, filters, applied, q])
 }

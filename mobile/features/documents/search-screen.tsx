@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router'
-import { useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { EmptyState } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'
 import { ListDetail, StackScreen, useSelection } from '@/components/layout'
@@ -14,6 +14,7 @@ import { useDocumentsText } from './documents-text'
 import { SearchFilters } from './search-filters'
 import { DocumentViewer } from './viewer/viewer-screen'
 import type { ReactNode } from 'react'
+import type { ClientDocument } from '@portal/contract/documents'
 
 export function SearchScreen(): ReactNode {
   const t = useDocumentsText()
@@ -21,12 +22,25 @@ export function SearchScreen(): ReactNode {
   const params = useLocalSearchParams()
   const [chosen, setChosen] = useState(() => readFilter(params))
   const [exporting, setExporting] = useState(false)
-  const filter = readFilter({ ...chosen, q: useDebounced(chosen.q) })
+  const q = useDebounced(chosen.q)
+  const filter = useMemo(() => readFilter({ ...chosen, q }), [chosen, q])
   const documents = useDocuments(filter)
   const { selectedId, open, close } = useSelection((id) =>
     viewerHref(home, id, filter),
   )
   const isFiltered = Object.keys(filter).length > 0
+  const renderRow = useCallback(
+    (document: ClientDocument) => (
+      <DocumentRow
+        document={document}
+        filter={filter}
+        showClient={home === '/office' && !filter.client_id}
+        selected={document.id === selectedId}
+        onPress={() => open(document.id)}
+      />
+    ),
+    [filter, home, selectedId, open],
+  )
 
   return (
     <ListDetail
@@ -55,13 +69,12 @@ export function SearchScreen(): ReactNode {
       >
         <PagedList
           query={documents}
-          extraData={selectedId}
           header={
             <>
               <SearchField
                 label={t('search.label')}
                 value={chosen.q ?? ''}
-                onChange={(q) => setChosen({ ...chosen, q })}
+                onChange={(text) => setChosen({ ...chosen, q: text })}
               />
               <SearchFilters
                 filter={chosen}
@@ -69,15 +82,7 @@ export function SearchScreen(): ReactNode {
               />
             </>
           }
-          renderItem={(document) => (
-            <DocumentRow
-              document={document}
-              filter={filter}
-              showClient={home === '/office' && !filter.client_id}
-              selected={document.id === selectedId}
-              onPress={() => open(document.id)}
-            />
-          )}
+          renderItem={renderRow}
           empty={
             <EmptyState
               icon="search-outline"

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
-import { useState } from 'react'
-import { View } from 'react-native'
+import { useCallback, useState } from 'react'
 import { countClients, listClients } from '@portal/contract/clients'
+import { Box } from '@/components/elements'
 import { EmptyState } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'
 import { ListDetail, TabScreen, useSelection } from '@/components/layout'
@@ -55,6 +55,19 @@ export function RegisterScreen(): ReactNode {
     size: 'small',
     className: 'grow px-2',
   } as const
+  const renderRow = useCallback(
+    (client: ClientSummary) => (
+      <ClientRow
+        client={client}
+        selected={client.id === selectedId}
+        badges={
+          (client.archived || !client.joined) && <Standing client={client} />
+        }
+        onPress={() => open(client.id)}
+      />
+    ),
+    [selectedId, open],
+  )
 
   return (
     <ListDetail
@@ -75,7 +88,7 @@ export function RegisterScreen(): ReactNode {
           empty={<NoRows search={search} />}
           header={
             <>
-              <View className="flex-row flex-wrap gap-2">
+              <Box className="flex-row flex-wrap gap-2">
                 <Button
                   {...shortcut}
                   icon="push-outline"
@@ -97,22 +110,11 @@ export function RegisterScreen(): ReactNode {
                   disabled={count === 0}
                   onPress={() => setExporting(true)}
                 />
-              </View>
+              </Box>
               <ClientSearchBar search={search} withArchive />
             </>
           }
-          renderItem={(client) => (
-            <ClientRow
-              client={client}
-              selected={client.id === selectedId}
-              badges={
-                (client.archived || !client.joined) && (
-                  <Standing client={client} />
-                )
-              }
-              onPress={() => open(client.id)}
-            />
-          )}
+          renderItem={renderRow}
         />
         {exporting && (
           <ExportSheet

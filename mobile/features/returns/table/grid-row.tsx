@@ -11,7 +11,6 @@ import { useReturnsText } from '../returns-text'
 import { STANDING_LOOK } from '../standing'
 import { useTableText } from './table-text'
 import type { View } from 'react-native'
-import type { Row } from '@tanstack/react-table'
 import type { ReactNode, RefObject } from 'react'
 import type { TableRow } from '@portal/contract/return-table'
 import type { Cell } from '@portal/contract/returns'
@@ -96,13 +95,11 @@ const GridCell = memo(function PlainGridCell({
 
 interface GridRowProps extends Pick<
   GridCellProps,
-  'today' | 'width' | 'actions'
+  'client' | 'row' | 'today' | 'width' | 'actions'
 > {
   /** Fixed, so that a scrollbar takes the padding and the cells stay under their headings. */
   rowWidth: number
-  row: Row<TableRow>
-  /** The table's visible cells of this row. */
-  cells: ReturnType<Row<TableRow>['getVisibleCells']>
+  periods: Array<Period>
   selection: ReadonlyMap<string, Cell>
   /** The cursor's column, where it is in this row. */
   cursor: number | undefined
@@ -110,13 +107,12 @@ interface GridRowProps extends Pick<
 
 export const GridRow = memo(function PlainGridRow({
   rowWidth,
-  row,
-  cells,
+  client,
+  periods,
   selection,
   cursor,
   ...shared
 }: GridRowProps): ReactNode {
-  const client = row.original
   return (
     <Box
       style={{ width: rowWidth }}
@@ -132,16 +128,14 @@ export const GridRow = memo(function PlainGridRow({
       >
         <Text numberOfLines={2}>{client.client_name}</Text>
       </Touchable>
-      {cells.map((each, column) => {
-        const cell = each.getValue<Cell | undefined>()
+      {periods.map((period, column) => {
+        const cell = client.cells.find((each) => each.period === period)
         return (
           <GridCell
             // By place, so that a recycled row keeps its views.
             key={column}
             {...shared}
-            {...{ client, cell, column }}
-            row={row.index}
-            period={each.column.id}
+            {...{ client, cell, column, period }}
             selected={selection.has(cell?.id ?? '')}
             hasCursor={cursor === column}
           />

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { getReturnTotals, listReturns } from '@portal/contract/return-table'
 import { PagedList } from '@/components/data/paged-list'
@@ -9,12 +9,11 @@ import { useApi } from '@/lib/session'
 import { CellSheet } from '../cell/cell-sheet'
 import { readAllPages } from '../read-all-pages'
 import { GridHeading } from './grid-heading'
+import { monthsAround, monthsFitting } from './grid-months'
 import { GridRow } from './grid-row'
 import { useTableText } from './table-text'
 import { useGridActions } from './use-grid-actions'
-import { monthsFitting, useGridTable } from './use-grid-table'
 import type { ReactNode } from 'react'
-import type { Row } from '@tanstack/react-table'
 import type { TableFilters, TableRow } from '@portal/contract/return-table'
 import type { Period } from '@portal/domain/days'
 import type { OpenedCell } from '../cell/cell-sheet'
@@ -28,7 +27,6 @@ interface ReturnGridProps {
   empty: ReactNode
 }
 
-const PAGE = 100
 const PAGE_PADDING = 16
 const CELL_WIDTH = { least: 44, most: 64 }
 
@@ -42,11 +40,13 @@ function Grid({
   const t = useTableText()
   const api = useApi()
   const [opened, setOpened] = useState<OpenedCell>()
-  const rows = usePagedRead(listReturns, { query: { ...filters, limit: PAGE } })
+  const rows = usePagedRead(listReturns, { query: filters })
   const totals = useRead(getReturnTotals, { query: filters })
   const span = monthsFitting(width)
-  const table = useGridTable(rows.items, view.period, span)
-  const periods = table.getVisibleLeafColumns().map((column) => column.id)
+  const periods = useMemo(
+    () => monthsAround(view.period, span),
+    [view.period, span],
+  )
   const cellWidth = Math.min(
     Math.max(Math.floor(width / (span + 4)), CELL_WIDTH.least),
     CELL_WIDTH.most,
@@ -57,6 +57,30 @@ function Grid({
     selection,
     onOpen: setOpened,
   })
+
+  const day = today()
+  const renderRow = useCallback(
+    (client: TableRow, row: number) => (
+      <GridRow
+        {...{ client, row, periods, actions }}
+        today={day}
+        rowWidth={width - 2 * PAGE_PADDING}
+        width={cellWidth}
+        selection={selection.cells}
+        cursor={cursor.row === row ? cursor.column : undefined}
+      />
+    ),
+    [
+      periods,
+      actions,
+      day,
+      width,
+      cellWidth,
+      selection.cells,
+      cursor.row,
+      cursor.column,
+    ],
+  )
 
   async function togglePending(period: Period): Promise<void> {
     const all = await readAllPages((page) =>
@@ -83,23 +107,12 @@ function Grid({
           onPress={(period) => void togglePending(period).catch(toast.error)}
         />
       </View>
-      <PagedList<Row<TableRow>>
+      <PagedList
         flush
         query={rows}
-        items={table.getRowModel().rows}
+        keyOf={(client) => client.client_id}
         empty={empty}
-        renderItem={(row) => (
-          <GridRow
-            row={row}
-            cells={row.getVisibleCells()}
-            today={today()}
-            rowWidth={width - 2 * PAGE_PADDING}
-            width={cellWidth}
-            actions={actions}
-            selection={selection.cells}
-            cursor={cursor.row === row.index ? cursor.column : undefined}
-          />
-        )}
+        renderItem={renderRow}
       />
       {opened && (
         <CellSheet cell={opened} onClose={() => setOpened(undefined)} />

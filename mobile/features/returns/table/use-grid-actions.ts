@@ -1,9 +1,10 @@
 import { router } from 'expo-router'
-import { useEffect, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
 import { setReturn } from '@portal/contract/return-marking'
 import { useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { today } from '@/lib/i18n'
+import { useStable } from '@/lib/use-stable'
 import { useCellText } from '../cell/cell-text'
 import { useUndo } from '../cell/use-undo'
 import { positionAfter } from './grid-keys'
@@ -79,14 +80,10 @@ export function useGridActions({
     event.stopPropagation()
   }
 
-  const latest = useRef({ press, select, key })
-  useEffect(() => {
-    latest.current = { press, select, key }
-  })
   const [actions] = useState<GridActions>({
-    press: (spot) => latest.current.press(spot),
-    select: (spot) => latest.current.select(spot),
-    key: (spot, event) => latest.current.key(spot, event),
+    press: useStable(press),
+    select: useStable(select),
+    key: useStable(key),
     movesFocus,
   })
   return { actions, cursor }

@@ -66,7 +66,7 @@ export function WorklistScreen(): ReactNode {
     isWide || searching || type !== undefined || search.isNarrowed
   const selectedCount = selection.cells.size
   const settled =
-    rows.items.length > 0 && !rows.isPlaceholderData && !search.isTyping
+    rows.items.length > 0 && !rows.isPlaceholderData && !search.isBehind
   const everyRow = async (): Promise<Array<WorklistRow>> =>
     rows.hasMore
       ? readAllPages((page) =>
