@@ -125,6 +125,13 @@ export const pendingSpans = pgTable(
       t.months,
       t.by_hand,
     ),
+    index('pending_spans_by_start').on(
+      t.office_id,
+      t.type,
+      t.first_period,
+      t.last_period,
+      t.client_id,
+    ),
     refersTo(t, t.client_id, clients),
     allow('select', reaches()),
   ],

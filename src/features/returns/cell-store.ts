@@ -3,19 +3,41 @@ import { forbidden } from '@portal/contract/common-refusals'
 import { OFFICE_ZONE } from '@portal/domain/days'
 import { arrayOf, isAnyId } from '#/db/queries'
 import { CLIENT_PART_LENGTH, addressOf } from './cell-id'
-import { loadOfficeCalendar } from './office-calendar'
+import { isExtendedForSome, loadOfficeCalendar } from './office-calendar'
 import { cellOf, trackedCellsOf } from './stored-cell'
 import type { SQL } from 'drizzle-orm'
 import type { Scope } from '#/db/scope'
 import type { Term } from './office-calendar'
 import type { ClientRecord, StoredCell } from './stored-cell'
 
-/** The columns of a `ClientRecord` for some types and periods, from the row of `clients` named `c`. */
-export function recordColumns(types: SQL, first: SQL, last = first): SQL {
+interface Reach {
+  types: SQL
+  first: SQL
+  last: SQL
+}
+
+function reachOf(terms: Array<Term>): Reach {
+  const types = new Set(terms.map(({ type }) => type))
+  const periods = terms.map(({ period }) => period).sort()
+  return {
+    types: arrayOf([...types], 'text'),
+    first: sql`${periods[0] ?? null}`,
+    last: sql`${periods.at(-1) ?? null}`,
+  }
+}
+
+/** The columns of a `ClientRecord` for these terms, from the row of `clients` named `c`. */
+export function recordColumns(
+  terms: Array<Term>,
+  { types, first, last } = reachOf(terms),
+): SQL {
+  const extensionIds = terms.some(isExtendedForSome)
+    ? sql`array(select extension_id from return_extension_clients where client_id = c.id)`
+    : sql`'{}'::uuid[]`
   return sql`
     c.id, c.name, coalesce(c.tax_no, c.national_id) as tax_id, c.sort_key, c.track_from,
     to_char(c.archived_at at time zone ${OFFICE_ZONE}, 'YYYY-MM') as archived_in,
-    array(select extension_id from return_extension_clients where client_id = c.id) as extension_ids,
+    ${extensionIds} as extension_ids,
     array_to_json(array(select o from (
       select type, frequency, starts, ends from return_obligations
       where client_id = c.id and type = any(${types})) o)) as obligations,
@@ -24,31 +46,18 @@ export function recordColumns(types: SQL, first: SQL, last = first): SQL {
       where client_id = c.id and type = any(${types}) and period between ${first} and ${last})) as marks`
 }
 
-export function recordColumnsFor(
-  terms: Array<Pick<Term, 'type' | 'period'>>,
-): SQL {
-  const types = new Set(terms.map(({ type }) => type))
-  const periods = terms.map(({ period }) => period).sort()
-  return recordColumns(
-    arrayOf([...types], 'text'),
-    sql`${periods[0] ?? null}`,
-    sql`${periods.at(-1) ?? null}`,
-  )
-}
-
 /** The cells with these ids that the caller may reach, tracked or not. */
 export async function findCells(
   scope: Scope,
   ids: ReadonlyArray<string>,
 ): Promise<Map<string, StoredCell>> {
+  const { termOf } = await loadOfficeCalendar(scope)
   const addresses = ids.flatMap((id) => addressOf(id) ?? [])
+  const terms = addresses.map(({ type, period }) => termOf(type, period))
   const parts = [...new Set(addresses.map((each) => each.clientPart))]
-  const [{ termOf }, { rows }] = await Promise.all([
-    loadOfficeCalendar(scope),
-    scope.db.execute<ClientRecord>(sql`
-      select ${recordColumnsFor(addresses)} from unnest(${arrayOf(parts, 'text')}) part, lateral (
-        select * from clients where id between (part || '0000000')::uuid and (part || 'fffffff')::uuid limit 1) c`),
-  ])
+  const { rows } = await scope.db.execute<ClientRecord>(sql`
+    select ${recordColumns(terms)} from unnest(${arrayOf(parts, 'text')}) part, lateral (
+      select * from clients where id between (part || '0000000')::uuid and (part || 'fffffff')::uuid limit 1) c`)
   const clients = new Map(
     rows.map((client) => [client.id.slice(0, CLIENT_PART_LENGTH), client]),
   )
@@ -79,7 +88,7 @@ export async function readCells(
   terms: Array<Term>,
 ): Promise<Array<StoredCell>> {
   const { rows } = await db.execute<ClientRecord>(sql`
-    select ${recordColumnsFor(terms)} from clients c
+    select ${recordColumns(terms)} from clients c
     where ${isAnyId(sql`c.id`, clientIds)} order by c.sort_key, c.id`)
   return rows.flatMap((client) => trackedCellsOf(client, terms))
 }

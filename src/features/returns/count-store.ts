@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm'
+import { columnsOf } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import {
   dueDayTable,
@@ -8,10 +9,14 @@ import {
   pendingClients,
 } from './due-day-sql'
 import type { SQL } from 'drizzle-orm'
+import type { Period } from '@portal/domain/days'
+import type { TaxType } from '@portal/domain/return-periods'
 import type { Scope } from '#/db/scope'
-import type { DueDay } from './office-calendar'
+import type { DueDay, Term } from './office-calendar'
 
 export type Tally = DueDay & { filed: number; pending: number }
+
+type Span = { type: TaxType; first_period: Period; last_period: Period }
 
 /** How many of the matching clients have filed, and how many have not, on each of the days. */
 export async function countOnDays(
@@ -32,4 +37,16 @@ export async function countOnDays(
       where ${isTheirDay(days)} and ${isMatching}) counts
     order by k.place`)
   return days.map((day, index) => ({ ...day, ...rows[index]! }))
+}
+
+/** The runs of periods, up to each of these terms, in which anyone has a pending cell. */
+export async function readPendingSpans(
+  { db }: Scope,
+  upTo: Array<Term>,
+): Promise<Array<Span>> {
+  const { rows } = await db.execute<Span>(sql`
+    select k.type, span.* from unnest(${columnsOf(upTo, { type: 'text', period: 'text' })}) as k (type, period), lateral (
+      select distinct first_period, least(last_period, k.period) as last_period from pending_spans
+      where type = k.type and first_period <= k.period) span`)
+  return rows
 }

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { longestMonths, usualMonths } from '@portal/domain/return-cells'
+import { isExtendedForSome } from './office-calendar'
 import type { SQL } from 'drizzle-orm'
 import type { DueDay } from './office-calendar'
 
@@ -34,7 +35,7 @@ const namedIn = (extensions: string): string =>
 
 /** A day is a client's unless it needs an extension that they lack, or they have a later one. */
 export function isTheirDay(days: Array<DueDay>): SQL {
-  if (days.every(({ term }) => term.extensions.length === 0)) return sql`true`
+  if (!days.some(({ term }) => isExtendedForSome(term))) return sql`true`
   return sql.raw(`(k.granted is null or client_id in ${namedIn('k.granted')})
     and (k.later is null or client_id not in ${namedIn('k.later')})`)
 }

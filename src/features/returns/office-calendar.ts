@@ -36,6 +36,9 @@ export interface OfficeCalendar {
 const latest = (first: Day, others: Array<{ due_date: Day }>): Day =>
   others.reduce((day, { due_date }) => (due_date > day ? due_date : day), first)
 
+export const isExtendedForSome = (term: Term): boolean =>
+  term.extensions.length > 0
+
 /** For a client who is named in these extensions. */
 export function dueDateOf(term: Term, extensionIds: Array<string>): Day {
   const own = term.extensions.filter(({ id }) => extensionIds.includes(id))

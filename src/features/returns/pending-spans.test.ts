@@ -207,6 +207,7 @@ async function checkWorklist(user, filter, month) {
       views[show].map(brief),
     )
   }
+  return worklistViews.filter((show) => views[show].length > 0)
 }
 
 async function checkTables(user, filter) {
@@ -278,8 +279,10 @@ test.each([1, 2, 3])(
 
     const { owner } = office
     const staff = await office.addStaff(clients.slice(0, 3))
-    for (const month of ['2025-01', '2025-02', '2025-03', MONTH, '2025-05'])
-      await checkWorklist(owner, '', month)
+    const filled = []
+    for (const month of periodsBetween('2025-01', '2025-05'))
+      filled.push(...(await checkWorklist(owner, '', month)))
+    expect(new Set(filled)).toEqual(new Set(worklistViews))
     await checkWorklist(owner, 'archived=true', MONTH)
     await checkWorklist(staff, 'kind=company', MONTH)
     await checkTables(owner, '')

@@ -7,7 +7,7 @@ import { MONTHS_IN } from '@portal/domain/return-periods'
 import { readCursor, toPage } from '#/db/paging'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
-import { recordColumnsFor } from './cell-store'
+import { recordColumns } from './cell-store'
 import { countOnDays } from './count-store'
 import { isAmong } from './due-day-sql'
 import { dueDaysOf } from './office-calendar'
@@ -57,7 +57,7 @@ export async function pageTableClients(
   const key = readCursor(query.cursor, cursorKey)
   const after = key && sql`(sort_key, id) > (${key[0]}, ${key[1]})`
   const { rows } = await scope.db.execute<ClientRecord>(sql`
-    select ${recordColumnsFor(terms)} from (
+    select ${recordColumns(terms)} from (
       select * from ${clients} where ${and(isInTable(scope, query, terms), after)}
       order by sort_key, id limit ${query.limit + 1}) c
     order by sort_key, id`)

@@ -1,9 +1,9 @@
 import { dayInPeriod, periodOf, shiftPeriod } from '@portal/domain/days'
 import { periodsBetween, taxTypes } from '@portal/domain/return-periods'
 import { clientMatches } from '../clients/client-filter-sql'
-import { countOnDays } from './count-store'
+import { countOnDays, readPendingSpans } from './count-store'
 import { dueDaysOf, loadOfficeCalendar } from './office-calendar'
-import { pageWorklist, readPendingSpans, withPapers } from './worklist-store'
+import { pageWorklist, withPapers } from './worklist-store'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type {
   Deadline,
@@ -36,11 +36,12 @@ export async function listWorklist(
   scope: Scope,
   { show, month, type, ...query }: WorklistFilters & PageQuery,
 ): Promise<Page<WorklistRow>> {
+  const { today } = scope
   const calendar = await loadOfficeCalendar(scope)
   const days =
     show === 'overdue'
-      ? await backlogBefore(scope, calendar, scope.today)
-      : calendar.dueIn(month ?? periodOf(scope.today))
+      ? await backlogBefore(scope, calendar, today)
+      : calendar.dueIn(month ?? periodOf(today))
   const ofType = days.filter(({ term }) => term.type === (type ?? term.type))
   const page = await pageWorklist(scope, ofType, show, query)
   return { ...page, items: await withPapers(scope, page.items) }

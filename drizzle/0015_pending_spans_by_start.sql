@@ -1,0 +1,1 @@
+CREATE INDEX "pending_spans_by_start" ON "pending_spans" USING btree ("office_id","type","first_period","last_period","client_id");

@@ -1,0 +1,69 @@
+import { sql } from 'drizzle-orm'
+import { clients } from '#/db/schema/clients'
+import { clientMatches } from '../clients/client-filter-sql'
+import { papersState } from '../requests/papers-sql'
+import { filedClients, isAmong, pendingClients } from './due-day-sql'
+import type { SQL } from 'drizzle-orm'
+import type { ClientFilter } from '@portal/contract/clients'
+import type { WorklistView } from '@portal/contract/return-table'
+import type { Day } from '@portal/domain/days'
+
+// A view's rows of `clients` for the due day `k`, in name order. Each reads an index in
+// that order, so that only a page of them is looked at.
+
+interface Selection {
+  show: WorklistView
+  filter: ClientFilter
+  /** The sort key and id to go on from. */
+  after: SQL
+  /** A condition on `client_id`. */
+  isTheirDay: SQL
+  today: Day
+}
+
+/** A column for a row that has `months`, where its period ends in `lastMonth`. */
+export const firstMonthOf = (lastMonth: SQL): SQL =>
+  sql`period_numbered(month_number(${lastMonth}) - months + 1) as first_month`
+
+/** How far the papers have come for the row named `cell`. */
+export function papersOf(today: Day): SQL {
+  return sql`case ${papersState(sql`cell.client_id`, sql`cell.first_month`, sql`cell.period`, today)}
+    when 'not_asked' then 'not_asked' when 'all_sent' then 'in' when 'accepted' then 'in' else 'waiting' end`
+}
+
+function whoFiled({ filter, after, isTheirDay }: Selection): SQL {
+  const filed = sql`${filedClients} and ${isTheirDay}`
+  return sql`
+    select * from ${clients}
+    where exists (${filed}) and (sort_key, id) > ${after}
+      and ${isAmong(sql`id`, filed)} and ${clientMatches(filter)}
+    order by sort_key, id`
+}
+
+function whoIsPending({
+  show,
+  filter,
+  after,
+  isTheirDay,
+  today,
+}: Selection): SQL {
+  const matching = sql`from ${clients} where ${clientMatches(filter)}`
+  const conditions = [isTheirDay]
+  // A filter may match few clients, so those are found before any is looked up.
+  if (Object.values(filter).some(Boolean))
+    conditions.push(isAmong(sql`client_id`, sql`select id ${matching}`))
+  if (show === 'ready' || show === 'waiting')
+    conditions.push(sql`${papersOf(today)} = ${show === 'ready' ? 'in' : show}`)
+  return sql`
+    select c.* from (
+      select client_id, sort_key, k.period, ${firstMonthOf(sql`k.period`)}
+      from (${pendingClients}) pending where (sort_key, client_id) > ${after}
+      order by sort_key, client_id offset 0) cell,
+    lateral (select * ${matching} and id = cell.client_id offset 0) c
+    where ${sql.join(conditions, sql` and `)}
+    order by cell.sort_key, cell.client_id`
+}
+
+export function clientsShown(selection: Selection): SQL {
+  return (selection.show === 'filed' ? whoFiled : whoIsPending)(selection)
+}
