@@ -89,8 +89,8 @@ const change = fc.oneof(
     weight: 2,
     arbitrary: fc.record({
       act: fc.constant('ask'),
-      period: anyPeriod,
-      stage: fc.constantFrom(...requestStages),
+      period: fc.constantFrom(...periodsBetween('2024-11', MONTH)),
+      stage: fc.constantFrom(...requestStages, 'accepted', 'all_sent'),
     }),
   },
 )
@@ -268,6 +268,10 @@ test.each([1, 2, 3])(
       clients.push(await office.addClient({ kind }))
     }
     server.setNow(`${TODAY}T09:00:00Z`)
+    for (const [place, client] of clients.entries()) {
+      const stage = requestStages[place % requestStages.length]
+      await acts.ask(office, [client], { period: '2024-12', stage })
+    }
     const steps = fc.sample(fc.tuple(someClients, change), {
       seed,
       numRuns: 90,

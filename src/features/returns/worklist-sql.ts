@@ -40,6 +40,9 @@ function whoFiled({ filter, after, isTheirDay }: Selection): SQL {
     order by sort_key, id`
 }
 
+/** One lookup, which spares reading through every client where all have filed. */
+const someSpanHasBegun = sql`exists (select from pending_spans where type = k.type and first_period <= k.period)`
+
 function whoIsPending({
   show,
   filter,
@@ -57,7 +60,7 @@ function whoIsPending({
   return sql`
     select c.* from (
       select client_id, sort_key, k.period, ${firstMonthOf(sql`k.period`)}
-      from (${pendingClients}) pending where (sort_key, client_id) > ${after}
+      from (${pendingClients}) pending where ${someSpanHasBegun} and (sort_key, client_id) > ${after}
       order by sort_key, client_id offset 0) cell,
     lateral (select * ${matching} and id = cell.client_id offset 0) c
     where ${sql.join(conditions, sql` and `)}
