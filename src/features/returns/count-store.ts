@@ -9,7 +9,7 @@ import {
   pendingClients,
 } from './due-day-sql'
 import type { SQL } from 'drizzle-orm'
-import type { Period } from '@portal/domain/days'
+import type { Day, Period } from '@portal/domain/days'
 import type { TaxType } from '@portal/domain/return-periods'
 import type { Scope } from '#/db/scope'
 import type { DueDay, Term } from './office-calendar'
@@ -23,6 +23,8 @@ export async function countOnDays(
   { db }: Scope,
   days: Array<DueDay>,
   matching: SQL,
+  /** Filed returns that fell due earlier are not counted. */
+  filedFrom: Day = '',
 ): Promise<Array<Tally>> {
   const isMatching = isAmong(
     sql`client_id`,
@@ -32,7 +34,7 @@ export async function countOnDays(
     select counts.* from ${dueDayTable(days)}, lateral (
       select count(*) filter (where filed)::int as filed, count(*) filter (where not filed)::int as pending
       from (
-        select client_id, true as filed from (${filedClients}) filed
+        select client_id, true as filed from (${filedClients}) filed where k.day >= ${filedFrom}
         union all select client_id, false from (${pendingClients}) pending offset 0) cells
       where ${isTheirDay(days)} and ${isMatching}) counts
     order by k.place`)

@@ -51,17 +51,18 @@ export async function readOutlook(
   scope: Scope,
 ): Promise<{ items: Array<Deadline> }> {
   const month = periodOf(scope.today)
+  const firstDay = dayInPeriod(month, 1)
   const calendar = await loadOfficeCalendar(scope)
   const days = [
-    ...(await backlogBefore(scope, calendar, dayInPeriod(month, 1))),
+    ...(await backlogBefore(scope, calendar, firstDay)),
     ...calendar.dueIn(month, shiftPeriod(month, 1)),
   ]
-  const tallies = await countOnDays(scope, days, clientMatches({}))
+  const tallies = await countOnDays(scope, days, clientMatches({}), firstDay)
   const deadlines = tallies.map(({ day, term, filed, pending }) => ({
     type: term.type,
     period: term.period,
     due_date: day,
-    filed: periodOf(day) < month ? null : filed,
+    filed: day < firstDay ? null : filed,
     pending,
   }))
   return { items: deadlines.filter(({ filed, pending }) => filed || pending) }
