@@ -6,6 +6,7 @@ import { useEffect } from 'react'
 import { AppState, View } from 'react-native'
 import { FeedbackHost } from '@/components/ui/feedback-host'
 import { page } from '@/lib/device/page'
+import { LanguageProvider } from '@/lib/i18n/language'
 import { watchNetwork } from '@/lib/session/connection'
 import { createQueryClient } from '@/lib/session/query-cache'
 import { colors } from '@/lib/theme/tokens'
@@ -34,8 +35,8 @@ export function RootLayout(): ReactNode {
       <QueryClientProvider client={signedOutQueries}>
         <StatusBar style="dark" />
         <View className="flex-1 bg-paper">
-          <Slot />
-          <FeedbackHost />
+          <LanguageProvider><Slot />
+          <FeedbackHost /></LanguageProvider>
         </View>
       </QueryClientProvider>
     </ThemeProvider>

@@ -16,6 +16,7 @@ import type { TableRow } from '@portal/contract/return-table'
 import type { Cell } from '@portal/contract/returns'
 import type { Day, Period } from '@portal/domain/days'
 import type { Position } from './grid-keys'
+import type { MonthColumn } from './use-grid-columns'
 
 export interface Spot extends Position {
   client: TableRow
@@ -99,7 +100,7 @@ interface GridRowProps extends Pick<
 > {
   /** Fixed, so that a scrollbar takes the padding and the cells stay under their headings. */
   rowWidth: number
-  periods: Array<Period>
+  columns: Array<MonthColumn>
   selection: ReadonlyMap<string, Cell>
   /** The cursor's column, where it is in this row. */
   cursor: number | undefined
@@ -108,7 +109,7 @@ interface GridRowProps extends Pick<
 export const GridRow = memo(function PlainGridRow({
   rowWidth,
   client,
-  periods,
+  columns,
   selection,
   cursor,
   ...shared
@@ -128,8 +129,8 @@ export const GridRow = memo(function PlainGridRow({
       >
         <Text numberOfLines={2}>{client.client_name}</Text>
       </Touchable>
-      {periods.map((period, column) => {
-        const cell = client.cells.find((each) => each.period === period)
+      {columns.map(({ id: period, accessorFn }, column) => {
+        const cell = accessorFn?.(client, shared.row)
         return (
           <GridCell
             // By place, so that a recycled row keeps its views.

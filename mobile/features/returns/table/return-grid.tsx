@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useState } from 'react'
 import { View } from 'react-native'
 import { getReturnTotals, listReturns } from '@portal/contract/return-table'
 import { PagedList } from '@/components/data/paged-list'
@@ -9,10 +9,10 @@ import { useApi } from '@/lib/session'
 import { CellSheet } from '../cell/cell-sheet'
 import { readAllPages } from '../read-all-pages'
 import { GridHeading } from './grid-heading'
-import { monthsAround, monthsFitting } from './grid-months'
 import { GridRow } from './grid-row'
 import { useTableText } from './table-text'
 import { useGridActions } from './use-grid-actions'
+import { monthsFitting, useGridColumns } from './use-grid-columns'
 import type { ReactNode } from 'react'
 import type { TableFilters, TableRow } from '@portal/contract/return-table'
 import type { Period } from '@portal/domain/days'
@@ -43,10 +43,8 @@ function Grid({
   const rows = usePagedRead(listReturns, { query: filters })
   const totals = useRead(getReturnTotals, { query: filters })
   const span = monthsFitting(width)
-  const periods = useMemo(
-    () => monthsAround(view.period, span),
-    [view.period, span],
-  )
+  const columns = useGridColumns(rows.items, view.period, span)
+  const periods = columns.map((column) => column.id)
   const cellWidth = Math.min(
     Math.max(Math.floor(width / (span + 4)), CELL_WIDTH.least),
     CELL_WIDTH.most,
@@ -62,7 +60,7 @@ function Grid({
   const renderRow = useCallback(
     (client: TableRow, row: number) => (
       <GridRow
-        {...{ client, row, periods, actions }}
+        {...{ client, row, columns, actions }}
         today={day}
         rowWidth={width - 2 * PAGE_PADDING}
         width={cellWidth}
@@ -70,8 +68,7 @@ function Grid({
         cursor={cursor.row === row ? cursor.column : undefined}
       />
     ),
-    [
-      periods,
+    [columns,
       actions,
       day,
       width,

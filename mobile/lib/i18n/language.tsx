@@ -1,9 +1,11 @@
 import { getLocales } from 'expo-localization'
 import { createInstance } from 'i18next'
+import { createContext, use } from 'react'
+import { initReactI18next, useTranslation } from 'react-i18next'
 import { languages } from '@portal/contract/phrase'
 import { page } from '@/lib/device/page'
 import { secureStore } from '@/lib/device/secure-store'
-import { createStore, useStore } from '@/lib/store'
+import type { ReactNode } from 'react'
 import type { Language } from '@portal/contract/phrase'
 
 const KEY = 'language'
@@ -19,29 +21,36 @@ function startingLanguage(): Language {
   return languages.find((language) => language === wanted) ?? 'tr'
 }
 
-const chosen = createStore(startingLanguage())
-page.setLanguage(chosen.get())
-
-/** Each call names its language. */
 export const i18n = createInstance()
-void i18n.init({
+i18n.on('languageChanged', page.setLanguage)
+void i18n.use(initReactI18next).init({
+  lng: startingLanguage(),
   resources: {},
   initAsync: false,
   showSupportNotice: false,
   // React escapes what it draws.
   interpolation: { escapeValue: false },
+  react: { useSuspense: false },
 })
 
 export function currentLanguage(): Language {
-  return chosen.get()
+  return i18n.language as Language
 }
 
 export function setLanguage(language: Language): void {
   secureStore.set(KEY, language)
-  page.setLanguage(language)
-  chosen.set(language)
+  void i18n.changeLanguage(language)
+}
+
+const LanguageContext = createContext<Language | undefined>(undefined)
+
+/** Listens once for the whole app: `useTranslation` is too slow to call in each row of a list. */
+export function LanguageProvider({ children }: { children: ReactNode }): ReactNode {
+  useTranslation()
+  return <LanguageContext value={currentLanguage()}>{children}</LanguageContext>
 }
 
 export function useLanguage(): Language {
-  return useStore(chosen)
+  // The screen for a crash stands outside the provider.
+  return use(LanguageContext) ?? currentLanguage()
 }
