@@ -35,8 +35,10 @@ export function RootLayout(): ReactNode {
       <QueryClientProvider client={signedOutQueries}>
         <StatusBar style="dark" />
         <View className="flex-1 bg-paper">
-          <LanguageProvider><Slot />
-          <FeedbackHost /></LanguageProvider>
+          <LanguageProvider>
+            <Slot />
+            <FeedbackHost />
+          </LanguageProvider>
         </View>
       </QueryClientProvider>
     </ThemeProvider>

@@ -45,7 +45,11 @@ export function setLanguage(language: Language): void {
 const LanguageContext = createContext<Language | undefined>(undefined)
 
 /** Listens once for the whole app: `useTranslation` is too slow to call in each row of a list. */
-export function LanguageProvider({ children }: { children: ReactNode }): ReactNode {
+export function LanguageProvider({
+  children,
+}: {
+  children: ReactNode
+}): ReactNode {
   useTranslation()
   return <LanguageContext value={currentLanguage()}>{children}</LanguageContext>
 }

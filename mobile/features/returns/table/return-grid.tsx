@@ -68,7 +68,8 @@ function Grid({
         cursor={cursor.row === row ? cursor.column : undefined}
       />
     ),
-    [columns,
+    [
+      columns,
       actions,
       day,
       width,
