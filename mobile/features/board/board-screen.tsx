@@ -3,8 +3,8 @@ import { useState } from 'react'
 import { EmptyState } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'
 import { StackScreen, useIsWide } from '@/components/layout'
-import { IconButton } from '@/components/ui'
 import { NoClients } from '../clients/no-clients'
+import { SearchToggle } from '../clients/search-toggle'
 import { useRequestsText } from '../requests/requests-text'
 import { BoardScope, StateChips } from './board-filters'
 import { columnsOf } from './board-links'
@@ -56,15 +56,7 @@ export function BoardScreen(): ReactNode {
     <StackScreen
       title={t('title')}
       scroll={false}
-      actions={
-        !isWide && (
-          <IconButton
-            icon={filtering ? 'close' : 'search-outline'}
-            label={t(filtering ? 'closeFilters' : 'filters')}
-            onPress={toggleFilters}
-          />
-        )
-      }
+      actions={<SearchToggle open={filtering} onPress={toggleFilters} />}
       add={{
         label: requests('add'),
         onPress: () => router.push(`/office/requests/new?period=${period}`),

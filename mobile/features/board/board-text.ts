@@ -13,8 +13,6 @@ export const useBoardText = defineText('board', {
     column: 'Filter by {{category}}',
     staff: 'Staff member',
     allStaff: 'All staff',
-    filters: 'Search and filter',
-    closeFilters: 'Close the search',
     noRequests: 'Nothing has been asked of this client for this period.',
   },
   tr: {
@@ -28,8 +26,6 @@ export const useBoardText = defineText('board', {
     column: '{{category}} sütununa göre filtrele',
     staff: 'Personel',
     allStaff: 'Tüm personel',
-    filters: 'Ara ve filtrele',
-    closeFilters: 'Aramayı kapat',
     noRequests: 'Bu mükelleften bu dönem için evrak istenmedi.',
   },
 })

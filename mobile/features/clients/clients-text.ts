@@ -4,6 +4,8 @@ export const useClientsText = defineText('clients', {
   en: {
     client: 'Client',
     search: 'Name, number or partner',
+    openSearch: 'Search and filter',
+    closeSearch: 'Close the search',
     filters: 'Filters',
     clearFilters: 'Clear filters',
     removeFilter: 'Remove filter: {{label}}',
@@ -34,6 +36,8 @@ export const useClientsText = defineText('clients', {
   tr: {
     client: 'Mükellef',
     search: 'Unvan, numara ya da ortak ara',
+    openSearch: 'Ara ve filtrele',
+    closeSearch: 'Aramayı kapat',
     filters: 'Filtreler',
     clearFilters: 'Filtreleri temizle',
     removeFilter: 'Filtreyi kaldır: {{label}}',

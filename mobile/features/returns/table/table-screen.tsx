@@ -8,6 +8,7 @@ import { Button, Chip, IconButton, Tabs, YearStepper } from '@/components/ui'
 import { ClientSearchBar } from '@/features/clients/client-search-bar'
 import { useClientSearch } from '@/features/clients/use-client-search'
 import { useDownload } from '@/lib/api/use-download'
+import { SearchToggle } from '../../clients/search-toggle'
 import { NoClients } from '../../clients/no-clients'
 import { SelectionBar } from '../cell/selection-bar'
 import { useCellSelection } from '../cell/use-cell-selection'
@@ -142,17 +143,14 @@ export function TableScreen(): ReactNode {
               selected={missing}
               onPress={() => setMissing(!missing)}
             />
-            {!isWide && (
-              <IconButton
-                icon={searching ? 'close' : 'search-outline'}
-                label={t('search')}
-                className="ml-auto"
-                onPress={() => {
-                  search.clear()
-                  setSearching(!searching)
-                }}
-              />
-            )}
+            <SearchToggle
+              open={searching}
+              className="ml-auto"
+              onPress={() => {
+                search.clear()
+                setSearching(!searching)
+              }}
+            />
           </View>
           {(isWide || searching || search.isNarrowed) && (
             <View className={isWide ? 'flex-1' : 'w-full'}>

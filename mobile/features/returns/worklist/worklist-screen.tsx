@@ -11,14 +11,7 @@ import {
 import { taxType } from '@portal/contract/returns'
 import { PagedList } from '@/components/data/paged-list'
 import { StackScreen } from '@/components/layout'
-import {
-  Button,
-  Checkbox,
-  IconButton,
-  PeriodStepper,
-  Select,
-  Tabs,
-} from '@/components/ui'
+import { Button, Checkbox, PeriodStepper, Select, Tabs } from '@/components/ui'
 import { cn } from '@/lib/theme/cn'
 import { useIsWide } from '@/lib/theme/use-is-wide'
 import { ClientSearchBar } from '@/features/clients/client-search-bar'
@@ -28,6 +21,7 @@ import { usePagedRead, useRead } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { thisMonth } from '@/lib/i18n'
 import { useApi } from '@/lib/session'
+import { SearchToggle } from '../../clients/search-toggle'
 import { CellSheet } from '../cell/cell-sheet'
 import { SelectionBar } from '../cell/selection-bar'
 import { useCellSelection } from '../cell/use-cell-selection'
@@ -157,15 +151,7 @@ export function WorklistScreen(): ReactNode {
     <StackScreen
       title={t('title')}
       scroll={false}
-      actions={
-        !isWide && (
-          <IconButton
-            icon={filtering ? 'close' : 'search-outline'}
-            label={t(filtering ? 'closeFilters' : 'filters')}
-            onPress={toggleFilters}
-          />
-        )
-      }
+      actions={<SearchToggle open={filtering} onPress={toggleFilters} />}
       footer={selectedCount > 0 && <SelectionBar selection={selection} />}
     >
       <Tabs

@@ -5,8 +5,6 @@ export const useWorklistText = defineText('return-worklist', {
     title: 'Worklist',
     month: 'Month of the due dates',
     show: 'Show',
-    filters: 'Search and filter',
-    closeFilters: 'Close the search',
     allTypes: 'All types',
     view: {
       pending: 'To file',
@@ -37,8 +35,6 @@ export const useWorklistText = defineText('return-worklist', {
     title: 'İş listesi',
     month: 'Son günlerin ayı',
     show: 'Göster',
-    filters: 'Ara ve filtrele',
-    closeFilters: 'Aramayı kapat',
     allTypes: 'Tüm türler',
     view: {
       pending: 'Verilecek',
