@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { ActivityIndicator } from 'react-native'
 import { toast } from '@/lib/feedback'
 import { cn } from '@/lib/theme/cn'
+import { isTextLarge } from '@/lib/theme/large-text'
 import { glyphColor } from '@/lib/theme/tones'
 import { Box } from '../elements'
 import { CountDot } from './badge'
@@ -86,7 +87,7 @@ export function Button({
       {isBusy ? (
         <Spinner tone={tone} />
       ) : (
-        icon && <Icon name={icon} size={18} tone={tone} />
+        icon && !isTextLarge() && <Icon name={icon} size={18} tone={tone} />
       )}
       <Text
         variant={size === 'small' ? 'strong' : 'section'}

@@ -131,7 +131,7 @@ export function TableScreen(): ReactNode {
           onChange={view.showType}
         />
         <View className="flex-row flex-wrap items-start gap-2">
-          <View className="min-h-12 max-w-full grow flex-row flex-wrap items-center gap-x-2 lg:grow-0">
+          <View className="min-h-12 max-w-full grow flex-row flex-wrap items-center gap-x-2 gap-y-1 lg:grow-0">
             <YearStepper
               value={year}
               onChange={(next) =>
