@@ -123,10 +123,6 @@ export class AppPage {
     return new URL(this.page.url()).pathname.replace(/^\/app/, '')
   }
 
-  async resize(width: number): Promise<void> {
-    await this.page.setViewportSize(viewportOf(width))
-  }
-
   async expectAt(path: string): Promise<void> {
     await expect.poll(() => this.path()).toBe(path)
   }
