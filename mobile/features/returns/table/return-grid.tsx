@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react'
+import { memo, useCallback, useState } from 'react'
 import { View } from 'react-native'
 import { getReturnTotals, listReturns } from '@portal/contract/return-table'
 import { PagedList } from '@/components/data/paged-list'
@@ -30,16 +30,19 @@ interface ReturnGridProps {
 const PAGE_PADDING = 16
 const CELL_WIDTH = { least: 44, most: 64 }
 
-function Grid({
+const Grid = memo(function PlainGrid({
   view,
   filters,
   selection,
   empty,
   width,
-}: ReturnGridProps & { width: number }): ReactNode {
+  onOpen,
+}: ReturnGridProps & {
+  width: number
+  onOpen: (cell: OpenedCell) => void
+}): ReactNode {
   const t = useTableText()
   const api = useApi()
-  const [opened, setOpened] = useState<OpenedCell>()
   const rows = usePagedRead(listReturns, { query: filters })
   const totals = useRead(getReturnTotals, { query: filters })
   const span = monthsFitting(width)
@@ -53,7 +56,7 @@ function Grid({
     last: { row: rows.items.length - 1, column: span - 1 },
     firstColumn: periods.indexOf(view.period),
     selection,
-    onOpen: setOpened,
+    onOpen,
   })
 
   const day = today()
@@ -112,16 +115,15 @@ function Grid({
         empty={empty}
         renderItem={renderRow}
       />
-      {opened && (
-        <CellSheet cell={opened} onClose={() => setOpened(undefined)} />
-      )}
     </>
   )
-}
+})
 
 /** Clients by months. The headings stand above the list, of which only the visible rows are drawn. */
 export function ReturnGrid(props: ReturnGridProps): ReactNode {
   const [width, setWidth] = useState<number>()
+  // Here, so that opening a cell does not redraw the grid.
+  const [opened, setOpened] = useState<OpenedCell>()
   // Another type or year starts afresh: the last one's cells must not stand in for it.
   const sheet = `${props.filters.type} ${props.filters.year}`
   return (
@@ -131,7 +133,12 @@ export function ReturnGrid(props: ReturnGridProps): ReactNode {
         setWidth(nativeEvent.layout.width || width)
       }
     >
-      {width !== undefined && <Grid key={sheet} {...props} width={width} />}
+      {width !== undefined && (
+        <Grid key={sheet} {...props} width={width} onOpen={setOpened} />
+      )}
+      {opened && (
+        <CellSheet cell={opened} onClose={() => setOpened(undefined)} />
+      )}
     </View>
   )
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import { useRef, useState } from 'react'
+import { startTransition, useRef, useState } from 'react'
 import { setReturn } from '@portal/contract/return-marking'
 import { useWrite } from '@/lib/api'
 import { toast } from '@/lib/feedback'
@@ -47,7 +47,7 @@ export function useGridActions({
 
   function press(spot: Spot): void {
     const { cell, client } = spot
-    setMoved(spot)
+    startTransition(() => setMoved(spot))
     if (!cell) {
       const onPress = (): void =>
         router.push(`/office/clients/${client.client_id}/edit`)
