@@ -13,6 +13,7 @@ import {
 } from '@/features/colleagues/use-colleagues'
 import { usePagedRead } from '@/lib/api'
 import { useCommonText } from '@/lib/i18n'
+import { halfWidth } from '@/lib/theme/large-text'
 import { useAuditText } from './audit-text'
 import { EventRow } from './event-row'
 import type { ReactNode } from 'react'
@@ -45,7 +46,7 @@ export function AuditScreen(): ReactNode {
         empty={t('empty')}
         header={
           <>
-            <View className="flex-row gap-3">
+            <View className="flex-row flex-wrap gap-3">
               <ClientField
                 optional
                 hideLabel
@@ -54,7 +55,7 @@ export function AuditScreen(): ReactNode {
                 onChange={(id) =>
                   router.setParams({ client_id: id ?? undefined })
                 }
-                className="flex-1"
+                className={halfWidth()}
               />
               <Select<string | null>
                 hideLabel
@@ -64,7 +65,7 @@ export function AuditScreen(): ReactNode {
                 onChange={(id) =>
                   router.setParams({ actor_id: id ?? undefined })
                 }
-                className="flex-1"
+                className={halfWidth()}
               />
             </View>
             <Chips<AuditAction | undefined>

@@ -3,7 +3,7 @@ import { reviews, shelves } from '@portal/contract/documents'
 import { Chip, PeriodField, Select } from '@/components/ui'
 import { ClientField } from '@/features/clients/client-field'
 import { useHome } from '@/lib/session'
-import { isTextLarge } from '@/lib/theme/large-text'
+import { halfWidth } from '@/lib/theme/large-text'
 import { shelfFilter } from './document-links'
 import { useDocumentWords } from './document-words'
 import { useDocumentsText } from './documents-text'
@@ -21,7 +21,7 @@ export function SearchFilters({
   const t = useDocumentsText()
   const { shelfName } = useDocumentWords()
   const atOffice = useHome() === '/office'
-  const half = isTextLarge() ? 'w-full' : 'min-w-[40%] flex-1 basis-0'
+  const half = halfWidth()
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
