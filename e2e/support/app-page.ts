@@ -51,6 +51,8 @@ export class AppPage {
   /** Presses a button, link, tab, chip, checkbox or switch by its name. */
   async tap(name: Name): Promise<void> {
     const others = ['link', 'tab', 'radio', 'checkbox', 'switch'] as const
+    // The screen being left may have a control of the same name.
+    await this.page.getByTestId('opening').waitFor({ state: 'hidden' })
     await others
       .reduce(
         (found, role) => found.or(this.role(role, name)),
