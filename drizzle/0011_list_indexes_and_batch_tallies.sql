@@ -15,7 +15,7 @@ ALTER TABLE "batch_tallies" ADD CONSTRAINT "batch_tallies_office_id_offices_id_f
 CREATE INDEX "batch_tallies_office_id_batch_id_index" ON "batch_tallies" USING btree ("office_id","batch_id");--> statement-breakpoint
 CREATE INDEX "audit_events_office_id_action_at_id_index" ON "audit_events" USING btree ("office_id","action","at","id");--> statement-breakpoint
 CREATE INDEX "documents_office_id_category_uploaded_at_id_index" ON "documents" USING btree ("office_id","category","uploaded_at","id");--> statement-breakpoint
-CREATE INDEX "notifications_by_group" ON "notifications" USING btree ("user_id","day","client_id","kind","read","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_by_group" ON "notifications" USING btree ("client_id","day","kind","read","created_at","id");--> statement-breakpoint
 CREATE INDEX "document_requests_of_clients" ON "document_requests" USING btree ("client_id","period","batch_id","category","stage","due_date","office_id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("office_id","user_id","day","created_at","id") WHERE not read;--> statement-breakpoint
 CREATE POLICY "allow_select" ON "batch_tallies" AS PERMISSIVE FOR SELECT TO "portal_app" USING (office_id = (select nullif(current_setting('app.office_id', true), '')::uuid) and ((select nullif(current_setting('app.role', true), '') in ('owner', 'system'))));--> statement-breakpoint

@@ -47,9 +47,8 @@ export const notifications = pgTable(
       .on(t.office_id, t.user_id, t.day, t.created_at, t.id)
       .where(sql`not read`),
     index('notifications_by_group').on(
-      t.user_id,
-      t.day,
       t.client_id,
+      t.day,
       t.kind,
       t.read,
       t.created_at,

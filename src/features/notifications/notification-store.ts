@@ -23,6 +23,7 @@ const cursorKey = z.tuple([instant, id])
 /**
  * The rows, named `g`, of the group that a notification belongs to. A group
  * with no client has its own branch, as `is not distinct from` cannot use an index.
+ * For the user that is wanted: their own indexes would read the whole day for each group.
  */
 const ITS_GROUP = sql.raw(
   `(${[
@@ -31,7 +32,7 @@ const ITS_GROUP = sql.raw(
   ]
     .map(
       (client) => `select created_at, id from notifications g
-        where g.user_id = notifications.user_id and g.day = notifications.day and g.client_id ${client}
+        where g.user_id is not distinct from notifications.user_id and g.day = notifications.day and g.client_id ${client}
           and g.kind = notifications.kind and g.read = notifications.read`,
     )
     .join(' union all ')}) g`,
