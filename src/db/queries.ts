@@ -28,6 +28,14 @@ export function isAnyId(column: SQLWrapper, ids: ReadonlyArray<string>): SQL {
   return sql`${column} = any(${arrayOf(ids, 'uuid')})`
 }
 
+/**
+ * Goes beside `column = value`, and changes no result. The planner takes a range
+ * for rare, so it uses that column's index and does not sift the whole list.
+ */
+export function mayBeRare(column: SQLWrapper, value: string): SQL {
+  return sql`${column} between ${value} and ${value}`
+}
+
 /** The first row. Under row security, no row means foreign or unknown: both are 403. */
 export function found<T>(rows: ReadonlyArray<T>): T {
   if (rows[0] === undefined) throw forbidden()

@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm'
 import { clientNameOf } from '#/db/client-name-sql'
 import { keyset } from '#/db/keyset'
-import { found } from '#/db/queries'
+import { found, mayBeRare } from '#/db/queries'
 import { auditEvents as events } from '#/db/schema/audit'
 import { clients } from '#/db/schema/clients'
 import { profiles } from '#/db/schema/people'
@@ -58,6 +58,9 @@ export async function pageEvents(
       and(
         client_id ? eq(events.client_id, client_id) : undefined,
         actor_id ? eq(events.actor_id, actor_id) : undefined,
+        actor_id && !client_id
+          ? mayBeRare(events.actor_id, actor_id)
+          : undefined,
         action && eq(events.action, action),
         order.after(cursor),
       ),

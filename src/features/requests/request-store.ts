@@ -1,11 +1,9 @@
-import { and, desc, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
-import { z } from 'zod'
-import { id, instant } from '@portal/contract/fields'
 import { collectingStages } from '@portal/domain/collection'
 import { clientNameOf } from '#/db/client-name-sql'
-import { readCursor, toPage } from '#/db/paging'
-import { found, isAnyId } from '#/db/queries'
+import { keyset } from '#/db/keyset'
+import { found, isAnyId, mayBeRare } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { documentRequests } from '#/db/schema/requests'
@@ -24,13 +22,22 @@ const FEW_CLIENTS = 50
 const r = alias(documentRequests, 'r')
 const { reopened: _, ...shownColumns } = getTableColumns(r)
 
-const cursorKey = z.tuple([instant, id])
+const newestFirst = keyset(r, ['created_at', 'id'], 'desc')
 
 /** By stage where that is the same, since the stage is what the index holds. */
-const byStatus: Record<RequestStatus, SQL> = {
-  open: eq(r.stage, 'waiting'),
-  cancelled: eq(r.stage, 'cancelled'),
-  fulfilled: eq(r.status, 'fulfilled'),
+const stageOfStatus: Partial<Record<RequestStatus, 'waiting' | 'cancelled'>> = {
+  open: 'waiting',
+  cancelled: 'cancelled',
+}
+
+function stageAsked({ state, status }: RequestFilter): string | undefined {
+  if (state) return state === 'overdue' ? 'waiting' : state
+  return status && stageOfStatus[status]
+}
+
+function hasStatus(status: RequestStatus): SQL {
+  const stage = stageOfStatus[status]
+  return stage ? eq(r.stage, stage) : eq(r.status, status)
 }
 
 function inState(state: RequestState, today: Day): SQL | undefined {
@@ -50,7 +57,7 @@ function matching(scope: Scope, filter: RequestFilter): SQL | undefined {
     batch_id ? eq(r.batch_id, batch_id) : undefined,
     category && eq(r.category, category),
     period ? eq(r.period, period) : undefined,
-    status && byStatus[status],
+    status && hasStatus(status),
     state && inState(state, scope.today),
     collecting === undefined
       ? undefined
@@ -92,7 +99,7 @@ function selectRequests(
     })
     .from(r)
     .where(where)
-    .orderBy(desc(r.created_at), desc(r.id))
+    .orderBy(...newestFirst.by)
     .limit(limit)
 }
 
@@ -100,14 +107,18 @@ export async function pageRequests(
   scope: Scope,
   filter: RequestFilter,
 ): Promise<Page<DocumentRequest>> {
-  const after = readCursor(filter.cursor, cursorKey)
+  const { client_id, batch_id, period, q } = filter
+  const narrowed =
+    scope.caller.client_id ?? client_id ?? batch_id ?? period ?? q
+  const stage = narrowed ? undefined : stageAsked(filter)
   const where = and(
     matching(scope, filter),
-    filter.q ? await ofClientsNamed(scope, filter.q) : undefined,
-    after && sql`(r.created_at, r.id) < (${after[0]}, ${after[1]})`,
+    q ? await ofClientsNamed(scope, q) : undefined,
+    stage ? mayBeRare(r.stage, stage) : undefined,
+    newestFirst.after(filter.cursor),
   )
   const rows = await selectRequests(scope, where, filter.limit + 1)
-  return toPage(rows, filter.limit, (row) => [row.created_at, row.id])
+  return newestFirst.page(rows, filter.limit)
 }
 
 export async function readRequest(
