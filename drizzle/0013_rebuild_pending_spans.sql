@@ -52,8 +52,17 @@ END $$;
 CREATE TRIGGER pending_after_insert AFTER INSERT ON returns
 REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION follow_changed_rows();
 --> statement-breakpoint
+-- Unlinking an erased person changes no status, and must not wait for the clients.
+CREATE FUNCTION follow_changed_statuses() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  PERFORM rebuild_pending_spans(ARRAY(SELECT DISTINCT client_id FROM (
+    SELECT client_id, id, status FROM changed EXCEPT SELECT client_id, id, status FROM earlier) marked));
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
 CREATE TRIGGER pending_after_update AFTER UPDATE ON returns
-REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION follow_changed_rows();
+REFERENCING OLD TABLE AS earlier NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION follow_changed_statuses();
 --> statement-breakpoint
 CREATE TRIGGER pending_after_delete AFTER DELETE ON returns
 REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION follow_changed_rows();

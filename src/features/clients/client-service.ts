@@ -6,7 +6,7 @@ import { invalidFields } from '@portal/contract/issues'
 import { periodOf } from '@portal/domain/days'
 import { audit } from '../audit/audit-log'
 import {
-  lockClient,
+  lockClients,
   readClient,
   readClients,
   readHolders,
@@ -83,7 +83,7 @@ export async function updateClient(
   id: string,
   { version, ...changes }: ClientChanges,
 ): Promise<Client> {
-  await lockClient(scope, id)
+  await lockClients(scope, [id])
   const before = await readClient(scope, id)
   const fields = changedFields(before, changes)
   if (fields.length === 0) return before

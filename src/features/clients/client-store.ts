@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { id } from '@portal/contract/fields'
 import { readCursor, toPage } from '#/db/paging'
 import { prepared } from '#/db/prepared'
-import { arrayOf, found, waitForTurn } from '#/db/queries'
+import { arrayOf, found, isAnyId, waitForTurn } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import {
   allConditions,
@@ -185,8 +185,9 @@ async function lock({ db }: Scope, where: SQL): Promise<void> {
     .for('no key update')
 }
 
-export function lockClient(scope: Scope, clientId: string): Promise<void> {
-  return lock(scope, eq(clients.id, clientId))
+/** Comes before any write to these clients or their returns, whose triggers take the same lock. */
+export function lockClients(scope: Scope, ids: Array<string>): Promise<void> {
+  return lock(scope, isAnyId(clients.id, ids))
 }
 
 /** One import of an office runs at a time, so that a list sent twice at once adds its clients once. */

@@ -1,4 +1,5 @@
 import { changedMeanwhile, forbidden } from '@portal/contract/common-refusals'
+import { lockClients } from '../clients/client-store'
 import { findCells } from '../returns/cell-store'
 import { takeTurn } from '../returns/change-store'
 import { deleteDropped } from './dropped-store'
@@ -29,6 +30,10 @@ export async function confirmReview(
       item.state === 'doubtful' || item.return_id !== targets.get(item.id),
   )
   if (moved) throw changedMeanwhile()
+  await lockClients(
+    scope,
+    [...cells.values()].map((cell) => cell.client_id),
+  )
   // The rows go first, so that a discard in between cannot take the bytes from under a document.
   const taken = await deleteDropped(scope, [...targets.keys()])
   if (taken.length < targets.size) throw changedMeanwhile()

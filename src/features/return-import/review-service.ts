@@ -4,6 +4,7 @@ import { notAPdf } from '@portal/contract/return-import'
 import { notTracked } from '@portal/contract/return-marking'
 import { found } from '#/db/queries'
 import { audit } from '../audit/audit-log'
+import { lockClients } from '../clients/client-store'
 import { trackClientsFrom } from '../clients/client-write-store'
 import { readAttachments } from '../returns/attachment-store'
 import { cellIdOf } from '../returns/cell-id'
@@ -123,6 +124,7 @@ export async function trackPeriod(
     .map(({ item }) => item)
     .filter((item) => item.reason === 'not_tracked' && item.period === period)
     .flatMap(({ clients }) => clients.map(({ id }) => id))
+  await lockClients(scope, clientIds)
   const moved = await trackClientsFrom(scope, clientIds, period)
   await audit(
     scope,

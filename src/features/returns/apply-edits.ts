@@ -53,7 +53,7 @@ async function tellClients(
 
 /**
  * The one way that cells change: state, files, history and notifications together.
- * The caller has taken its turn, and read the cells after that.
+ * The caller has taken its turn, read the cells after that, and locked their clients.
  */
 export async function applyEdits(
   scope: Scope,

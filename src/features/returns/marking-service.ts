@@ -7,6 +7,7 @@ import {
 } from '@portal/contract/return-marking'
 import { cell as cellSchema } from '@portal/contract/returns'
 import { found } from '#/db/queries'
+import { lockClients } from '../clients/client-store'
 import { applyEdits, stateOf } from './apply-edits'
 import { readAttachments } from './attachment-store'
 import { requireCells } from './cell-store'
@@ -50,6 +51,10 @@ export async function holdCells(
     throw changedMeanwhile().with({
       current: stale.map((cell) => cellSchema.parse(cell)),
     })
+  await lockClients(
+    scope,
+    cells.map((cell) => cell.client_id),
+  )
   return cells
 }
 

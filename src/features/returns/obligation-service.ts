@@ -3,7 +3,7 @@ import { changedMeanwhile } from '@portal/contract/common-refusals'
 import { taxTypes } from '@portal/domain/return-periods'
 import { audit } from '../audit/audit-log'
 import { requireClients } from '../clients/client-access'
-import { lockClient } from '../clients/client-store'
+import { lockClients } from '../clients/client-store'
 import { readObligations, replaceObligations } from './obligation-store'
 import type { Obligation } from '@portal/domain/return-periods'
 import type { Scope } from '#/db/scope'
@@ -36,7 +36,7 @@ export async function setObligations(
   { items, revision }: { items: Array<Obligation>; revision?: string },
 ): Promise<Obligations> {
   // A change of book type holds the same row, so the two never interleave.
-  await lockClient(scope, clientId)
+  await lockClients(scope, [clientId])
   const current = await listObligations(scope, clientId)
   if (revision && revision !== current.revision)
     throw changedMeanwhile().with({ current })
