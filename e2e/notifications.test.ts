@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 import { createOffice } from '#/testing/builders'
 import { upload } from '#/testing/papers'
+import { cellOf } from '#/testing/returns'
 import { useServer } from '#/testing/use-server'
 import { awaitPoll } from './support/polling'
 import { useBrowser } from './support/use-browser'
@@ -41,6 +42,16 @@ test('the bell leads to the list, where all are marked as read', async () => {
   await app.expectAccessible()
   await app.tap('Mark all as read')
   await app.button('Notifications').waitFor()
+})
+
+test('a client reads which return was filed', async () => {
+  const { owner, addClient, addLogin } = await createOffice(server)
+  const client = await addClient({ track_from: '2025-01' })
+  const login = await addLogin(client)
+  const { id } = await cellOf(owner, client, '2025-03', 'provisional')
+  await owner.put(`/returns/${id}`, { status: 'filed', filed_at: '2025-05-12' })
+  const app = await browser.open({ as: login, path: '/client/notifications' })
+  await app.see(/^Provisional tax · Q1 2025/)
 })
 
 test('a toggle that is switched off takes effect, and is remembered', async () => {

@@ -155,6 +155,39 @@ test('a login adds a company and switches, and the device keeps nothing of the o
   await app.see(/Note for Ada Yapı/)
 })
 
+test('a reminder’s link opens the company that it is about', async () => {
+  const { owner, addClient } = await createOffice(server)
+  const email = newAddress()
+  const links = []
+  let login
+  for (const name of ['Ada Yapı', 'Bora Tekstil']) {
+    const { id } = await addClient({ name })
+    const request = { category: 'invoice', note: `Note for ${name}` }
+    await owner.post('/requests', { client_ids: [id], ...request })
+    login = await accept(
+      server,
+      await owner.post(`/clients/${id}/invite`, { email }),
+    )
+    const { text } = (await owner.get(`/clients/${id}/reminder-message`)).body
+    links.push(/\/app(\/client\S+)/.exec(text.en)[1])
+  }
+  const app = await browser.open({ as: login, path: links[1] })
+  await app.see(/Note for Bora Tekstil/)
+  await app.tap('Switch company')
+  await app.tap(/^Ada Yapı/)
+  await app.see(/Note for Ada Yapı/)
+
+  await app.goto(links[1])
+  await app.see(/Note for Bora Tekstil/)
+  await app.seeNo(/Note for Ada Yapı/)
+  await app.tap('Switch company')
+  await app.tap(/^Ada Yapı/)
+  await app.see(/Note for Ada Yapı/)
+
+  await app.goto(`/client?company=${(await addClient()).id}`)
+  await app.see(/Note for Ada Yapı/)
+})
+
 test('the next user of a device sees nothing of the last, even with no answer from the server', async () => {
   const [first, second] = [
     await registerOffice(server),

@@ -1,5 +1,5 @@
-import { router } from 'expo-router'
-import { useState } from 'react'
+import { router, useLocalSearchParams } from 'expo-router'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { View } from 'react-native'
 import { switchCompany } from '@portal/contract/auth'
 import { listCompanies } from '@portal/contract/me'
@@ -33,21 +33,41 @@ const useText = defineText('companies', {
   },
 })
 
-function CompanySheet({ onClose }: { onClose: () => void }): ReactNode {
-  const t = useText()
-  const { client_id: openId } = useProfile()
-  const companies = useRead(listCompanies, {})
+function useSwitchCompany(): (clientId: string) => Promise<void> {
   const change = useWrite(switchCompany, { refresh: false })
   const mayLeave = useConfirmSignOut()
-
-  async function open(client_id: string): Promise<void> {
-    if (client_id === openId) return onClose()
+  return async (client_id) => {
     if (!(await mayLeave('switch'))) return
     await change.fire({ body: { client_id } }, (signedIn) => {
       replaceSignIn(signedIn)
       router.replace('/client')
     })
   }
+}
+
+/** Opens the company that a link names, if this login holds it. */
+export function useLinkedCompany(): void {
+  const { company } = useLocalSearchParams<{ company?: string }>()
+  const { client_id: openId } = useProfile()
+  const companies = useRead(listCompanies, {}).data?.items ?? []
+  const linked = companies.find(({ id }) => id === company)?.id
+  const switchTo = useSwitchCompany()
+  const follow = useEffectEvent((clientId: string) => {
+    // Left in the address, it would undo the next switch by hand.
+    router.setParams({ company: undefined })
+    if (clientId !== openId) void switchTo(clientId)
+  })
+  useEffect(() => {
+    if (linked) follow(linked)
+  }, [linked])
+}
+
+function CompanySheet({ onClose }: { onClose: () => void }): ReactNode {
+  const t = useText()
+  const { client_id: openId } = useProfile()
+  const companies = useRead(listCompanies, {})
+  const switchTo = useSwitchCompany()
+  const mayLeave = useConfirmSignOut()
 
   async function add(): Promise<void> {
     if (!(await mayLeave('switch'))) return
@@ -69,7 +89,7 @@ function CompanySheet({ onClose }: { onClose: () => void }): ReactNode {
                 badges={
                   id === openId && <Badge tone="brand" label={t('open')} />
                 }
-                onPress={() => open(id)}
+                onPress={() => (id === openId ? onClose() : switchTo(id))}
               />
             ))}
           </View>

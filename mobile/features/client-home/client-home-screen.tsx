@@ -3,7 +3,7 @@ import { Section, ShortcutGrid } from '@/components/data'
 import { TabScreen } from '@/components/layout'
 import { Heading, Text } from '@/components/ui'
 import { useProfile } from '@/lib/session'
-import { CompanySwitcher } from '../account/company-switcher'
+import { CompanySwitcher, useLinkedCompany } from '../account/company-switcher'
 import { RecentDocuments } from '../documents/recent-documents'
 import { LatestReturns } from '../returns/latest-returns'
 import { openUploadSheet } from '../uploads'
@@ -24,6 +24,7 @@ const SHORT_NAME = 24
 export function ClientHomeScreen(): ReactNode {
   const t = useClientHomeText()
   const { client_name, office_name } = useProfile()
+  useLinkedCompany()
   const title = client_name ?? office_name
   return (
     <TabScreen

@@ -8,9 +8,13 @@ import { PagedList } from '@/components/data/paged-list'
 import { StackScreen } from '@/components/layout'
 import { Badge, Button } from '@/components/ui'
 import { usePagedRead, useWrite } from '@/lib/api'
-import { useFormat, useLanguage } from '@/lib/i18n'
+import { dotted, useFormat, useLanguage } from '@/lib/i18n'
 import { useProfile } from '@/lib/session'
-import { useHeadline, useOpenNotification } from './notification-queries'
+import {
+  useHeadline,
+  useOpenNotification,
+  useSubjectName,
+} from './notification-queries'
 import { useNotificationsText } from './notifications-text'
 import type { ReactNode } from 'react'
 import type { NotificationKind } from '@portal/contract/enums'
@@ -41,6 +45,7 @@ function NotificationRow({ item }: { item: Notification }): ReactNode {
   const language = useLanguage()
   const { role } = useProfile()
   const headline = useHeadline()
+  const subjectName = useSubjectName()
   const open = useOpenNotification()
   const [icon, tone] = looks[item.kind]
   const when = format.relativeInstant(item.created_at)
@@ -50,8 +55,8 @@ function NotificationRow({ item }: { item: Notification }): ReactNode {
       icon={icon}
       tone={item.read ? 'quiet' : tone}
       {...(deed && item.client_name
-        ? { title: item.client_name, subtitle: `${deed} · ${when}` }
-        : { title: headline(item), subtitle: when })}
+        ? { title: item.client_name, subtitle: dotted(deed, when) }
+        : { title: headline(item), subtitle: dotted(subjectName(item), when) })}
       badges={!item.read && <Badge tone="brand" label={t('unread')} />}
       onPress={() => open(item)}
     />

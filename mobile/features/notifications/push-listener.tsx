@@ -4,11 +4,13 @@ import { useEffect, useEffectEvent } from 'react'
 import { listNotifications } from '@portal/contract/notifications'
 import { readKey } from '@/lib/api'
 import { shownToast, toast } from '@/lib/feedback'
+import { dotted } from '@/lib/i18n'
 import { useApi, useHome, useRefresh } from '@/lib/session'
 import {
   UNREAD,
   useHeadline,
   useOpenNotification,
+  useSubjectName,
 } from './notification-queries'
 import { useNotificationsText } from './notifications-text'
 import { createPollingGateway } from './push-gateway'
@@ -22,6 +24,7 @@ export function PushListener(): null {
   const queries = useQueryClient()
   const refresh = useRefresh()
   const headline = useHeadline()
+  const subjectName = useSubjectName()
   const open = useOpenNotification()
 
   const announce = useEffectEvent((arrived: Array<Notification>) => {
@@ -30,7 +33,9 @@ export function PushListener(): null {
     if (shownToast.get()?.action || shownToast.get()?.failed) return
     const only = arrived.length === 1 ? arrived[0] : undefined
     toast.show(
-      only ? headline(only) : t('several', { count: arrived.length }),
+      only
+        ? dotted(headline(only), subjectName(only))
+        : t('several', { count: arrived.length }),
       {
         action: {
           label: t('open'),

@@ -11,7 +11,7 @@ export interface Digest {
   role: Role
   language: Language
   office_name: string
-  lines: Array<Headlined>
+  lines: Array<Headlined & { client_id: string | null }>
 }
 
 interface DigestWindow {
@@ -54,7 +54,7 @@ export async function claimDigests(
       from claimed group by user_id, kind, client_id
     )
     select p.email, p.display_name, p.role, p.language, o.name as office_name,
-      json_agg(json_build_object('kind', l.kind, 'count', l.count, 'client_name', c.name, 'detail', l.detail) order by l.first_at) as lines
+      json_agg(json_build_object('kind', l.kind, 'count', l.count, 'client_id', l.client_id, 'client_name', c.name, 'detail', l.detail) order by l.first_at) as lines
     from lines l
     join profiles p on p.id = l.user_id
     join offices o on o.id = p.office_id

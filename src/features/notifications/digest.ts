@@ -1,6 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes'
 import { headlineOf } from '@portal/contract/notification-headline'
 import { shiftDay } from '@portal/domain/days'
+import { clientLink } from './client-link'
 import { claimDigests } from './digest-store'
 import type { Scope } from '#/db/scope'
 import type { Services } from '#/integrations/services'
@@ -45,10 +46,14 @@ function write(
     ...headlines.slice(0, MAX_LINES),
     ...(rest > 0 ? [say.more(rest)] : []),
   ]
+  const link =
+    role === 'client'
+      ? clientLink(origin, lines[0]?.client_id)
+      : `${origin}/app/office/notifications`
   const paragraphs = [
     `${say.greeting} ${display_name},`,
     listed.map((line) => `• ${line}`).join('\n'),
-    `${say.open} ${origin}/app/${role === 'client' ? 'client' : 'office/notifications'}`,
+    `${say.open} ${link}`,
     say.footer,
   ]
   return {

@@ -141,6 +141,14 @@ test('what stays unread for five minutes goes out as one mail, once', async () =
   ])
 })
 
+test('a client’s mail links to the company that it is about', async () => {
+  const { owner, client, login } = await arrange()
+  await owner.post('/requests', { client_ids: [client.id], category: 'other' })
+  at('09:10')
+  const [[mail]] = await digestsFor(login)
+  expect(mail.text).toContain(`/app/client?company=${client.id}\n`)
+})
+
 test('no mail for someone who has read it, turned mail off or lost the client', async () => {
   const { owner, client, addStaff, upload } = await arrange()
   const [reader, quiet, moved] = [

@@ -1,6 +1,7 @@
 import { periodName } from '@portal/domain/period-names'
 import { categoryNames } from '@portal/contract/category-names'
 import { writeDay } from '@portal/domain/day-text'
+import { clientLink } from '../notifications/client-link'
 import type { Language } from '@portal/contract/phrase'
 import type { Outstanding, Recipient } from './reminder-store'
 
@@ -40,7 +41,9 @@ export function reminderMessage(
   const paragraphs = [
     `${say.greeting} ${client.name},`,
     [say.opening, ...new Set(lines)].join('\n'),
-    client.has_login ? `${say.inApp} ${origin}/app/client` : say.otherwise,
+    client.has_login
+      ? `${say.inApp} ${clientLink(origin, client.id)}`
+      : say.otherwise,
     client.office_name,
   ]
   return { subject: say.subject, text: paragraphs.join('\n\n') }

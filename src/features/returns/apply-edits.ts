@@ -6,6 +6,7 @@ import { notify, withdraw } from '../notifications/notify'
 import { insertAttachments, readAttachments } from './attachment-store'
 import { requireCells } from './cell-store'
 import { writeSteps } from './change-store'
+import { groupBy } from './group-by'
 import type { Change } from '@portal/contract/return-marking'
 import type { ChangeCause } from '@portal/contract/returns'
 import type { Scope } from '#/db/scope'
@@ -48,7 +49,16 @@ async function tellClients(
       (step.after.status !== 'filed' || isNews(step)),
   )
   if (outdated.length > 0) await withdraw(scope, 'return_filed', outdated)
-  await notify(scope, 'client', 'return_filed', steps.filter(isNews))
+  const alike = groupBy(steps.filter(isNews), (step) =>
+    [step.type, step.period, step.months].join(),
+  )
+  await Promise.all(
+    [...alike.values()].map((cells) => {
+      const { type, period, months } = cells[0]!
+      const detail = { type, period, months: String(months) }
+      return notify(scope, 'client', 'return_filed', cells, detail)
+    }),
+  )
 }
 
 /**

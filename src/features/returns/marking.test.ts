@@ -167,6 +167,16 @@ describe('the client', () => {
   const latest = async () =>
     (await login.get(`/clients/${x.id}/returns`)).body.items
 
+  it('is told which returns were filed', async () => {
+    const quarter = await cellOf(owner, x, '2026-12', 'provisional')
+    await owner.post('/returns/mark', { cells: [cell, quarter], ...filed })
+    const { items } = (await login.get('/notifications')).body
+    expect(Object.fromEntries(items.map((n) => [n.ref_id, n.detail]))).toEqual({
+      [cell.id]: { type: 'vat', period: '2026-12', months: '1' },
+      [quarter.id]: { type: 'provisional', period: '2026-12', months: '3' },
+    })
+  })
+
   it('is told once, and sees the latest ended period of each type', async () => {
     await put(filed)
     await put({ ...filed, amount: '1250.5', pay_by: '2027-01-28' })
