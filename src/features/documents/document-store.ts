@@ -40,6 +40,8 @@ export async function pageDocuments(
   scope: Scope,
   filter: ArchiveFilter,
   { cursor, limit }: PageQuery,
+  /** Only in a read-only call may a search pick the page first. Elsewhere a row could leave it, and end the list early. */
+  { readOnly = false } = {},
 ): Promise<Page<FullDocument>> {
   const after = readCursor(cursor, cursorKey)
   const time = filter.deleted ? 'deleted_at' : 'uploaded_at'
@@ -50,10 +52,13 @@ export async function pageDocuments(
       sql`(${documents[time]}, ${documents.id}) < (${new Date(after[0])}, ${after[1]})`,
     size: limit + 1,
   }
+  const where = readOnly
+    ? await matching(scope, filter, page)
+    : and(await matching(scope, filter), page.after)
   const rows = await scope.db
     .select(fullColumns)
     .from(documents)
-    .where(await matching(scope, filter, page))
+    .where(where)
     .orderBy(page.order)
     .limit(page.size)
   return toPage(rows, limit, (row) => [row[time], row.id])

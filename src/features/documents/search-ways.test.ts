@@ -1,6 +1,11 @@
+import { Readable } from 'node:stream'
+import { buffer } from 'node:stream/consumers'
+import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
+import { documents } from '#/db/schema/documents'
 import { createOffice } from '#/testing/builders'
 import { useServer } from '#/testing/use-server'
+import { streamArchive } from './archive-service'
 
 const server = await useServer()
 const office = await createOffice(server)
@@ -64,4 +69,28 @@ test.each([
     )
     expect(size.body.all.files).toBe(expected.length)
   }
+})
+
+test('an export goes on to its end while files are trashed between its statements', async () => {
+  const left = sql`file_name like '%eski%' and not seen_by_office and deleted_at is null`
+  const trashing = (db) =>
+    Object.assign(Object.create(db), {
+      async execute(query) {
+        const result = await db.execute(query)
+        await db.execute(sql`update documents set deleted_at = now() where id = (
+          select id from documents where ${left} order by uploaded_at desc limit 1)`)
+        return result
+      },
+    })
+  const { body } = await streamArchive({
+    inScope: (work) =>
+      office.owner.inScope((scope) =>
+        work({ ...scope, db: trashing(scope.db) }),
+      ),
+    files: { read: async () => Readable.from(['paper']) },
+    filter: { q: 'eski' },
+    language: 'en',
+  })
+  await buffer(body)
+  expect(await server.db.$count(documents, left)).toBe(0)
 })
