@@ -15,7 +15,8 @@ import { pageLoginsToReview } from './login-store'
 import type { Feature } from '#/integrations/feature'
 
 export const invitesFeature: Feature = {
-  name: 'invites',
+  // Clients generated from the OpenAPI document know these routes by this name.
+  name: 'accounts',
   routes({ serve, serveOpen }, services) {
     serveOpen(api.inviteClient, async (call) => {
       const { email, send_mail } = call.body

@@ -151,4 +151,5 @@ test('the OpenAPI document describes the routes', async () => {
   const { schema } =
     body.paths['/tasks'].post.requestBody.content['application/json']
   expect(schema.required).toEqual(['title', 'rule', 'day'])
+  expect(body.paths['/invites'].post.tags).toEqual(['accounts'])
 })
