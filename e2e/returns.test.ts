@@ -54,6 +54,16 @@ test('a whole month is marked with one date, and undone', async () => {
   await app.button('Işık, December 2026: Due soon').waitFor()
 })
 
+test('holding a cell starts a selection, which taps then add to', async () => {
+  const app = await open('/office/returns')
+  await app.button('Işık, December 2026: Due soon').hover()
+  await app.page.mouse.down()
+  await app.see('1 selected')
+  await app.page.mouse.up()
+  await app.tap('Kaya, December 2026: Due soon')
+  await app.see('2 selected')
+})
+
 test('at a desk the table works from the keyboard, and exports', async () => {
   const app = await open('/office/returns', { width: 1280 })
   await app.button('Işık, December 2026: Due soon').focus()

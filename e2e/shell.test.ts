@@ -127,6 +127,31 @@ test("the rail leads everywhere, and the browser's Back retraces the way", async
   await app.role('heading', 'Appointments').waitFor()
 })
 
+test('a tab comes back as it was left, and its sheet covers no other tab', async () => {
+  const office = await createOffice(server)
+  for (let index = 0; index < 30; index++)
+    await office.addClient({ name: `Z ${100 + index}` })
+  const app = await browser.open({ as: office.owner, path: '/office/clients' })
+  const visit = async (name) => {
+    await app.role('link', name).click()
+    await app.role('heading', name).waitFor()
+  }
+  const row = app.text('Z 108')
+  await app.text('Z 100').hover()
+  await app.page.mouse.wheel(0, 600)
+  await expect.poll(async () => (await row.boundingBox()).y).toBeLessThan(700)
+  await visit('Returns')
+  await visit('Clients')
+  expect((await row.boundingBox()).y).toBeLessThan(700)
+  expect(await app.page.title()).toMatch(/^Clients/)
+
+  await app.tap('Filters')
+  await app.role('heading', 'Filters').waitFor()
+  await app.page.goBack()
+  await app.role('heading', 'Returns').waitFor()
+  expect(await app.page.getByRole('dialog').count()).toBe(0)
+})
+
 test("More lists the owner's pages for the owner alone", async () => {
   const office = await createOffice(server)
   const owner = await browser.open({

@@ -1,5 +1,6 @@
 export { Box, Press, Words } from './elements'
 export { Glyph } from './glyph'
+export { GridButton } from './grid-button'
 export { Picture } from './picture'
 export type { BoxProps, PressProps, WordsProps } from './elements'
 export type { GlyphProps } from './glyph'

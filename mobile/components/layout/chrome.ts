@@ -23,9 +23,6 @@ interface Chrome {
   status?: ReactNode
 }
 
-/** A day at the desk is hundreds of visits. Older screens are drawn afresh when Back reaches them. */
-export const SCREENS_KEPT = 8
-
 export const ChromeContext = createContext<Chrome>({ tabs: [], rail: [] })
 
 /** True within a detail that stands beside its list. */
@@ -48,7 +45,7 @@ export function destinationOf(
 export function openDestination({ href }: Destination): void {
   // Replacing an unsaved form makes it ask.
   if (hasUnsavedChanges()) return router.replace(href)
-  // A browser's history needs an entry for each visit. On a phone a tab comes back as it was left.
+  // A browser's history needs an entry for each visit.
   router.navigate(
     href,
     Platform.OS === 'web' ? {} : { dangerouslySingular: true },

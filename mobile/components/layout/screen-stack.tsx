@@ -1,10 +1,10 @@
 import { Stack, useIsFocused } from 'expo-router'
 import { ScreenShownContext } from '@/lib/screen-shown'
-import { SCREENS_KEPT } from './chrome'
+import { SCREENS_KEPT } from './screen-places'
 import type { ReactNode } from 'react'
 
-interface ScreenStackProps {
-  /** A tab neither slides in nor can be swiped away. */
+export interface ScreenStackProps {
+  /** A tab comes back as it was left. It neither slides in nor can be swiped away. */
   isTab: (routeName: string) => boolean
 }
 

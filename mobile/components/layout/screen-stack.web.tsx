@@ -1,10 +1,11 @@
 import { Navigator } from 'expo-router'
-import { useDeferredValue, useMemo } from 'react'
+import { cloneElement, useDeferredValue, useMemo, useState } from 'react'
 import { ScreenShownContext } from '@/lib/screen-shown'
 import { cn } from '@/lib/theme/cn'
 import { Box } from '../elements'
-import { SCREENS_KEPT } from './chrome'
+import { keptPlaces, placesOf } from './screen-places'
 import type { ReactNode } from 'react'
+import type { ScreenStackProps } from './screen-stack'
 
 function Layer({
   isOpen,
@@ -27,17 +28,28 @@ function Layer({
   )
 }
 
-function Layers(): ReactNode {
+function Layers({ isTab }: ScreenStackProps): ReactNode {
   const { state, descriptors } = Navigator.useContext()
+  const [known, setKnown] = useState(() => ({
+    state,
+    places: placesOf(state.routes, new Map(), isTab),
+  }))
+  if (known.state !== state)
+    setKnown({ state, places: placesOf(state.routes, known.places, isTab) })
+  const { places } = known
   const wanted = useMemo(() => {
     const openKey = state.routes[state.index]?.key
-    const layers = state.routes.slice(-SCREENS_KEPT).map(({ key }) => (
-      <Layer key={key} isOpen={key === openKey}>
-        {descriptors[key]?.render()}
-      </Layer>
-    ))
+    const layers = keptPlaces(places).map(([place, key]) => {
+      const screen = descriptors[key]?.render()
+      return (
+        <Layer key={place} isOpen={key === openKey}>
+          {/* The router keys a screen by its visit, which would start it afresh. */}
+          {screen && cloneElement(screen, { key: place })}
+        </Layer>
+      )
+    })
     return { state, openKey, layers }
-  }, [state, descriptors])
+  }, [state, descriptors, places])
   // The router changes its state within the tap. The next screen is drawn afterwards, in slices.
   const shown = useDeferredValue(wanted)
   return (
@@ -59,19 +71,19 @@ function Layers(): ReactNode {
 }
 
 /** Apart from `Layers`, because the router's content may be drawn only along with the router. */
-function Screens(): ReactNode {
+function Screens(props: ScreenStackProps): ReactNode {
   const { NavigationContent } = Navigator.useContext()
   return (
     <NavigationContent>
-      <Layers />
+      <Layers {...props} />
     </NavigationContent>
   )
 }
 
-export function ScreenStack(): ReactNode {
+export function ScreenStack(props: ScreenStackProps): ReactNode {
   return (
     <Navigator>
-      <Screens />
+      <Screens {...props} />
     </Navigator>
   )
 }

@@ -1,3 +1,5 @@
+import { use } from 'react'
+import { ScreenShownContext } from '@/lib/screen-shown'
 import { DialogFrame } from './dialog-frame'
 import { FeedbackHost } from './feedback-host'
 import type { ReactNode } from 'react'
@@ -10,5 +12,10 @@ export interface SheetProps extends DialogProps {
 
 /** Rises over a scrim on a phone, and is a centred dialog at a desk. */
 export function Sheet({ open = true, ...dialog }: SheetProps): ReactNode {
-  return open && <DialogFrame {...dialog} overlay={<FeedbackHost inSheet />} />
+  // A browser's Back can leave a tab with its sheet open.
+  const isShown = use(ScreenShownContext)
+  return (
+    open &&
+    isShown && <DialogFrame {...dialog} overlay={<FeedbackHost inSheet />} />
+  )
 }

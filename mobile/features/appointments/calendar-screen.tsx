@@ -39,9 +39,10 @@ function useMonthSlots(month: Period): PagedRead<Slot> {
     },
     { keepPrevious: false },
   )
+  const isIdle = !slots.isFetching && !slots.error
   useEffect(() => {
-    if (!slots.isFetching && !slots.error) slots.loadMore()
-  }, [slots])
+    if (isIdle) slots.loadMore()
+  }, [isIdle, slots])
   return slots
 }
 

@@ -11,7 +11,7 @@ import {
 import { usePagedRead, useWrite } from '@/lib/api'
 import { dataUri } from '@/lib/data-uri'
 import { toast } from '@/lib/feedback'
-import { useApi } from '@/lib/session'
+import { useAccount } from '@/lib/session'
 import { useDocumentsText } from './documents-text'
 import type { Acceptance } from '@portal/contract/document-review'
 import type { ClientDocument, DocumentFilter } from '@portal/contract/documents'
@@ -30,17 +30,20 @@ export function useThumbnailUri({
   id,
   preview,
 }: Pick<ClientDocument, 'id' | 'preview'>): string | undefined {
-  const api = useApi()
-  return useQuery({
-    queryKey: ['thumbnail', id],
-    async queryFn({ signal }) {
-      const input = { params: { id } }
-      const bytes = await api.call(getDocumentThumbnail, input, { signal })
-      return dataUri(bytes, 'image/jpeg')
+  const { api, thumbnails } = useAccount()
+  return useQuery(
+    {
+      queryKey: [id],
+      async queryFn({ signal }) {
+        const input = { params: { id } }
+        const bytes = await api.call(getDocumentThumbnail, input, { signal })
+        return dataUri(bytes, 'image/jpeg')
+      },
+      enabled: preview === 'ready' || preview === 'pending',
+      staleTime: Infinity,
     },
-    enabled: preview === 'ready' || preview === 'pending',
-    staleTime: Infinity,
-  }).data
+    thumbnails,
+  ).data
 }
 
 /** Accepts, and offers to take it back. */

@@ -6,7 +6,8 @@ import {
 } from '@portal/contract/notifications'
 import { Card, Divider, QueryState, Section } from '@/components/data'
 import { Switch, Text } from '@/components/ui'
-import { readKey, useRead, useWrite } from '@/lib/api'
+import { readKey, useRead } from '@/lib/api'
+import { useWatchedWrite } from '@/lib/api/use-watched-write'
 import { useProfile } from '@/lib/session'
 import { useNotificationsText } from './notifications-text'
 import type { ReactNode } from 'react'
@@ -28,7 +29,7 @@ export function NotificationToggles(): ReactNode {
   const { role } = useProfile()
   const queries = useQueryClient()
   const settings = useRead(getNotificationSettings, {})
-  const write = useWrite(setNotificationSettings, { refresh: false })
+  const write = useWatchedWrite(setNotificationSettings, { refresh: false })
 
   const save = (body: NotificationSettings): Promise<void> =>
     write.fire({ body }, (saved) =>

@@ -22,6 +22,7 @@ export interface Read<T> {
   /** The latest reply, or the last copy while offline. */
   data: T | undefined
   error: Error | null
+  /** Read it while drawing: only a caller that does is drawn again for each refresh. */
   isFetching: boolean
   /** `data` still answers the previous input. */
   isPlaceholderData: boolean
@@ -57,19 +58,21 @@ export function useRead<T extends Route>(
   { keepPrevious = false, ...options }: ReadOptions = {},
 ): Read<RouteReply<T>> {
   const api = useApi()
-  const { data, error, isFetching, isPlaceholderData, refetch } =
-    useQuery<unknown>({
-      queryKey: readKey(route, input),
-      queryFn: ({ signal }) => api.call(route, input, { signal }),
-      placeholderData: keepPrevious ? keepPreviousData : undefined,
-      // A screen under another one catches up when it is shown again.
-      subscribed: use(ScreenShownContext),
-      ...options,
-    })
+  const result = useQuery<unknown>({
+    queryKey: readKey(route, input),
+    queryFn: ({ signal }) => api.call(route, input, { signal }),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    // A screen under another one catches up when it is shown again.
+    subscribed: use(ScreenShownContext),
+    ...options,
+  })
+  const { data, error, isPlaceholderData, refetch } = result
   return {
     data: isRefused(error) ? undefined : (data as RouteReply<T> | undefined),
     error,
-    isFetching,
+    get isFetching() {
+      return result.isFetching
+    },
     isPlaceholderData,
     refetch,
   }
@@ -106,7 +109,9 @@ export function usePagedRead<T extends Route>(
     items,
     firstPage: pages?.[0] as RouteReply<T> | undefined,
     error: result.error,
-    isFetching: result.isFetching,
+    get isFetching() {
+      return result.isFetching
+    },
     isPlaceholderData: result.isPlaceholderData,
     refetch: result.refetch,
     hasMore: result.hasNextPage,

@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
 import { ApiError } from '@portal/api-client'
 import { multipart } from '@/lib/device/local-file'
 import { toast } from '@/lib/feedback'
@@ -20,7 +19,7 @@ interface WriteOptions {
   onProgress?: (fraction: number) => void
 }
 
-interface Write<T extends Route> {
+export interface Write<T extends Route> {
   /** For forms: gives the reply, or throws. */
   run: (input: RouteInput<T>, options?: WriteOptions) => Promise<RouteReply<T>>
   /** For buttons: a failure is shown as a toast. */
@@ -28,7 +27,6 @@ interface Write<T extends Route> {
     input: RouteInput<T>,
     onDone?: (reply: RouteReply<T>) => void,
   ) => Promise<void>
-  isPending: boolean
 }
 
 const senders = new WeakMap<ApiClient, SendOnce>()
@@ -46,7 +44,6 @@ export function useWrite<T extends Route>(
 ): Write<T> {
   const api = useApi()
   const refreshShown = useRefresh()
-  const [pending, setPending] = useState(0)
 
   function start(
     input: RouteInput<T>,
@@ -60,7 +57,6 @@ export function useWrite<T extends Route>(
       files,
     ])
     return senderOf(api)(signature, async (idempotencyKey) => {
-      setPending((count) => count + 1)
       try {
         if (!online.get() && !(await checkConnection())) {
           throw new ApiError(0, { code: 'offline', message: '' })
@@ -80,8 +76,6 @@ export function useWrite<T extends Route>(
         const isConflict = error instanceof ApiError && error.status === 409
         if (isConflict || isRefused(error)) void refreshShown()
         throw error
-      } finally {
-        setPending((count) => count - 1)
       }
     })
   }
@@ -92,6 +86,5 @@ export function useWrite<T extends Route>(
       const { reply, repeated } = start(input)
       if (!repeated) await reply.then(onDone, toast.error)
     },
-    isPending: pending > 0,
   }
 }

@@ -7,6 +7,7 @@ import { persistenceFor } from './offline-copy'
 import { createQueryClient, refreshReplies } from './query-cache'
 import { useServerOrigin } from './server-origin'
 import { accountKey, endSession, session } from './session-store'
+import type { QueryClient } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import type { ApiClient } from '@portal/api-client'
 import type { Profile } from '@portal/contract/session'
@@ -16,6 +17,8 @@ import type { Side } from '@/lib/address'
 interface Account extends Session {
   key: string
   api: ApiClient
+  /** Apart from the replies, all of which are looked over for saving whenever one changes. */
+  thumbnails: QueryClient
 }
 
 const AccountContext = createContext<Account | null>(null)
@@ -31,6 +34,7 @@ export function AccountProvider({
   const { origin, token } = signedIn
   const key = accountKey(signedIn)
   const [queries] = useState(createQueryClient)
+  const [thumbnails] = useState(createQueryClient)
   const [persistence] = useState(() => persistenceFor(key))
   const api = useMemo(() => {
     const onUnauthorized = (): void => {
@@ -39,20 +43,26 @@ export function AccountProvider({
     return connect({ origin, token, onUnauthorized })
   }, [origin, token])
   const account = useMemo(
-    () => ({ ...signedIn, key, api }),
-    [signedIn, key, api],
+    () => ({ ...signedIn, key, api, thumbnails }),
+    [signedIn, key, api, thumbnails],
   )
 
+  // So that a thumbnail that failed is asked for again when the app comes to the front.
+  useEffect(() => {
+    thumbnails.mount()
+    return () => thumbnails.unmount()
+  }, [thumbnails])
   useEffect(
     () =>
       online.subscribe(() => {
-        if (online.get())
-          void queries.invalidateQueries({
+        if (!online.get()) return
+        for (const client of [queries, thumbnails])
+          void client.invalidateQueries({
             predicate: ({ state }) => state.status === 'error',
           })
-        if (online.get()) void refreshReplies(queries)
+        void refreshReplies(queries)
       }),
-    [queries],
+    [queries, thumbnails],
   )
 
   return (

@@ -37,8 +37,9 @@ export function DocumentViewer({
   const { previous, next } = document ? neighboursOf(items, document) : {}
 
   const atListsEnd = Boolean(filter && document) && !next && !list.error
+  const needsMore = atListsEnd && !list.isFetching
   useEffect(() => {
-    if (atListsEnd && !list.isFetching) list.loadMore()
+    if (needsMore) list.loadMore()
   })
 
   const back = (): void => previous && onOpen(previous.id)

@@ -4,7 +4,7 @@ import { usualBookType } from '@portal/contract/client-fields'
 import { importClients, noNumberColumn } from '@portal/contract/client-import'
 import { sheetLimits } from '@portal/contract/sheets'
 import { fileTooLarge } from '@portal/contract/upload-refusals'
-import { useWrite } from '@/lib/api'
+import { useWatchedWrite } from '@/lib/api/use-watched-write'
 import { errorMessage, thisMonth } from '@/lib/i18n'
 import type {
   ImportColumn,
@@ -53,8 +53,8 @@ function failed(error: unknown): Partial<ImportState> {
 
 /** The server keeps nothing between steps: the file goes with every preview, and with the import. */
 export function useClientImport(): ClientImport {
-  const previewing = useWrite(importClients, { refresh: false })
-  const importing = useWrite(importClients)
+  const previewing = useWatchedWrite(importClients, { refresh: false })
+  const importing = useWatchedWrite(importClients)
   const latest = useRef(0)
   const [state, setState] = useState<ImportState>(() => ({
     step: 'file',

@@ -1,20 +1,17 @@
 import { router } from 'expo-router'
 import { memo, useEffect, useRef } from 'react'
-import { Pressable } from 'react-native'
 import { standingOf } from '@portal/domain/return-periods'
-import { Box } from '@/components/elements'
+import { Box, GridButton } from '@/components/elements'
 import { Icon, Text, Touchable } from '@/components/ui'
-import { useFormat } from '@/lib/i18n'
 import { cn } from '@/lib/theme/cn'
 import { tintClass } from '@/lib/theme/tones'
 import { useReturnsText } from '../returns-text'
 import { STANDING_LOOK } from '../standing'
 import { useTableText } from './table-text'
-import type { View } from 'react-native'
 import type { ReactNode, RefObject } from 'react'
 import type { TableRow } from '@portal/contract/return-table'
 import type { Cell } from '@portal/contract/returns'
-import type { Day, Period } from '@portal/domain/days'
+import type { Day } from '@portal/domain/days'
 import type { Position } from './grid-keys'
 import type { MonthColumn } from './use-grid-columns'
 
@@ -34,7 +31,8 @@ export interface GridActions {
 }
 
 interface GridCellProps extends Spot {
-  period: Period
+  /** In words, with its year. */
+  month: string
   today: Day
   width: number
   selected: boolean
@@ -43,7 +41,7 @@ interface GridCellProps extends Spot {
 }
 
 const GridCell = memo(function PlainGridCell({
-  period,
+  month,
   today,
   width,
   selected,
@@ -53,8 +51,7 @@ const GridCell = memo(function PlainGridCell({
 }: GridCellProps): ReactNode {
   const t = useTableText()
   const shared = useReturnsText()
-  const format = useFormat()
-  const self = useRef<View>(null)
+  const self = useRef<{ focus: () => void }>(null)
   useEffect(() => {
     if (!hasCursor || !actions.movesFocus.current) return
     actions.movesFocus.current = false
@@ -65,16 +62,14 @@ const GridCell = memo(function PlainGridCell({
   const look = standing && STANDING_LOOK[standing]
   const state = standing ? shared(`standing.${standing}`) : t('untracked')
   return (
-    <Pressable
+    <GridButton
       ref={self}
       role="button"
-      aria-label={`${spot.client.client_name}, ${format.period(period)}: ${state}${selected ? `, ${t('selected')}` : ''}`}
+      aria-label={`${spot.client.client_name}, ${month}: ${state}${selected ? `, ${t('selected')}` : ''}`}
       tabIndex={hasCursor ? 0 : -1}
       onPress={() => actions.press(spot)}
       onLongPress={() => actions.select(spot)}
-      {...{
-        onKeyDownCapture: (event: KeyboardEvent) => actions.key(spot, event),
-      }}
+      onKeyDownCapture={(event) => actions.key(spot, event)}
       style={{ width }}
       className={cn(
         'items-center justify-center border-l active:opacity-70 web:-outline-offset-2',
@@ -90,7 +85,7 @@ const GridCell = memo(function PlainGridCell({
           tone={selected ? 'inverse' : look.tone}
         />
       )}
-    </Pressable>
+    </GridButton>
   )
 })
 
@@ -129,14 +124,15 @@ export const GridRow = memo(function PlainGridRow({
       >
         <Text numberOfLines={2}>{client.client_name}</Text>
       </Touchable>
-      {columns.map(({ id: period, accessorFn }, column) => {
+      {columns.map(({ accessorFn, columnDef }, column) => {
         const cell = accessorFn?.(client, shared.row)
         return (
           <GridCell
             // By place, so that a recycled row keeps its views.
             key={column}
             {...shared}
-            {...{ client, cell, column, period }}
+            {...{ client, cell, column }}
+            month={String(columnDef.header)}
             selected={selection.has(cell?.id ?? '')}
             hasCursor={cursor === column}
           />

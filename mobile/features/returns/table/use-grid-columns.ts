@@ -6,12 +6,13 @@ import {
 import { useMemo } from 'react'
 import { monthOf, yearOf } from '@portal/domain/days'
 import { periodsOfYear } from '@portal/domain/return-periods'
+import { useFormat } from '@/lib/i18n'
 import type { Column } from '@tanstack/react-table'
 import type { TableRow } from '@portal/contract/return-table'
 import type { Cell } from '@portal/contract/returns'
 import type { Period } from '@portal/domain/days'
 
-/** Its id is the period. */
+/** Its id is the period, and its header the period in words. */
 export type MonthColumn = Column<TableRow, Cell | undefined>
 
 const column = createColumnHelper<TableRow>()
@@ -31,6 +32,7 @@ export function useGridColumns(
   period: Period,
   span: number,
 ): Array<MonthColumn> {
+  const format = useFormat()
   const year = yearOf(period)
   const block = Math.ceil(monthOf(period) / span)
   const columns = useMemo(
@@ -38,9 +40,10 @@ export function useGridColumns(
       periodsOfYear(year).map((id) =>
         column.accessor((row) => row.cells.find((cell) => cell.period === id), {
           id,
+          header: format.period(id),
         }),
       ),
-    [year],
+    [year, format],
   )
   const columnVisibility = useMemo(
     () =>
