@@ -5,6 +5,7 @@ import { createInstalledApp, openDoors, startChores } from '#/server'
 import { takeOrders } from './control'
 import { stopSignal } from './stop-signal'
 import { tasks } from './tasks'
+import { tuneHeap } from './tune-heap'
 import type { App } from '#/app'
 import type { Settings } from '#/env'
 
@@ -28,6 +29,7 @@ async function describe({ services }: App): Promise<Array<string>> {
 
 /** Serves until told to stop. */
 export async function serve(settings: Settings): Promise<void> {
+  tuneHeap()
   const installation = await openInstallation(settings)
   const { database, log } = installation
   // pg-boss does not await its own bookkeeping, which fails while the database is

@@ -54,18 +54,13 @@ const cursorKey = z.tuple([z.string().regex(/^[ -~]*$/), id])
 type PageRow = ClientSummary & { sort_key: string }
 type PageStatement = ReturnType<typeof prepared<Array<PageRow>>>
 
-const LIMIT_STEP = 50
-
 /** One for each combination of filters, so that each has its own plan. */
 const pageStatements = new Map<string, PageStatement>()
 
 function pageStatement(
   values: ReturnType<typeof conditionValues>,
-  limit: number,
 ): PageStatement {
-  // With the limit as a parameter, PostgreSQL plans the statement again at every call.
-  const rows = Math.ceil(limit / LIMIT_STEP) * LIMIT_STEP + 1
-  const combination = [rows, ...Object.keys(values)].join()
+  const combination = Object.keys(values).join()
   const statement =
     pageStatements.get(combination) ??
     prepared((db) =>
@@ -79,7 +74,7 @@ function pageStatement(
           ),
         )
         .orderBy(...inTurkishOrder)
-        .limit(sql.raw(String(rows)) as never),
+        .limit(sql.placeholder('rows')),
     )
   pageStatements.set(combination, statement)
   return statement
@@ -93,10 +88,11 @@ export async function pageClients(
 ): Promise<Page<ClientSummary>> {
   const [afterKey, afterId] = readCursor(query.cursor, cursorKey) ?? BEFORE_ALL
   const values = conditionValues(query)
-  const rows = await pageStatement(values, query.limit)(scope, {
+  const rows = await pageStatement(values)(scope, {
     ...values,
     afterKey,
     afterId,
+    rows: query.limit + 1,
   })
   return toPage(rows, query.limit, (row) => [row.sort_key, row.id])
 }

@@ -5,7 +5,7 @@ import { id, instant } from '@portal/contract/fields'
 import { clientNameOf } from '#/db/client-name-sql'
 import { readCursor, toPage } from '#/db/paging'
 import { prepared } from '#/db/prepared'
-import { found, isAnyId } from '#/db/queries'
+import { columnsOf, found, isAnyId } from '#/db/queries'
 import { documents } from '#/db/schema/documents'
 import { documentRequests } from '#/db/schema/requests'
 import { matching } from './document-filter-sql'
@@ -17,7 +17,6 @@ import type { Page, PageQuery } from '@portal/contract/paging'
 import type { Scope } from '#/db/scope'
 
 export type DocumentRow = typeof documents.$inferSelect
-export type NewDocument = typeof documents.$inferInsert
 export type FullDocument = DocumentRow & {
   client_name: string
   duplicate: boolean
@@ -105,11 +104,32 @@ export function lockByIds(
   return lockDocuments(scope, isAnyId(documents.id, ids))
 }
 
+const newColumns = {
+  id: 'uuid',
+  client_id: 'uuid',
+  request_id: 'uuid',
+  category: 'text',
+  period: 'text',
+  file_key: 'text',
+  file_name: 'text',
+  mime: 'text',
+  size_bytes: 'int',
+  sha256: 'text',
+  origin: 'text',
+  review: 'text',
+  seen_by_office: 'boolean',
+  late: 'boolean',
+}
+
+export type NewDocument = Pick<DocumentRow, keyof typeof newColumns>
+
 export async function insertDocuments(
-  { db }: Scope,
+  { db, caller, now }: Scope,
   rows: Array<NewDocument>,
 ): Promise<void> {
-  await db.insert(documents).values(rows)
+  await db.execute(sql`
+    insert into documents (uploaded_by, uploaded_at, ${sql.raw(Object.keys(newColumns).join())})
+    select ${caller.user_id}::uuid, ${now}::timestamptz, * from unnest(${columnsOf(rows, newColumns)})`)
 }
 
 export async function changeDocuments(

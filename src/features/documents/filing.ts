@@ -13,27 +13,19 @@ import type { Scope } from '#/db/scope'
 import type { Services } from '#/integrations/services'
 import type { DocumentRow, NewDocument } from './document-store'
 
-/** Keeps a statement's parameters, and a job's running time, in bounds. */
+/** Keeps a job's running time in bounds. */
 const BATCH = 100
-
-export type Filed = Omit<NewDocument, 'uploaded_at'> & { id: string }
 
 /** Records files that the store has kept, makes their names searchable and queues their previews. */
 export async function fileDocuments(
   scope: Scope,
   { jobs, settings }: Services,
-  files: Array<Filed>,
+  files: Array<NewDocument>,
 ): Promise<void> {
-  const stamp = {
-    uploaded_by: scope.caller.user_id,
-    uploaded_at: scope.now.toISOString(),
-  }
   for (let start = 0; start < files.length; start += BATCH) {
-    const rows = files
-      .slice(start, start + BATCH)
-      .map((file) => ({ ...file, ...stamp }))
-    await insertDocuments(scope, rows)
-    const [full] = await Promise.all([
+    const rows = files.slice(start, start + BATCH)
+    const [, full] = await Promise.all([
+      insertDocuments(scope, rows),
       storesMoreThan(scope, settings.officeStorageBytes),
       addWords(
         scope,
@@ -57,9 +49,10 @@ export async function fileReturnPapers(
   services: Services,
   papers: ReadonlyArray<ReturnPaper>,
 ): Promise<Array<string>> {
-  const files = papers.map((paper): Filed => ({
+  const files = papers.map((paper): NewDocument => ({
     id: randomUUID(),
     client_id: paper.client_id,
+    request_id: null,
     period: paper.period,
     file_key: paper.file_key,
     file_name: paper.file_name,
@@ -70,6 +63,7 @@ export async function fileReturnPapers(
     origin: 'return',
     review: 'accepted',
     seen_by_office: true,
+    late: false,
   }))
   if (files.length > 0) await fileDocuments(scope, services, files)
   return files.map(({ id }) => id)

@@ -10,7 +10,7 @@ const LAST_CHARACTER = '\u{10FFFF}'
 /** A word with fewer places than this is gathered at once. */
 const RARE = 200
 /** With fewer than this, looking the other words up costs less than gathering them too. */
-const UNCOMMON = 5000
+const UNCOMMON = 1000
 /** Walking pays while it takes no more documents than this to find one. */
 const STEPS_A_FIND = 200
 

@@ -23,10 +23,10 @@ import type { Caller, InScope, UserScope } from '#/db/scope'
 import type { FileStore, StagedFile } from '#/integrations/files/file-store'
 import type { ReceivedFile } from '#/integrations/http/multipart'
 import type { Services } from '#/integrations/services'
-import type { Filed } from './filing'
+import type { NewDocument } from './document-store'
 
 type KeptFile = Pick<
-  Filed,
+  NewDocument,
   'id' | 'file_key' | 'file_name' | 'mime' | 'size_bytes' | 'sha256'
 >
 
@@ -65,9 +65,9 @@ async function record(
     {
       ...file,
       client_id,
-      request_id: form.request_id,
+      request_id: form.request_id ?? null,
       category: form.category,
-      period: request?.period ?? form.period,
+      period: request?.period ?? form.period ?? null,
       late: byClient && request?.closed === true,
       // What the office adds itself needs no review.
       origin: byClient ? 'client' : 'office',

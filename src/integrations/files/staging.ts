@@ -1,12 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto'
-import { createWriteStream } from 'node:fs'
-import { mkdir, rm, statfs } from 'node:fs/promises'
+import { mkdir, statfs, unlink, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { finished, pipeline } from 'node:stream/promises'
 import { unlessMissing } from './durable'
 import type { FileSource, FileStore } from './file-store'
-
-const WRITE_BUFFER_BYTES = 256 * 1024
 
 const RESERVE_BYTES = 256 * 1024 * 1024
 
@@ -28,7 +24,7 @@ export function createStaging(folder: string): FileStore['stage'] {
   return async (source: FileSource) => {
     await makeRoom(folder)
     const path = join(folder, randomUUID())
-    const discard = (): Promise<void> => rm(path, { force: true })
+    const discard = (): Promise<void> => unlessMissing(unlink(path))
     const hash = createHash('sha256')
     let size = 0
 
@@ -41,16 +37,9 @@ export function createStaging(folder: string): FileStore['stage'] {
       }
     }
 
-    const file = createWriteStream(path, {
-      flags: 'wx',
-      mode: 0o600,
-      highWaterMark: WRITE_BUFFER_BYTES,
-    })
     try {
-      await pipeline(measured(), file)
+      await writeFile(path, measured(), { flag: 'wx', mode: 0o600 })
     } catch (error) {
-      // The file may still be opening; removing it first would leave it behind.
-      await finished(file).catch(() => undefined)
       await discard()
       throw error
     }
