@@ -4,6 +4,7 @@ import { dayAt } from '@portal/domain/days'
 import { connectionOf } from './connection'
 import { offices } from './schema/offices'
 import { inSystemTransaction } from './transaction'
+import type { Day } from '@portal/domain/days'
 import type { Db } from './connection'
 import type { Database } from './database'
 import type { Caller, Scope, UserScope } from './scope'
@@ -34,12 +35,13 @@ function scopeOf<T extends Scope['caller']>(
   caller: T,
   now: Date,
 ): Scope & { caller: T } {
+  let today: Day | undefined
   return {
     db,
     caller,
     now,
     get today() {
-      return dayAt(now)
+      return (today ??= dayAt(now))
     },
   }
 }

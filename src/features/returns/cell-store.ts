@@ -11,16 +11,20 @@ import type { Term } from './office-calendar'
 import type { ClientRecord, StoredCell } from './stored-cell'
 
 interface Reach {
-  types: SQL
+  isOfType: SQL
   first: SQL
   last: SQL
 }
 
 function reachOf(terms: Array<Term>): Reach {
-  const types = new Set(terms.map(({ type }) => type))
+  const types = [...new Set(terms.map(({ type }) => type))]
   const periods = terms.map(({ period }) => period).sort()
   return {
-    types: arrayOf([...types], 'text'),
+    // The planner leaves a list out of the index lookup.
+    isOfType:
+      types.length === 1
+        ? sql`type = ${types[0]}`
+        : sql`type = any(${arrayOf(types, 'text')})`,
     first: sql`${periods[0] ?? null}`,
     last: sql`${periods.at(-1) ?? null}`,
   }
@@ -29,7 +33,7 @@ function reachOf(terms: Array<Term>): Reach {
 /** The columns of a `ClientRecord` for these terms, from the row of `clients` named `c`. */
 export function recordColumns(
   terms: Array<Term>,
-  { types, first, last } = reachOf(terms),
+  { isOfType, first, last } = reachOf(terms),
 ): SQL {
   const extensionIds = terms.some(isExtendedForSome)
     ? sql`array(select extension_id from return_extension_clients where client_id = c.id)`
@@ -40,10 +44,10 @@ export function recordColumns(
     ${extensionIds} as extension_ids,
     array_to_json(array(select o from (
       select type, frequency, starts, ends from return_obligations
-      where client_id = c.id and type = any(${types})) o)) as obligations,
+      where client_id = c.id and ${isOfType}) o)) as obligations,
     array_to_json(array(
       select array[type, period, status, filed_at::text, amount::text, pay_by::text, version::text] from returns
-      where client_id = c.id and type = any(${types}) and period between ${first} and ${last})) as marks`
+      where client_id = c.id and ${isOfType} and period between ${first} and ${last})) as marks`
 }
 
 /** The cells with these ids that the caller may reach, tracked or not. */

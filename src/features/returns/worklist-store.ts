@@ -47,7 +47,7 @@ export async function pageWorklist(
   })
   const record = recordColumns(
     days.map(({ term }) => term),
-    { types: sql`array[c.type]`, first: sql`c.period`, last: sql`c.period` },
+    { isOfType: sql`type = c.type`, first: sql`c.period`, last: sql`c.period` },
   )
   // The inner order is by `place` alone, which needs no sort, so that later days are never read.
   const { rows } = await db.execute<ClientRecord & { place: number }>(sql`
