@@ -24,8 +24,8 @@ export async function fileDocuments(
 ): Promise<void> {
   for (let start = 0; start < files.length; start += BATCH) {
     const rows = files.slice(start, start + BATCH)
-    const [, full] = await Promise.all([
-      insertDocuments(scope, rows),
+    await insertDocuments(scope, rows)
+    const [full] = await Promise.all([
       storesMoreThan(scope, settings.officeStorageBytes),
       addWords(
         scope,

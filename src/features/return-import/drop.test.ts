@@ -101,6 +101,19 @@ describe('a dropped folder', () => {
     expect([await review(), await storedFiles()]).toEqual([[], []])
   })
 
+  it('is refused whole for a ZIP whose packed bytes are damaged', async () => {
+    const zip = await zipOf([['a.pdf', Buffer.alloc(1000, 0xff)]])
+    const DEFLATED = 8
+    zip.writeUInt16LE(DEFLATED, zip.indexOf('PK\x01\x02') + 10)
+    // The fault comes sooner or later than the staged file opens.
+    for (let count = 0; count < 20; count++) {
+      const form = formOf({}, ['a.zip', zip])
+      const { body } = await owner.post('/returns/import', form)
+      expect(body.code).toBe('unreadable_zip')
+    }
+    expect([await review(), await storedFiles()]).toEqual([[], []])
+  })
+
   it('lists what cannot be read with the reason, and lets the rest through', async () => {
     const items = await drop(
       owner,

@@ -32,6 +32,14 @@ async function* guarded<T>(
   }
 }
 
+/** Opened at the first read: the library starts unpacking at once, and an unheard fault would end the process. */
+async function* bytesOf(
+  zip: yauzl.ZipFile,
+  entry: yauzl.Entry,
+): AsyncIterable<Buffer> {
+  yield* await zip.openReadStreamPromise(entry)
+}
+
 /**
  * Stages each file of a ZIP. Its directory is checked against the limits before anything is
  * unpacked, and the library holds each entry to its declared size.
@@ -42,9 +50,6 @@ export async function* unpackZip(
   room: number,
 ): AsyncIterable<NamedFile> {
   const fault = (): Error => unreadableZip(archive.name)
-  const refuse = (): never => {
-    throw fault()
-  }
   // Names are only shown, never used as paths, so an odd one need not fail the archive.
   const zip = await yauzl
     .openPromise(archive.path, {
@@ -52,7 +57,7 @@ export async function* unpackZip(
       autoClose: false,
       decodeStrings: false,
     })
-    .catch(refuse)
+    .catch(() => Promise.reject(fault()))
   try {
     if (zip.entryCount > MAX_ENTRIES) throw tooManyFiles(MAX_FILES_IN_DROP)
     const entries = []
@@ -73,8 +78,8 @@ export async function* unpackZip(
     )
       throw zipTooLarge(archive.name)
     for (const { entry, name } of entries) {
-      const bytes = await zip.openReadStreamPromise(entry).catch(refuse)
-      yield { ...(await store.stage(guarded<Buffer>(bytes, fault))), name }
+      const bytes = guarded(bytesOf(zip, entry), fault)
+      yield { ...(await store.stage(bytes)), name }
     }
   } finally {
     zip.close()

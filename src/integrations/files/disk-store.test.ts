@@ -1,7 +1,8 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto'
-import { mkdtemp, readFile, readdir, rm } from 'node:fs/promises'
+import { mkdtemp, readFile, readdir, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { Readable } from 'node:stream'
 import { buffer } from 'node:stream/consumers'
 import { afterEach, beforeEach, expect, test } from 'vitest'
 import { STAGING_FOLDER, createDiskStore } from './disk-store'
@@ -55,6 +56,20 @@ test('a stream that breaks leaves no file', async () => {
   }
   await expect(store.stage(broken())).rejects.toThrow('connection lost')
   expect(await readdir(join(dir, STAGING_FOLDER))).toEqual([])
+})
+
+test('a stream that breaks before its first read rejects with its own fault', async () => {
+  const stream = new Readable({ read() {} })
+  const staging = store.stage(stream)
+  stream.destroy(new Error('connection lost'))
+  await expect(staging).rejects.toThrow('connection lost')
+})
+
+test('a stream is let go when no file can be made for it', async () => {
+  await writeFile(join(dir, STAGING_FOLDER), '')
+  const stream = new Readable({ read() {} })
+  await expect(store.stage(stream)).rejects.toThrow('ENOTDIR')
+  expect(stream.destroyed).toBe(true)
 })
 
 test.each(['../x', `${office}/../x`, `${office}/a/..`, 'staging/x', ''])(

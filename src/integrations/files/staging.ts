@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto'
 import { mkdir, statfs, unlink, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { Readable } from 'node:stream'
 import { unlessMissing } from './durable'
 import type { FileSource, FileStore } from './file-store'
 
@@ -22,7 +23,9 @@ async function makeRoom(folder: string): Promise<void> {
 /** Streams into `folder`, measuring and hashing on the way. */
 export function createStaging(folder: string): FileStore['stage'] {
   return async (source: FileSource) => {
-    await makeRoom(folder)
+    const stream = source instanceof Readable ? source : undefined
+    // A fault before the first read is thrown by that read. Unheard, it would end the process.
+    stream?.on('error', () => undefined)
     const path = join(folder, randomUUID())
     const discard = (): Promise<void> => unlessMissing(unlink(path))
     const hash = createHash('sha256')
@@ -38,8 +41,10 @@ export function createStaging(folder: string): FileStore['stage'] {
     }
 
     try {
+      await makeRoom(folder)
       await writeFile(path, measured(), { flag: 'wx', mode: 0o600 })
     } catch (error) {
+      stream?.destroy()
       await discard()
       throw error
     }

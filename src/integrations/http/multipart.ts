@@ -44,8 +44,8 @@ const MAX_FIELD_BYTES = 256 * 1024
 const PART_HEADER_BYTES = 1024
 /** More than the fields of a form come to. */
 const FORM_OVERHEAD_BYTES = 1024 * 1024
-/** What arrives during one write to disk waits for the next, and the socket need not pause. */
-const BUFFER_BYTES = 256 * 1024
+/** Fewer, larger writes. Not for many files: the socket pauses only for one that fills its buffer. */
+const LARGE_BUFFERS = { highWaterMark: 256 * 1024, fileHwm: 256 * 1024 }
 const STALL_MS = 120_000
 const LINGER = { bytes: 24 * 1024 * 1024, ms: 2_000 }
 
@@ -124,8 +124,7 @@ async function readParts(
   }
 
   const parts = request.parts({
-    highWaterMark: BUFFER_BYTES,
-    fileHwm: BUFFER_BYTES,
+    ...(maxFiles === 1 && LARGE_BUFFERS),
     limits: {
       fileSize: Infinity,
       parts: maxFiles + MAX_FIELDS + 1,
