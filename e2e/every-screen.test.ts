@@ -48,6 +48,7 @@ const sides = [
 ]
 const devices = [
   { width: 360, language: 'tr' },
+  { width: 360, language: 'en' },
   { width: 1280, language: 'en' },
 ]
 const sideOf = (screen) =>

@@ -41,7 +41,7 @@ export function Tabs<T>({
                 aria-selected={selected}
                 onPress={() => onChange(option.value)}
                 className={cn(
-                  'min-h-11 grow flex-row items-center justify-center gap-1.5 border-b-2 px-2 lg:grow-0 lg:px-4',
+                  'min-h-11 min-w-11 grow flex-row items-center justify-center gap-1.5 border-b-2 px-2 lg:grow-0 lg:px-4',
                   selected ? 'border-brand' : 'border-transparent',
                 )}
               >
