@@ -13,6 +13,10 @@ export const byteOrderedText = customType<{ data: string }>({
   dataType: () => 'text collate "C"',
 })
 
+export const bitString = customType<{ data: string }>({
+  dataType: () => 'varbit',
+})
+
 /** Enums are text with a check: enum equality cannot use an index under row security. */
 export function oneOf(
   column: AnyPgColumn,

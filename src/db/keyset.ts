@@ -17,7 +17,7 @@ interface Keyset<TKey extends string> {
   by: Array<SQL>
   after: (cursor: string | undefined) => SQL | undefined
   /** Takes `limit + 1` rows. */
-  page: <T extends Record<TKey, string | number>>(
+  page: <T extends Record<TKey, string | number | null>>(
     rows: Array<T>,
     limit: number,
   ) => Page<T>

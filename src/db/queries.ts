@@ -29,11 +29,15 @@ export function isAnyId(column: SQLWrapper, ids: ReadonlyArray<string>): SQL {
 }
 
 /**
- * Goes beside `column = value`, and changes no result. The planner takes a range
- * for rare, so it uses that column's index and does not sift the whole list.
+ * Goes beside a test for these values, and changes no result. The planner takes a
+ * range for rare, so it uses that column's index and does not sift the whole list.
  */
-export function mayBeRare(column: SQLWrapper, value: string): SQL {
-  return sql`${column} between ${value} and ${value}`
+export function mayBeRare(
+  column: SQLWrapper,
+  least: string,
+  greatest = least,
+): SQL {
+  return sql`${column} between ${least} and ${greatest}`
 }
 
 /** The first row. Under row security, no row means foreign or unknown: both are 403. */

@@ -23,6 +23,8 @@ export interface JobCaller {
 export interface Scope {
   db: Db
   caller: Caller | JobCaller
+  /** Its statements then see one moment, so one may build on another's answer. */
+  readOnly: boolean
   now: Date
   /** In Istanbul. */
   today: Day

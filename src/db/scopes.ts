@@ -34,11 +34,13 @@ function scopeOf<T extends Scope['caller']>(
   db: Db,
   caller: T,
   now: Date,
+  { readOnly = false }: TransactionOptions = {},
 ): Scope & { caller: T } {
   let today: Day | undefined
   return {
     db,
     caller,
+    readOnly,
     now,
     get today() {
       return (today ??= dayAt(now))
@@ -51,12 +53,13 @@ export async function enterUser(
   db: Db,
   sessionToken: string,
   now: Date,
+  options?: TransactionOptions,
 ): Promise<UserScope> {
   const { rows } = await connectionOf(db).query<Caller>(ENTER_SCOPE, [
     sessionToken,
   ])
   if (!rows[0]) throw unauthorized()
-  return scopeOf(db, rows[0], now)
+  return scopeOf(db, rows[0], now, options)
 }
 
 /** Narrows the rest of a system transaction to one office. */
@@ -81,7 +84,7 @@ export function createScopes(database: Database, clock: Clock): Scopes {
     asUser: (sessionToken, work, options) =>
       inSystemTransaction(
         database,
-        async (db) => work(await enterUser(db, sessionToken, clock())),
+        async (db) => work(await enterUser(db, sessionToken, clock(), options)),
         options,
       ),
 

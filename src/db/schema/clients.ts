@@ -48,6 +48,9 @@ export const clients = pgTable(
     unique('clients_tax_no_unique').on(t.office_id, t.tax_no),
     unique('clients_national_id_unique').on(t.office_id, t.national_id),
     index().on(t.office_id, t.archived, t.sort_key, t.id),
+    index('clients_by_trigram')
+      .using('gin', sql`trigrams_of(office_id, search_text)`)
+      .with({ gin_pending_list_limit: 64 }),
     oneOf(t.kind, clientKinds),
     oneOf(t.book_type, bookTypes),
     check('has_a_number', sql`tax_no is not null or national_id is not null`),

@@ -18,7 +18,7 @@ import {
   storedTypes,
 } from '@portal/contract/documents'
 import { categories } from '@portal/contract/enums'
-import { byteOrderedText, instant, oneOf } from '../columns'
+import { bitString, byteOrderedText, instant, oneOf } from '../columns'
 import { officeId, refersTo } from '../office-keys'
 import { IS_OFFICE, IS_OWNER, ME, allow, reaches } from '../policies'
 import { clients } from './clients'
@@ -53,9 +53,12 @@ export const documents = pgTable(
     page_count: integer(),
     late: boolean().notNull().default(false),
     deleted_at: instant(),
+    /** Its bit in `word_bitmaps`. */
+    search_place: integer().generatedAlwaysAsIdentity(),
   },
   (t) => [
     unique().on(t.office_id, t.id),
+    unique().on(t.office_id, t.search_place),
     index().on(t.office_id, t.uploaded_at, t.id),
     index().on(t.office_id, t.period, t.uploaded_at, t.id),
     index().on(t.office_id, t.category, t.uploaded_at, t.id),
@@ -110,18 +113,30 @@ export const documentWords = pgTable(
   },
   (t) => [
     primaryKey({ columns: [t.document_id, t.word] }),
-    index('document_words_by_word').on(
-      t.office_id,
-      t.word,
-      t.client_id,
-      t.document_id,
-    ),
     refersTo(t, t.document_id, documents),
     allow('select', reaches()),
     allow('insert', reaches()),
     allow('update', `${reaches()} and ${IS_OFFICE}`),
   ],
 )
+
+/**
+ * Which documents of a block of 8,192 places hold a word. Triggers keep it, and a
+ * word's rows for one block combine by exclusive or. It mixes an office's
+ * clients, so the application's role cannot read it.
+ */
+export const wordBitmaps = pgTable(
+  'word_bitmaps',
+  {
+    office_id: officeId(),
+    word: byteOrderedText().notNull(),
+    block: integer().notNull(),
+    /** How many of the block's places come before `bits`; a multiple of eight. */
+    skipped: smallint().notNull(),
+    bits: bitString().notNull(),
+  },
+  (t) => [belongsToOffice(t), index().on(t.office_id, t.word, t.block)],
+).enableRLS()
 
 /** Who has had which document in a finished ZIP, under which client and in which folder. */
 export const documentExports = pgTable(

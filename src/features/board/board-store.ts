@@ -8,6 +8,7 @@ import { arrayOf, isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { clientMatches } from '../clients/client-filter-sql'
+import { withCandidates } from '../clients/client-search-store'
 import { COUNTS_AS_SENT, leastState, stateRank } from '../requests/papers-sql'
 import type {
   BoardCell,
@@ -28,9 +29,10 @@ type Cell<TKey extends keyof BoardCell> = Pick<BoardCell, 'category' | TKey> & {
 const cursorKey = z.tuple([text(1000), id])
 
 export async function pageClients(
-  { db, today }: Scope,
+  scope: Scope,
   query: BoardQuery,
 ): Promise<Page<Omit<BoardRow, 'cells'>>> {
+  const { db, today } = scope
   const { period, category, q, staff_id, state: wanted, limit } = query
   const after = readCursor(query.cursor, cursorKey)
   const state = sql<CollectionState>`(select ${leastState(today)} from document_requests r
@@ -49,7 +51,7 @@ export async function pageClients(
     .from(clients)
     .where(
       and(
-        clientMatches({ q, staff_id }),
+        clientMatches(await withCandidates(scope, { q, staff_id })),
         wanted &&
           sql`${state} = any(${arrayOf(wanted === 'missing' ? missingStates : [wanted], 'text')})`,
         after &&

@@ -24,10 +24,12 @@ const conditions = {
   // `is true` keeps it a filter on the register's order. As a join, all their clients would be fetched and sorted.
   staff_id: (value) =>
     sql`(${clients.id} in (select access.client_id from staff_access access where access.staff_id = ${value})) is true`,
+  candidates: (value) => sql`${clients.id} = any(${value}::uuid[])`,
   digits: (value) => sql`strpos(${clients.search_text}, ${value}) > 0`,
   patterns: (value) => sql`${names} like all (${value}::text[])`,
 } satisfies Record<string, (value: SQLWrapper) => SQL>
 
+type Filter = ClientFilter & { candidates?: Array<string> }
 type ConditionName = keyof typeof conditions
 type ConditionValues = Partial<Record<ConditionName, unknown>>
 
@@ -35,7 +37,7 @@ const containing = (word: string): string =>
   `%${word.replace(/[\\%_]/g, '\\$&')}%`
 
 /** The conditions that a filter sets, each with its value. */
-export function conditionValues(filter: ClientFilter): ConditionValues {
+export function conditionValues(filter: Filter): ConditionValues {
   const { digits, words } = searchTerms(filter.q ?? '')
   const unassigned = filter.staff_id === 'none'
   const values: ConditionValues = {
@@ -45,6 +47,7 @@ export function conditionValues(filter: ClientFilter): ConditionValues {
     joined: filter.joined,
     assigned: unassigned ? false : undefined,
     staff_id: unassigned ? undefined : filter.staff_id,
+    candidates: filter.candidates,
     digits,
     patterns: words?.map(containing),
   }
@@ -62,7 +65,7 @@ export function allConditions(
 }
 
 /** The register's filters, for any query that reads `clients` under that name. */
-export function clientMatches(filter: ClientFilter): SQL {
+export function clientMatches(filter: Filter): SQL {
   const values = conditionValues(filter)
   return allConditions(values, (name) => sql.param(values[name]))
 }

@@ -11,6 +11,7 @@ import {
   conditionValues,
   hasJoined,
 } from './client-filter-sql'
+import { withCandidates } from './client-search-store'
 import type { SQL } from 'drizzle-orm'
 import type {
   Client,
@@ -87,7 +88,7 @@ export async function pageClients(
   query: ClientFilter & PageQuery,
 ): Promise<Page<ClientSummary>> {
   const [afterKey, afterId] = readCursor(query.cursor, cursorKey) ?? BEFORE_ALL
-  const values = conditionValues(query)
+  const values = conditionValues(await withCandidates(scope, query))
   const rows = await pageStatement(values)(scope, {
     ...values,
     afterKey,

@@ -49,7 +49,7 @@ export async function listDocuments(
   query: DocumentFilter & PageQuery,
 ): Promise<Page<ClientDocument>> {
   await checkFilter(scope, query)
-  return pageDocuments(scope, query, query, { readOnly: true })
+  return pageDocuments(scope, query, query)
 }
 
 export async function readShelves(

@@ -1,9 +1,7 @@
 import { subYears } from 'date-fns/subYears'
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm'
-import { z } from 'zod'
-import { id, instant } from '@portal/contract/fields'
 import { clientNameOf } from '#/db/client-name-sql'
-import { readCursor, toPage } from '#/db/paging'
+import { keyset } from '#/db/keyset'
 import { prepared } from '#/db/prepared'
 import { columnsOf, found, isAnyId } from '#/db/queries'
 import { documents } from '#/db/schema/documents'
@@ -33,34 +31,23 @@ const fullColumns = {
       and (earlier.uploaded_at, earlier.id) < (documents.uploaded_at, documents.id))`,
 }
 
-const cursorKey = z.tuple([instant, id])
+const lastUploaded = keyset(documents, ['uploaded_at', 'id'], 'desc')
+const lastTrashed = keyset(documents, ['deleted_at', 'id'], 'desc')
 
 export async function pageDocuments(
   scope: Scope,
   filter: ArchiveFilter,
   { cursor, limit }: PageQuery,
-  /** Only in a read-only call may a search pick the page first. Elsewhere a row could leave it, and end the list early. */
-  { readOnly = false } = {},
 ): Promise<Page<FullDocument>> {
-  const after = readCursor(cursor, cursorKey)
-  const time = filter.deleted ? 'deleted_at' : 'uploaded_at'
-  const page = {
-    order: sql`${documents[time]} desc, ${documents.id} desc`,
-    after:
-      after &&
-      sql`(${documents[time]}, ${documents.id}) < (${new Date(after[0])}, ${after[1]})`,
-    size: limit + 1,
-  }
-  const where = readOnly
-    ? await matching(scope, filter, page)
-    : and(await matching(scope, filter), page.after)
+  const order = filter.deleted ? lastTrashed : lastUploaded
+  const page = { by: order.by, after: order.after(cursor), size: limit + 1 }
   const rows = await scope.db
     .select(fullColumns)
     .from(documents)
-    .where(where)
-    .orderBy(page.order)
+    .where(await matching(scope, filter, page))
+    .orderBy(...page.by)
     .limit(page.size)
-  return toPage(rows, limit, (row) => [row[time], row.id])
+  return order.page(rows, limit)
 }
 
 const selectById = prepared((db) =>

@@ -3,6 +3,7 @@ import { TRASH_DAYS } from '@portal/contract/documents'
 import { audit } from '#/features/audit/audit-log'
 import { thumbnailKey } from './previews'
 import { deleteDocuments, lockTrashedBefore } from './trash-store'
+import { mergeWordBitmaps } from './word-store'
 import type { Scope } from '#/db/scope'
 import type { FileStore } from '#/integrations/files/file-store'
 import type { Job } from '#/integrations/jobs/job'
@@ -42,5 +43,6 @@ export const emptyTrash: Job = {
       })
       await removeFilesOf(services.files, erased)
     } while (erased.length > 0)
+    await inScope(mergeWordBitmaps)
   },
 }

@@ -19,6 +19,7 @@ const words = {
   cift: (n) => n % 2 === 0,
   nadir: (n) => n % 700 === 0,
   eski: (n) => n >= 9000,
+  evrak: (n) => n % 5 === 0,
   yeni: (n) => n < 20 || n >= 9400,
   bas: (n) => n < 5010,
   son: (n) => n >= 4990,
@@ -48,11 +49,21 @@ test.each([
   ['two uncommon words', 'eski yeni'],
   ['common words that never meet', 'tek cift'],
   ['common words that seldom meet', 'bas son'],
+  ['the beginning of very many words', '1'],
+  ['such a beginning, of old documents alone', '9'],
+  ['such a beginning with a common word', '2 tek'],
+  ['such a beginning with a rare word', '7 nadir'],
+  ['such a beginning with a common word that it seldom meets', '6 bas'],
+  ['two such beginnings that never meet', '3 4'],
+  ['the beginning of two common words', 'e'],
+  ['a word that nothing has', 'her yok'],
 ])('%s gives exactly its documents, page after page', async (_, q) => {
   for (const user of [office.owner, staff]) {
     const expected = papers
       .filter(({ client_id }) => user !== staff || client_id === mine.id)
-      .filter(({ n }) => q.split(' ').every((word) => words[word](n)))
+      .filter(({ name }) =>
+        q.split(' ').every((start) => ` ${name}`.includes(` ${start}`)),
+      )
       .map(({ name }) => name)
     const shown = []
     let cursor = ''

@@ -33,3 +33,8 @@ export async function moveWords(
     .set({ client_id })
     .where(eq(documentWords.document_id, documentId))
 }
+
+/** Drops what concurrent deletions have left of their words. */
+export async function mergeWordBitmaps({ db }: Scope): Promise<void> {
+  await db.execute(sql`select merge_word_bitmaps()`)
+}

@@ -27,8 +27,9 @@ const NOT_RECORDS = new Set([
   'reset_codes',
   'storage_use',
   'stored_replies',
+  'word_bitmaps',
 ])
-const WORKING_COLUMN = /^(sealed_.*|.*_hash|.*_key|search_text|push_tokens)$/
+const WORKING_COLUMN = /^(sealed_.*|.*_hash|.*_key|search_.*|push_tokens)$/
 
 export async function listRecordTables({
   db,

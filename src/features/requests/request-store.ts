@@ -8,6 +8,7 @@ import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { documentRequests } from '#/db/schema/requests'
 import { clientMatches } from '../clients/client-filter-sql'
+import { withCandidates } from '../clients/client-search-store'
 import { COUNTS_AS_SENT, isOverdue } from './papers-sql'
 import type { SQL } from 'drizzle-orm'
 import type { RequestStatus } from '@portal/contract/enums'
@@ -66,19 +67,16 @@ function matching(scope: Scope, filter: RequestFilter): SQL | undefined {
 }
 
 /** A few clients' requests are gathered. With more, the newest requests soon fill a page. */
-async function ofClientsNamed({ db }: Scope, q: string): Promise<SQL> {
+async function ofClientsNamed(scope: Scope, q: string): Promise<SQL> {
+  const { candidates } = await withCandidates(scope, { q })
   const named = or(clientMatches({ q }), clientMatches({ q, archived: true }))
-  const rows = await db
-    .select({ id: clients.id })
-    .from(clients)
-    .where(named)
-    .limit(FEW_CLIENTS + 1)
-  return rows.length > FEW_CLIENTS
-    ? sql`exists (select from clients where clients.id = r.client_id and ${named} offset 0)`
-    : isAnyId(
-        r.client_id,
-        rows.map((row) => row.id),
-      )
+  if (!candidates || candidates.length > FEW_CLIENTS)
+    return sql`exists (select from clients where clients.id = r.client_id and ${named} offset 0)`
+  const inOrder = candidates.toSorted()
+  const [first, last] = [inOrder[0], inOrder.at(-1)]
+  if (!first) return sql`false`
+  return sql`${mayBeRare(r.client_id, first, last)}
+    and r.client_id = any(array(select id from clients where ${isAnyId(clients.id, candidates)} and ${named}))`
 }
 
 function selectRequests(

@@ -1,5 +1,6 @@
 import { periodsOfYear } from '@portal/domain/return-periods'
 import { everyItem } from '#/db/paging'
+import { withCandidates } from '../clients/client-search-store'
 import { audit } from '../audit/audit-log'
 import { requireClients } from '../clients/client-access'
 import { loadOfficeCalendar } from './office-calendar'
@@ -34,7 +35,11 @@ export async function listTable(
   query: TableFilters & PageQuery,
 ): Promise<Page<NumberedRow>> {
   const terms = await columnsOf(scope, query)
-  const { items, next_cursor } = await pageTableClients(scope, query, terms)
+  const { items, next_cursor } = await pageTableClients(
+    scope,
+    await withCandidates(scope, query),
+    terms,
+  )
   return {
     items: items.map((client) => ({
       client_id: client.id,

@@ -1,6 +1,7 @@
 import { dayInPeriod, periodOf, shiftPeriod } from '@portal/domain/days'
 import { periodsBetween, taxTypes } from '@portal/domain/return-periods'
 import { clientMatches } from '../clients/client-filter-sql'
+import { withCandidates } from '../clients/client-search-store'
 import { countOnDays, readPendingSpans } from './count-store'
 import { dueDaysOf, loadOfficeCalendar } from './office-calendar'
 import { pageWorklist, withPapers } from './worklist-store'
@@ -43,7 +44,12 @@ export async function listWorklist(
       ? await backlogBefore(scope, calendar, today)
       : calendar.dueIn(month ?? periodOf(today))
   const ofType = days.filter(({ term }) => term.type === (type ?? term.type))
-  const page = await pageWorklist(scope, ofType, show, query)
+  const page = await pageWorklist(
+    scope,
+    ofType,
+    show,
+    await withCandidates(scope, query),
+  )
   return { ...page, items: await withPapers(scope, page.items) }
 }
 

@@ -1,0 +1,31 @@
+import { sql } from 'drizzle-orm'
+import { prepared } from '#/db/prepared'
+import { found } from '#/db/queries'
+import { searchTerms } from './client-lookup'
+import type { Scope } from '#/db/scope'
+
+/** With more matches than this, walking the register soon fills a page. */
+const FEW = 100
+
+const selectCandidates = prepared((db) =>
+  db
+    .select({ ids: sql<Array<string> | null>`ids` })
+    .from(
+      sql`clients_with_trigrams(${sql.placeholder('parts')}::text[], ${sql.raw(String(FEW))}) ids`,
+    ),
+)
+
+/**
+ * Where few clients can match `q`, names them, so that a list does not read the
+ * whole register. They may be more than those that do match.
+ */
+export async function withCandidates<T extends { q?: string | undefined }>(
+  scope: Scope,
+  filter: T,
+): Promise<T & { candidates?: Array<string> }> {
+  const { digits, words } = searchTerms(filter.q ?? '')
+  const parts = digits ? [digits] : words
+  if (!parts) return filter
+  const { ids } = found(await selectCandidates(scope, { parts }))
+  return ids ? { ...filter, candidates: ids } : filter
+}
