@@ -22,6 +22,9 @@ test.each(readdirSync(folder))('the backup %s still opens', async (name) => {
   )
   const [paper] = (await owner.get('/documents')).body.items
   expect(paper.client_name).toBe('Işık Gıda')
+  const word = encodeURIComponent(paper.file_name.slice(0, 3))
+  expect((await owner.get(`/documents?q=${word}`)).body.items).toEqual([paper])
+  expect((await owner.get('/clients?q=gida')).body.items).toHaveLength(1)
   const { bytes } = await owner.get(`/documents/${paper.id}/file`)
   expect(bytes.toString()).toBe('%PDF-1.7 fixture')
   const totals = await owner.get('/returns/totals?type=vat&year=2027')
