@@ -20,6 +20,9 @@ export const IS_JOB = hasRole("'system'")
 export const IS_OWNER = hasRole("'owner', 'system'")
 export const IS_OFFICE = hasRole("'owner', 'system', 'staff'")
 
+/** Whose tallies the caller reads: the whole office's, or their own. */
+export const MY_READER = `(case when ${IS_OWNER} then ${MY_OFFICE} else ${ME} end)`
+
 /** Whether the caller may reach the client named in this column. */
 export function reaches(column = 'client_id'): string {
   return `(${IS_OWNER} or ${column} = ${MY_CLIENT} or ${column} in (select mine.client_id from staff_access mine where mine.staff_id = ${ME}))`

@@ -154,27 +154,3 @@ export const documentRequests = pgTable(
     allow('update', reaches()),
   ],
 )
-
-/**
- * A batch's requests, counted by triggers. Its rows add up to the figures: a
- * writer merges those that nobody holds and adds its own, so it never waits.
- */
-export const batchTallies = pgTable(
-  'batch_tallies',
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    office_id: officeId(),
-    /** No foreign key, since its check could wait for the batch's row. */
-    batch_id: uuid().notNull(),
-    stage: text({ enum: requestStages }).notNull(),
-    due_date: date(),
-    requests: integer().notNull(),
-    /** Only its sum over the whole batch has a meaning. */
-    clients: integer().notNull(),
-  },
-  (t) => [
-    belongsToOffice(t),
-    index().on(t.office_id, t.batch_id),
-    allow('select', IS_OWNER),
-  ],
-)

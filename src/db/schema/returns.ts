@@ -112,6 +112,8 @@ export const pendingSpans = pgTable(
     months: integer(),
     /** One cell that someone set to pending, which it is in any month. */
     by_hand: boolean().notNull(),
+    /** The client's too, so that a deleted span says whether it was tallied. */
+    archived: boolean().notNull().default(false),
   },
   (t) => [
     primaryKey({ columns: [t.client_id, t.type, t.first_period] }),

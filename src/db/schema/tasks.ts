@@ -36,6 +36,9 @@ export const recurringTasks = pgTable(
     belongsToOffice(t),
     unique().on(t.office_id, t.id),
     index().on(t.office_id, t.active, t.next_due, t.id),
+    index('recurring_tasks_of_no_client')
+      .on(t.office_id, t.next_due)
+      .where(sql`active and client_id is null`),
     index().on(t.assignee),
     index().on(t.client_id),
     refersTo(t, t.client_id, clients),

@@ -4,6 +4,7 @@ import { id, text } from '@portal/contract/fields'
 import { readCursor, toPage } from '#/db/paging'
 import { clients } from '#/db/schema/clients'
 import { documents } from '#/db/schema/documents'
+import { countTallied } from '#/db/tallies'
 import { WAITING } from './document-filter-sql'
 import { lockDocuments } from './document-store'
 import type { InboxEntry } from '@portal/contract/document-review'
@@ -66,8 +67,8 @@ export async function pageInbox(
 }
 
 /** Files that nobody at the office has opened, exported or reviewed. */
-export function countNewUploads({ db }: Scope): Promise<number> {
-  return db.$count(documents, sql`not seen_by_office and deleted_at is null`)
+export function countNewUploads(scope: Scope): Promise<number> {
+  return countTallied(scope, 'new uploads')
 }
 
 export function lockWaiting(

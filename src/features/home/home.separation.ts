@@ -1,3 +1,6 @@
 import { separationCases } from '#/testing/separation/cases'
 
-export default separationCases({ routes: () => ['GET /home'] })
+export default separationCases({
+  routes: () => ['GET /home'],
+  tables: { tallies: 'staff' },
+})

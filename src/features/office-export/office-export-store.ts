@@ -17,7 +17,6 @@ const PAGE_SIZE = 1000
 
 /** The server's own working state. Any other table is the office's, new ones included. */
 const NOT_RECORDS = new Set([
-  'batch_tallies',
   'document_exports',
   'document_words',
   'download_tickets',
@@ -27,6 +26,7 @@ const NOT_RECORDS = new Set([
   'reset_codes',
   'storage_use',
   'stored_replies',
+  'tallies',
 ])
 const WORKING_COLUMN = /^(sealed_.*|.*_hash|.*_key|search_text|push_tokens)$/
 

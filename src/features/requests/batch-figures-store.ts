@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm'
 import { requestStates } from '@portal/domain/collection'
 import { clientNameOf } from '#/db/client-name-sql'
-import { isAnyId } from '#/db/queries'
+import { arrayOf } from '#/db/queries'
+import { talliesOf } from '#/db/tallies'
 import { requestState } from './papers-sql'
 import type { SQL } from 'drizzle-orm'
 import type { RequestBatch } from '@portal/contract/request-batches'
@@ -12,18 +13,12 @@ type Figures = Pick<
   'id' | 'due_date' | 'client_count' | 'client_name' | 'progress'
 >
 
-/** The whole office's tallies are stored. A staff member's are counted from their own clients' requests. */
-function talliesOf({ caller }: Scope, batchIds: Array<string>): SQL {
-  const wanted = isAnyId(sql`batch_id`, batchIds)
-  if (caller.role !== 'staff') {
-    return sql`select batch_id, stage, due_date, requests, clients from batch_tallies where ${wanted}`
-  }
-  return sql`
-    select theirs.* from staff_access a cross join lateral (
-      select batch_id, stage, due_date, 1 as requests, (row_number() over (partition by period, batch_id) = 1)::int as clients
-      from document_requests r where r.client_id = a.client_id and ${wanted}) theirs
-    where a.staff_id = ${caller.user_id}`
-}
+/** Each batch is a topic. A row with a stage counts requests, and one without counts clients. */
+const batchTallies = (batchIds: Array<string>): SQL => sql`
+  select batch_id, detail ->> 'stage' as stage, (detail ->> 'due_date')::date as due_date,
+    case when detail ? 'stage' then amount else 0 end as requests,
+    case when detail ? 'stage' then 0 else amount end as clients
+  from unnest(${arrayOf(batchIds, 'uuid')}) batch_id, lateral (select * from ${talliesOf(sql`batch_id::text`)} mine offset 0) mine`
 
 const inState = (state: string): SQL =>
   sql.raw(
@@ -44,7 +39,7 @@ export async function figuresOf(
       json_build_object(${sql.join(requestStates.map(inState), sql`, `)}) as progress
     from (
       select batch_id, stage, due_date, ${requestState(scope.today)} as state, sum(requests)::int as requests, sum(clients)::int as clients
-      from (${talliesOf(scope, batchIds)}) r group by batch_id, stage, due_date) tally
+      from (${batchTallies(batchIds)}) r group by batch_id, stage, due_date) tally
     group by batch_id`)
   return rows
 }

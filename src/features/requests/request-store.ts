@@ -7,6 +7,7 @@ import { found, isAnyId, mayBeRare } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { documentRequests } from '#/db/schema/requests'
+import { countTallied } from '#/db/tallies'
 import { clientMatches } from '../clients/client-filter-sql'
 import { COUNTS_AS_SENT, isOverdue } from './papers-sql'
 import type { SQL } from 'drizzle-orm'
@@ -128,6 +129,6 @@ export async function readRequest(
   return found(await selectRequests(scope, eq(r.id, requestId), 1))
 }
 
-export function countWaiting({ db }: Scope): Promise<number> {
-  return db.$count(documentRequests, eq(documentRequests.stage, 'waiting'))
+export function countWaiting(scope: Scope): Promise<number> {
+  return countTallied(scope, 'requests', sql`detail ->> 'stage' = 'waiting'`)
 }

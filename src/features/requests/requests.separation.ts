@@ -23,9 +23,5 @@ export default separationCases({
     [`PUT /request-batches/${id.batch}/due-date`, { due_date: '2027-02-01' }],
     `POST /request-batches/${id.batch}/cancel`,
   ],
-  tables: {
-    document_requests: 'client',
-    request_batches: 'staff',
-    batch_tallies: 'owner',
-  },
+  tables: { document_requests: 'client', request_batches: 'staff' },
 })

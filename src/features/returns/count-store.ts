@@ -1,12 +1,14 @@
 import { sql } from 'drizzle-orm'
-import { columnsOf } from '#/db/queries'
+import { columnsOf, found } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
+import { talliesOf } from '#/db/tallies'
 import {
   dueDayTable,
   filedClients,
   isAmong,
   isTheirDay,
   pendingClients,
+  spanHoldsTerm,
 } from './due-day-sql'
 import type { SQL } from 'drizzle-orm'
 import type { Day, Period } from '@portal/domain/days'
@@ -39,6 +41,19 @@ export async function countOnDays(
       where ${isTheirDay(days)} and ${isMatching}) counts
     order by k.place`)
   return days.map((day, index) => ({ ...day, ...rows[index]! }))
+}
+
+/** The pending cells of clients who are not archived, in the terms of these days, whichever day is theirs. */
+export async function countPendingInTerms(
+  { db }: Scope,
+  days: Array<DueDay>,
+): Promise<number> {
+  const { rows } = await db.execute<{ pending: number }>(sql`
+    select coalesce(sum(amount), 0)::int as pending from ${dueDayTable(days)}, lateral (
+      select amount from ${talliesOf(sql`'pending ' || k.type`)} mine,
+        jsonb_to_record(detail) as span (first_period text, last_period text, months int, by_hand boolean)
+      where ${spanHoldsTerm} offset 0) spans`)
+  return found(rows).pending
 }
 
 /** The runs of periods, up to each of these terms, in which anyone has a pending cell. */

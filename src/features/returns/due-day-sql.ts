@@ -40,11 +40,14 @@ export function isTheirDay(days: Array<DueDay>): SQL {
     and (k.later is null or client_id not in ${namedIn('k.later')})`)
 }
 
+/** Whether a span holds the term of `k`. */
+export const spanHoldsTerm = sql`k.period between first_period and last_period and (by_hand or months <= k.longest)`
+
 /** The clients whose return for the term of `k` is pending, with the months in its period. */
 export const pendingClients = sql`
   select client_id, sort_key, case when months <= k.longest then months else k.usual end as months
   from pending_spans
-  where type = k.type and k.period between first_period and last_period and (by_hand or months <= k.longest)`
+  where type = k.type and ${spanHoldsTerm}`
 
 export const filedClients = sql`
   select client_id from returns where status = 'filed' and type = k.type and period = k.period`

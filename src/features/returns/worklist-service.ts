@@ -1,8 +1,16 @@
 import { dayInPeriod, periodOf, shiftPeriod } from '@portal/domain/days'
 import { periodsBetween, taxTypes } from '@portal/domain/return-periods'
 import { clientMatches } from '../clients/client-filter-sql'
-import { countOnDays, readPendingSpans } from './count-store'
-import { dueDaysOf, loadOfficeCalendar } from './office-calendar'
+import {
+  countOnDays,
+  countPendingInTerms,
+  readPendingSpans,
+} from './count-store'
+import {
+  dueDaysOf,
+  isExtendedForSome,
+  loadOfficeCalendar,
+} from './office-calendar'
 import { pageWorklist, withPapers } from './worklist-store'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type {
@@ -72,6 +80,12 @@ export async function readOutlook(
 export async function countReturnsDue(scope: Scope): Promise<number> {
   const { dueIn } = await loadOfficeCalendar(scope)
   const days = dueIn(periodOf(scope.today))
-  const tallies = await countOnDays(scope, days, clientMatches({}))
-  return tallies.reduce((count, { pending }) => count + pending, 0)
+  // The tallies do not know who is named in an extension, so such a term's clients are read.
+  const extended = days.filter(({ term }) => isExtendedForSome(term))
+  const common = days.filter((day) => !extended.includes(day))
+  const [tallied, counted] = await Promise.all([
+    countPendingInTerms(scope, common),
+    extended.length > 0 ? countOnDays(scope, extended, clientMatches({})) : [],
+  ])
+  return counted.reduce((count, { pending }) => count + pending, tallied)
 }

@@ -23,7 +23,7 @@ interface Selection {
 
 /** A column for a row that has `months`, where its period ends in `lastMonth`. */
 export const firstMonthOf = (lastMonth: SQL): SQL =>
-  sql`case months when 1 then ${lastMonth} else period_numbered(month_number(${lastMonth}) - months + 1) end as first_month`
+  sql`period_numbered(month_number(${lastMonth}) - months + 1) as first_month`
 
 /** How far the papers have come for the row named `cell`. */
 export function papersOf(today: Day): SQL {

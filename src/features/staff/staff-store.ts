@@ -4,6 +4,7 @@ import { keyset } from '#/db/keyset'
 import { found, onViolation } from '#/db/queries'
 import { invites, resetCodes } from '#/db/schema/invites'
 import { profiles } from '#/db/schema/people'
+import { holdTallies } from '#/db/tallies'
 import type { SQL } from 'drizzle-orm'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type { Colleague } from '@portal/contract/staff'
@@ -56,7 +57,9 @@ export async function readColleague(
 }
 
 /** Changes to one office's staff take turns, since each can touch two people. */
-export async function lockStaff({ db, caller }: Scope): Promise<void> {
+export async function lockStaff(scope: Scope): Promise<void> {
+  const { db, caller } = scope
+  await holdTallies(scope)
   await db.execute(
     sql`select from offices where id = ${caller.office_id} for no key update`,
   )

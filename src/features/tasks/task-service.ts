@@ -33,8 +33,7 @@ export function listTasks(
 }
 
 export function countTasksDue(scope: Scope): Promise<number> {
-  const dueBy = lastDayOf('soon', scope.today)
-  return store.countTasks(scope, { active: true, dueBy })
+  return store.countDueBy(scope, lastDayOf('soon', scope.today))
 }
 
 function checkRule({ rule, month }: TaskFields): void {

@@ -4,6 +4,7 @@ import { keyset } from '#/db/keyset'
 import { found } from '#/db/queries'
 import { profiles, staffAccess } from '#/db/schema/people'
 import { taskOccurrences, recurringTasks as tasks } from '#/db/schema/tasks'
+import { countTallied } from '#/db/tallies'
 import type { SQL } from 'drizzle-orm'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type { Task } from '@portal/contract/tasks'
@@ -63,11 +64,16 @@ export async function pageTasks(
   return order.page(rows, limit)
 }
 
-export function countTasks(
-  { db }: Scope,
-  condition: TaskCondition,
-): Promise<number> {
-  return db.$count(tasks, matching(condition))
+/** The active ones. Only clients' tasks are tallied, since the others do not grow with the register. */
+export async function countDueBy(scope: Scope, day: Day): Promise<number> {
+  const [ofClients, ofNoClient] = await Promise.all([
+    countTallied(scope, 'tasks', sql`detail ->> 'next_due' <= ${day}`),
+    scope.db.$count(
+      tasks,
+      sql`active and client_id is null and next_due <= ${day}`,
+    ),
+  ])
+  return ofClients + ofNoClient
 }
 
 export async function readTask(scope: Scope, taskId: string): Promise<Task> {
