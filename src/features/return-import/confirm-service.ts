@@ -1,7 +1,6 @@
 import { changedMeanwhile, forbidden } from '@portal/contract/common-refusals'
-import { lockClients } from '../clients/client-store'
-import { findCells } from '../returns/cell-store'
 import { takeTurn } from '../returns/change-store'
+import { holdCells } from '../returns/hold-cells'
 import { deleteDropped } from './dropped-store'
 import { filePapers } from './file-papers'
 import { readReview } from './review-service'
@@ -16,24 +15,21 @@ export async function confirmReview(
   services: Services,
   seen: Array<{ id: string; return_id: string }>,
 ): Promise<RouteReply<typeof confirmReturnReview>> {
+  // The review reads the cells too, so the turn comes before it.
   await takeTurn(scope)
   const targets = new Map(seen.map(({ id, return_id }) => [id, return_id]))
   const review = await readReview(scope, (file) => targets.has(file.id))
-  const cells = await findCells(scope, [...targets.values()])
-  if (
-    review.length < targets.size ||
-    cells.size < new Set(targets.values()).size
+  if (review.length < targets.size) throw forbidden()
+  const held = await holdCells(
+    scope,
+    [...targets.values()].map((id) => ({ id })),
   )
-    throw forbidden()
+  const cells = new Map(held.map((cell) => [cell.id, cell]))
   const moved = review.some(
     ({ item }) =>
       item.state === 'doubtful' || item.return_id !== targets.get(item.id),
   )
   if (moved) throw changedMeanwhile()
-  await lockClients(
-    scope,
-    [...cells.values()].map((cell) => cell.client_id),
-  )
   // The rows go first, so that a discard in between cannot take the bytes from under a document.
   const taken = await deleteDropped(scope, [...targets.keys()])
   if (taken.length < targets.size) throw changedMeanwhile()

@@ -14,11 +14,12 @@ import type { UserScope } from '#/db/scope'
 import type { Services } from '#/integrations/services'
 import type { StoredCell } from '../returns/stored-cell'
 import type { FilingState } from '../returns/change-store'
+import type { HeldCell } from '../returns/hold-cells'
 import type { NewDroppedFile } from './dropped-store'
 
 /** A stored PDF and the cell that it is for. */
 interface MatchedPaper {
-  cell: StoredCell
+  cell: HeldCell
   file: NewDroppedFile
   kind: PaperKind
   filed_at: Day

@@ -13,9 +13,10 @@ import type { Scope } from '#/db/scope'
 import type { NewAttachment } from './attachment-store'
 import type { StoredCell } from './stored-cell'
 import type { FilingState, Step } from './change-store'
+import type { HeldCell } from './hold-cells'
 
 export interface Edit {
-  cell: StoredCell
+  cell: HeldCell
   next: FilingState
   added?: Array<NewAttachment>
   /** Documents that were on the cell before, to be put back. */
@@ -61,10 +62,7 @@ async function tellClients(
   )
 }
 
-/**
- * The one way that cells change: state, files, history and notifications together.
- * The caller has taken its turn, read the cells after that, and locked their clients.
- */
+/** The one way that cells change: state, files, history and notifications together. */
 export async function applyEdits(
   scope: Scope,
   cause: ChangeCause,

@@ -1,17 +1,15 @@
 import { Decimal } from 'decimal.js'
-import { changedMeanwhile, forbidden } from '@portal/contract/common-refusals'
+import { forbidden } from '@portal/contract/common-refusals'
 import {
   futureFilingDate,
   notFiled,
   notTracked,
 } from '@portal/contract/return-marking'
-import { cell as cellSchema } from '@portal/contract/returns'
 import { found } from '#/db/queries'
-import { lockClients } from '../clients/client-store'
 import { applyEdits, stateOf } from './apply-edits'
 import { readAttachments } from './attachment-store'
-import { requireCells } from './cell-store'
-import { readOwnChange, takeTurn } from './change-store'
+import { readOwnChange } from './change-store'
+import { holdCells } from './hold-cells'
 import type { Change } from '@portal/contract/return-marking'
 import type { Cell } from '@portal/contract/returns'
 import type { Day } from '@portal/domain/days'
@@ -19,6 +17,7 @@ import type { ReturnStatus } from '@portal/domain/return-periods'
 import type { Scope, UserScope } from '#/db/scope'
 import type { StoredCell } from './stored-cell'
 import type { FilingState } from './change-store'
+import type { CellCopy } from './hold-cells'
 
 interface Marking {
   status: ReturnStatus
@@ -27,35 +26,8 @@ interface Marking {
   pay_by?: Day | null
 }
 
-interface CellCopy {
-  id: string
-  version?: number
-}
-
 export function checkFilingDate({ today }: Scope, filedAt: Day): void {
   if (filedAt > today) throw futureFilingDate(today).at('filed_at')
-}
-
-/** The cells as they are now, provided that no copy of them is stale. They stay so until the transaction ends. */
-export async function holdCells(
-  scope: Scope,
-  copies: Array<CellCopy>,
-): Promise<Array<StoredCell>> {
-  await takeTurn(scope)
-  const versions = new Map(copies.map((copy) => [copy.id, copy.version]))
-  const cells = await requireCells(scope, [...versions.keys()])
-  const stale = cells.filter(
-    (cell) => (versions.get(cell.id) ?? cell.version) !== cell.version,
-  )
-  if (stale.length > 0)
-    throw changedMeanwhile().with({
-      current: stale.map((cell) => cellSchema.parse(cell)),
-    })
-  await lockClients(
-    scope,
-    cells.map((cell) => cell.client_id),
-  )
-  return cells
 }
 
 function markedState(
