@@ -29,6 +29,13 @@ export function isAnyId(column: SQLWrapper, ids: ReadonlyArray<string>): SQL {
 }
 
 /**
+ * `in`, as a set that is read once. Row security hides the sizes from the planner,
+ * which would otherwise make a join of it and look up every row.
+ */
+export const isAmong = (id: SQLWrapper, ids: SQL): SQL =>
+  sql`(${id} in (${ids})) is true`
+
+/**
  * Goes beside a test for these values, and changes no result. The planner takes a
  * range for rare, so it uses that column's index and does not sift the whole list.
  */

@@ -125,8 +125,9 @@ export async function findWords(
   if (starts.length === 0) return sql`false`
   let breadth = BROAD
   let places = await readPlaces(scope, starts, breadth)
-  // In a call that writes, a row could leave a page that was picked first, and end the list early.
-  if (page && scope.readOnly && !areFewerThan(places, FEW)) {
+  if (page && !areFewerThan(places, FEW)) {
+    // In a call that writes, a row could leave a page that was picked first, and end the list early.
+    if (!scope.readOnly) return tested(places)
     const walked = await byWalking(scope, tested(places), among, page)
     if (walked) return walked
   }

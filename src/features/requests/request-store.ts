@@ -3,7 +3,7 @@ import { alias } from 'drizzle-orm/pg-core'
 import { collectingStages } from '@portal/domain/collection'
 import { clientNameOf } from '#/db/client-name-sql'
 import { keyset } from '#/db/keyset'
-import { found, isAnyId, mayBeRare } from '#/db/queries'
+import { arrayOf, found, isAmong, isAnyId, mayBeRare } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { documentRequests } from '#/db/schema/requests'
@@ -20,6 +20,8 @@ import type { Day } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
 
 const FEW_CLIENTS = 50
+/** A name that is common in the office may still be rare among a staff member's clients. */
+const MANY_CLIENTS = 1000
 
 const r = alias(documentRequests, 'r')
 const { reopened: _, ...shownColumns } = getTableColumns(r)
@@ -67,17 +69,39 @@ function matching(scope: Scope, filter: RequestFilter): SQL | undefined {
   )
 }
 
+async function someClients(
+  { db }: Scope,
+  where: SQL | undefined,
+): Promise<Array<string>> {
+  const rows = await db
+    .select({ id: clients.id })
+    .from(clients)
+    .where(where)
+    .limit(FEW_CLIENTS + 1)
+  return rows.map(({ id }) => id)
+}
+
 /** A few clients' requests are gathered. With more, the newest requests soon fill a page. */
-async function ofClientsNamed(scope: Scope, q: string): Promise<SQL> {
-  const { candidates } = await withCandidates(scope, { q })
+async function ofClientsNamed(
+  scope: Scope,
+  q: string,
+): Promise<SQL | undefined> {
   const named = or(clientMatches({ q }), clientMatches({ q, archived: true }))
-  if (!candidates || candidates.length > FEW_CLIENTS)
-    return sql`exists (select from clients where clients.id = r.client_id and ${named} offset 0)`
-  const inOrder = candidates.toSorted()
-  const [first, last] = [inOrder[0], inOrder.at(-1)]
-  if (!first) return sql`false`
-  return sql`${mayBeRare(r.client_id, first, last)}
-    and r.client_id = any(array(select id from clients where ${isAnyId(clients.id, candidates)} and ${named}))`
+  const { candidates } = await withCandidates(scope, { q }, MANY_CLIENTS)
+  const ids = candidates ?? (await someClients(scope, named))
+  if (ids.length > FEW_CLIENTS) {
+    return and(
+      candidates &&
+        isAmong(r.client_id, sql`select unnest(${arrayOf(ids, 'uuid')})`),
+      sql`exists (select from clients where clients.id = r.client_id and ${named} offset 0)`,
+    )
+  }
+  const inOrder = ids.toSorted()
+  if (!inOrder[0]) return sql`false`
+  return and(
+    mayBeRare(r.client_id, inOrder[0], inOrder.at(-1)),
+    sql`r.client_id = any(array(select id from clients where ${isAnyId(clients.id, ids)} and ${named}))`,
+  )
 }
 
 function selectRequests(

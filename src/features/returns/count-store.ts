@@ -1,11 +1,10 @@
 import { sql } from 'drizzle-orm'
-import { columnsOf, found } from '#/db/queries'
+import { columnsOf, found, isAmong } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { talliesOf } from '#/db/tallies'
 import {
   dueDayTable,
   filedClients,
-  isAmong,
   isTheirDay,
   pendingClients,
   spanHoldsTerm,

@@ -51,10 +51,3 @@ export const pendingClients = sql`
 
 export const filedClients = sql`
   select client_id from returns where status = 'filed' and type = k.type and period = k.period`
-
-/**
- * `in`, as a set that is read once. Row security hides the sizes from the planner,
- * which would otherwise make a join of it and look up every row.
- */
-export const isAmong = (id: SQL, ids: SQL): SQL =>
-  sql`(${id} in (${ids})) is true`
