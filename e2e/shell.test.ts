@@ -105,6 +105,31 @@ test('an unsaved form asks before any way out, and offline it cannot be saved', 
   expect((await office.owner.get('/tasks')).body.items).toEqual([])
 })
 
+test('a screen opened by its address leads back to the one above it', async () => {
+  const { owner, addClient } = await createOffice(server)
+  const { id } = await addClient()
+  const { body: batch } = await owner.post('/requests', {
+    client_ids: [id],
+    category: 'receipt',
+  })
+  const app = await browser.open({ as: owner, path: '/office/tasks/new' })
+  await app.field('Title').fill('Pay the rent')
+  await app.field('Day of the month').fill('5')
+  await app.tap('Save')
+  await app.expectAt('/office/tasks')
+
+  for (const [path, above] of [
+    ['/office/notifications', '/office'],
+    [`/office/clients/${id}/edit`, `/office/clients/${id}`],
+    [`/office/documents/inbox/${id}`, '/office/documents'],
+    [`/office/requests/batches/${batch.batch_id}`, '/office/requests'],
+  ]) {
+    await app.goto(path)
+    await app.tap('Back')
+    await app.expectAt(above)
+  }
+})
+
 test("the rail leads everywhere, and the browser's Back retraces the way", async () => {
   const office = await createOffice(server)
   const app = await browser.open({

@@ -4,7 +4,12 @@ import { getArchiveSize } from '@portal/contract/document-archive'
 import { listRequests } from '@portal/contract/requests'
 import { EmptyState } from '@/components/data'
 import { PagedList } from '@/components/data/paged-list'
-import { FormFooter, StackScreen, goBack, useIsWide } from '@/components/layout'
+import {
+  FormFooter,
+  StackScreen,
+  goBackOr,
+  useIsWide,
+} from '@/components/layout'
 import {
   Badge,
   Button,
@@ -66,11 +71,13 @@ function DocumentTile({
 export function WaitingFiles({
   clientId,
   onDone,
+  onBack,
   deskShare = DESK_SHARE.besideInbox,
 }: {
   clientId: string
   deskShare?: number
   onDone: () => void
+  onBack?: () => void
 }): ReactNode {
   const t = useDocumentsText()
   const filter = { client_id: clientId, review: 'pending' } as const
@@ -106,6 +113,7 @@ export function WaitingFiles({
       subtitle={newest && t('files', { count })}
       scroll={false}
       width="full"
+      onBack={onBack}
       actions={<IconButton icon="folder-open-outline" {...showAll} />}
       footer={
         newest && (
@@ -156,12 +164,12 @@ export function WaitingFiles({
 
 export function WaitingFilesScreen(): ReactNode {
   const { clientId } = useLocalSearchParams<{ clientId: string }>()
-  const leave = (): void =>
-    router.canGoBack() ? goBack() : router.replace('/office/documents')
+  const leave = (): void => goBackOr('/office/documents')
   return (
     <WaitingFiles
       clientId={clientId}
       onDone={leave}
+      onBack={leave}
       deskShare={DESK_SHARE.alone}
     />
   )

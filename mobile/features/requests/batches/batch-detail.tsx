@@ -4,7 +4,7 @@ import { getBatch } from '@portal/contract/request-batches'
 import { listRequests } from '@portal/contract/requests'
 import { requestStates } from '@portal/domain/collection'
 import { PagedList } from '@/components/data/paged-list'
-import { StackScreen } from '@/components/layout'
+import { StackScreen, goBackOr } from '@/components/layout'
 import { Chips } from '@/components/ui'
 import { usePagedRead, useRead } from '@/lib/api'
 import { dotted, useCommonText, useFormat } from '@/lib/i18n'
@@ -15,7 +15,13 @@ import { BatchSummary } from './batch-summary'
 import type { ReactNode } from 'react'
 import type { RequestState } from '@portal/domain/collection'
 
-export function BatchDetail({ id }: { id: string }): ReactNode {
+export function BatchDetail({
+  id,
+  onBack,
+}: {
+  id: string
+  onBack?: () => void
+}): ReactNode {
   const t = useRequestsText()
   const common = useCommonText()
   const format = useFormat()
@@ -28,6 +34,7 @@ export function BatchDetail({ id }: { id: string }): ReactNode {
     <StackScreen
       scroll={false}
       width="narrow"
+      onBack={onBack}
       title={batch ? subject(batch.categories) : t('batch.title')}
       subtitle={
         batch &&
@@ -78,5 +85,11 @@ export function BatchDetail({ id }: { id: string }): ReactNode {
 }
 
 export function BatchScreen(): ReactNode {
-  return <BatchDetail id={useLocalSearchParams<{ id: string }>().id} />
+  const { id } = useLocalSearchParams<{ id: string }>()
+  return (
+    <BatchDetail
+      id={id}
+      onBack={() => goBackOr('/office/requests?tab=batches')}
+    />
+  )
 }
