@@ -122,6 +122,25 @@ test("accepting a client's month takes two taps, and exporting it two", async ()
   await app.see('You have already exported all of these.')
 })
 
+test('exported files stop being new, even when the browser is slow to start the download', async () => {
+  const { owner, send } = await arrange()
+  await send('fiş.jpg', receipt(1))
+  const app = await browser.open({ as: owner, path: '/office/documents' })
+  await app.see('1 new')
+  await app.page.evaluate(`HTMLAnchorElement.prototype.click = function () {
+    window.startDownload = () => HTMLElement.prototype.click.call(this)
+  }`)
+  await app.tap('Export')
+  await app.see(/^1 file · /)
+  await Promise.all([
+    app.page.waitForResponse(/\/inbox\b/),
+    app.tap('Download ZIP'),
+  ])
+  await app.page.evaluate('startDownload()')
+  const beforeNextPoll = { timeout: 15_000 }
+  await expect.poll(() => app.text('1 new').count(), beforeNextPoll).toBe(0)
+})
+
 test('a request that the client has not finished is closed only when the office says so', async () => {
   const { owner, login, request_id, send } = await arrange()
   await send('fiş.jpg', receipt(1))

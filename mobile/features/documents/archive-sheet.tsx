@@ -29,6 +29,9 @@ import { useDocumentsText } from './documents-text'
 import type { ReactNode } from 'react'
 import type { DocumentFilter } from '@portal/contract/documents'
 
+/** Files stop being new as the server sends them, and a browser does not say when its download starts or ends. */
+const REFRESH_AFTER_MS = [0, 1000, 3000, 10_000]
+
 export function ArchiveSheet({
   filter: given,
   onClose,
@@ -63,7 +66,7 @@ export function ArchiveSheet({
     )
     toast.show(t('archive.started'))
     onClose()
-    void refresh()
+    for (const delay of REFRESH_AFTER_MS) setTimeout(refresh, delay)
   }
 
   return (
