@@ -96,3 +96,32 @@ test('a slot that was removed meanwhile leaves the list once asking for it is re
   await app.tap('Close')
   await app.seeNo('10:00–10:30')
 })
+
+test('the notification of a request that a colleague has answered opens its day', async () => {
+  server.setNow(now)
+  const { owner, addClient, addLogin, addStaff } = await createOffice(server)
+  const client = await addClient({ name: 'Kaya Gıda' })
+  const [login, staff] = [await addLogin(client), await addStaff([client])]
+  const { body: slot } = await owner.post('/slots', {
+    starts_at: '2027-04-02T10:00:00+03:00',
+    minutes: 30,
+  })
+  const { body: asked } = await login.post('/appointments', {
+    slot_id: slot.id,
+  })
+  await owner.patch(`/appointments/${asked.id}`, { status: 'approved' })
+
+  const app = await browser.open({
+    as: staff,
+    path: '/office/notifications',
+    now,
+  })
+  await app.tap(/asked for an appointment/)
+  await app.see('Approved')
+  expect(
+    await app
+      .role('radio', /2 April/)
+      .first()
+      .isChecked(),
+  ).toBe(true)
+})

@@ -1,6 +1,8 @@
+import { useLocalSearchParams } from 'expo-router'
 import { useEffect, useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { listAppointments, listSlots } from '@portal/contract/appointments'
+import { day as dayField } from '@portal/contract/fields'
 import {
   dayInPeriod,
   instantOf,
@@ -21,7 +23,7 @@ import { SlotSheet } from './slot-sheet'
 import { byDay, nextFreeStart } from './slot-times'
 import type { ReactNode } from 'react'
 import type { Slot } from '@portal/contract/appointments'
-import type { Period } from '@portal/domain/days'
+import type { Day, Period } from '@portal/domain/days'
 import type { PagedRead } from '@/lib/api'
 
 const startOf = (month: Period): string =>
@@ -46,11 +48,11 @@ function useMonthSlots(month: Period): PagedRead<Slot> {
   return slots
 }
 
-export function CalendarScreen(): ReactNode {
+function Calendar({ firstDay }: { firstDay: Day }): ReactNode {
   const t = useAppointmentsText()
   const format = useFormat()
   const isWide = useIsWide()
-  const [day, setDay] = useState(today)
+  const [day, setDay] = useState(firstDay)
   const [adding, setAdding] = useState(false)
   const pending = usePagedRead(listAppointments, {
     query: { status: 'pending', limit: 10 },
@@ -105,4 +107,10 @@ export function CalendarScreen(): ReactNode {
       )}
     </StackScreen>
   )
+}
+
+/** Opens on the `day` in the address, or on today. */
+export function CalendarScreen(): ReactNode {
+  const given = dayField.safeParse(useLocalSearchParams().day).data
+  return <Calendar key={given} firstDay={given ?? today()} />
 }

@@ -1,3 +1,5 @@
+import { dayAt } from '@portal/domain/days'
+import { withQuery } from '@/lib/address'
 import type { NotificationKind } from '@portal/contract/enums'
 import type { Notification } from '@portal/contract/notifications'
 import type { Side } from '@/lib/address'
@@ -6,7 +8,10 @@ type Link = (notification: Notification, home: Side) => string
 
 const request: Link = ({ count, ref_id }, home) =>
   count > 1 ? home : `${home}/requests/${ref_id}`
-const appointments: Link = (_, home) => `${home}/appointments`
+const calendar: Link = ({ detail }) =>
+  withQuery('/office/appointments', {
+    day: detail?.starts_at && dayAt(detail.starts_at),
+  })
 const client: Link = ({ client_id, ref_id }) =>
   `/office/clients/${client_id ?? ref_id}`
 
@@ -31,9 +36,9 @@ const links: Record<NotificationKind, Link> = {
   reminder: () => '/client',
   return_filed: ({ count, ref_id }) =>
     count > 1 ? '/client/returns' : `/client/returns?id=${ref_id}`,
-  appointment_request: appointments,
-  appointment_decision: appointments,
-  appointment_withdrawal: appointments,
+  appointment_request: calendar,
+  appointment_decision: () => '/client/appointments',
+  appointment_withdrawal: calendar,
   client_joined: client,
   login_review: client,
   deletion_request: () => '/office/deletions',
