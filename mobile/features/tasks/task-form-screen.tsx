@@ -51,7 +51,9 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
       const saved = await (task
         ? update.run({ params: { id: task.id }, body: { ...body, active } })
         : create.run({ body }))
-      if (active) toast.show(t('nextDue', { day: format.day(saved.next_due) }))
+      toast.show(
+        active ? t('saved', { day: format.day(saved.next_due) }) : t('stopped'),
+      )
       goBack()
     },
   })

@@ -29,6 +29,8 @@ export const useTasksText = defineText('tasks', {
     earlyMessage:
       '“{{title}}” is not due until {{day}}. It will move on to the date after that, which cannot be undone.',
     addFirst: 'Add a task',
+    saved: 'Saved. Next due date: {{day}}',
+    stopped: 'The task is stopped.',
     nextDue: 'Next due date: {{day}}',
     late: 'Overdue tasks',
   },
@@ -60,6 +62,8 @@ export const useTasksText = defineText('tasks', {
     earlyMessage:
       '“{{title}}” görevinin son günü {{day}}. Tamamlarsanız bir sonraki tekrarına geçilir; bu geri alınamaz.',
     addFirst: 'Görev ekle',
+    saved: 'Kaydedildi. Sıradaki son gün: {{day}}',
+    stopped: 'Görev durduruldu.',
     nextDue: 'Tamamlandı. Sıradaki son gün: {{day}}',
     late: 'Geciken görevler',
   },
