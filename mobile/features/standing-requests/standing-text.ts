@@ -9,6 +9,8 @@ export const useStandingText = defineText('standing', {
     setUp: 'Set one up',
     empty:
       'Set it up once, and each month your clients are asked for last month’s papers without you doing anything.',
+    onlyYours:
+      'Only your own are listed. The owner’s go out too, and no client is asked twice for the same papers.',
     everyClient: 'Every client',
     everyClientHint:
       'Clients you add later are included; archived ones are not.',
@@ -38,6 +40,8 @@ export const useStandingText = defineText('standing', {
     setUp: 'Düzenli talep tanımla',
     empty:
       'Bir kez tanımlayın; önceki ayın evrakı mükelleflerinizden her ay otomatik istensin.',
+    onlyYours:
+      'Burada yalnızca sizin tanımladıklarınız görünür. Ofis sahibinin tanımladıkları da gönderilir; aynı evrak iki kez istenmez.',
     everyClient: 'Tüm mükellefler',
     everyClientHint: 'Sonradan ekledikleriniz dahil, arşivdekiler hariç.',
     rule: 'Ayın {{send}}. günü gönderilir, son gün ayın {{due}}. günü',
