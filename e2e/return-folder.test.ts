@@ -82,7 +82,7 @@ test('a doubtful file is matched beside its preview, and the confirmation can be
   await app.expectAccessible()
   await app.chooseFiles('Choose files', files.map(asUpload))
   await app.tap(/^Set aside/)
-  await app.see('Unread: a scan, with no text')
+  await app.see('Unreadable: a scan, with no text')
   await app.expectAccessible()
   await app.tap(/^Doubtful/)
   await app.tap(/No client of yours has this tax number/)

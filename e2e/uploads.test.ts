@@ -304,6 +304,6 @@ test('the sheet and the list read well in Turkish', async () => {
   await app.screenshot('uploads-sheet-tr')
   await app.expectAccessible()
   await app.tap('12 dosyayı gönder')
-  await app.see('12 dosyanın tamamı ulaştı.')
+  await app.see('12 dosyanız ulaştı.')
   await app.screenshot('uploads-list-tr')
 })

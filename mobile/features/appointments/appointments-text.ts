@@ -47,7 +47,7 @@ export const useAppointmentsText = defineText('appointments', {
     pending: 'Yanıtınızı bekleyenler',
     calendar: 'Takvim',
     dayWithSlots: '{{day}}, {{count}} randevu saati',
-    noSlots: 'Bu gün için randevu saati açılmamış.',
+    noSlots: 'Seçili günde randevu saati yok.',
     addSlot: 'Saat ekle',
     slotAdded: 'Randevu saati eklendi',
     slotRemoved: 'Randevu saati kaldırıldı',

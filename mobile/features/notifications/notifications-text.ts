@@ -40,7 +40,7 @@ export const useNotificationsText = defineText('notifications', {
       appointments: 'Randevular',
       joins: 'Uygulamaya katılan mükellefler',
     },
-    mail: 'E-posta ile de gönder',
+    mail: 'E-postayla da gönder',
     mailHint: 'Birkaç dakika içinde okumadıklarınız tek bir e-postayla gelir.',
     noMail:
       'Bu ofiste e-posta kurulu olmadığı için bildirimler yalnızca uygulamada görünür.',

@@ -104,6 +104,7 @@ export const useUploadsText = defineText('uploads', {
     onePdf: 'Tek PDF olarak birleştir',
     onePdfHint: 'Aynı evrakın sayfaları için.',
 
+    send_one: 'Dosyayı gönder',
     send_other: '{{count}} dosyayı gönder',
     sendPdf: 'Tek PDF olarak gönder',
     sendsLater:
@@ -123,7 +124,7 @@ export const useUploadsText = defineText('uploads', {
     drafts_other: '{{count}} dosya henüz gönderilmedi',
     failed_other: '{{count}} dosya gönderilemedi',
     received_one: 'Dosyanız ulaştı.',
-    received_other: '{{count}} dosyanın tamamı ulaştı.',
+    received_other: '{{count}} dosyanız ulaştı.',
     state: {
       draft: 'Henüz gönderilmedi',
       waiting: 'Sırada',

@@ -82,10 +82,10 @@ export const useViewerText = defineText('viewer', {
     accept: 'Kabul et',
     reject: 'Reddet',
     rejectTitle: 'Dosyayı reddet',
-    rejectHint: 'Mükellef nedeni görür ve talep yeniden açılır.',
+    rejectHint: 'Gerekçe mükellefe iletilir ve talep yeniden açılır.',
     rejected: 'Dosya reddedildi, mükellefe bildirildi.',
-    reason: 'Neden',
-    readyReasons: 'Hazır nedenler',
+    reason: 'Gerekçe',
+    readyReasons: 'Hazır gerekçeler',
     reasons: {
       blurred: 'Okunmuyor',
       cut: 'Bir kısmı eksik',

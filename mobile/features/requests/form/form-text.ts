@@ -11,9 +11,10 @@ export const useAskText = defineText('ask', {
     noDue: 'Without a due date, no automatic reminder is sent.',
     duePast: 'This date has passed, so the request starts as overdue.',
     send: 'Send request',
-    willSend_one: '1 request will be sent, and the client will be notified.',
+    willSend_one:
+      '1 request will be sent, and the client will be notified if they have joined the app.',
     willSend_other:
-      '{{count}} requests will be sent, one for each client and kind of paper. The clients will be notified.',
+      '{{count}} requests will be sent, one for each client and kind of paper. Clients who have joined the app will be notified.',
     sent_one: 'The request is sent.',
     sent_other: '{{count}} requests are sent.',
   },
@@ -27,9 +28,10 @@ export const useAskText = defineText('ask', {
     noDue: 'Son gün seçmezseniz otomatik hatırlatma gönderilmez.',
     duePast: 'Bu tarih geçtiği için talep gecikmiş olarak açılır.',
     send: 'Talebi gönder',
-    willSend_one: '1 talep gönderilecek ve mükellefe bildirilecek.',
+    willSend_one:
+      '1 talep gönderilecek. Mükellef uygulamaya katıldıysa bildirim alır.',
     willSend_other:
-      'Her mükellef ve evrak türü için ayrı bir talep açılır: toplam {{count}} talep. Mükelleflere bildirim gider.',
+      'Her mükellef ve evrak türü için ayrı bir talep açılır: toplam {{count}} talep. Uygulamaya katılan mükellefler bildirim alır.',
     sent_one: 'Talep gönderildi.',
     sent_other: '{{count}} talep gönderildi.',
   },

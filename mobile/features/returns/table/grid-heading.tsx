@@ -64,7 +64,7 @@ export function GridHeading({
         return (
           <Touchable
             key={period}
-            aria-label={t('heading', { month, share })}
+            aria-label={total > 0 ? t('heading', { month, share }) : undefined}
             onPress={() => onPress(period)}
             style={{ width }}
             className={cn(

@@ -33,7 +33,7 @@ export const useWorklistText = defineText('return-worklist', {
   },
   tr: {
     title: 'İş listesi',
-    month: 'Son günlerin ayı',
+    month: 'Verileceği ay',
     show: 'Göster',
     allTypes: 'Tüm türler',
     view: {
