@@ -7,6 +7,7 @@ import { useWrite } from '@/lib/api'
 import { confirm, toast } from '@/lib/feedback'
 import { useFormat } from '@/lib/i18n'
 import { useProfile } from '@/lib/session'
+import { isTextLarge } from '@/lib/theme/large-text'
 import { useAppointmentsText } from './appointments-text'
 import { timeSpan } from './slot-times'
 import type { ReactNode } from 'react'
@@ -74,7 +75,11 @@ export function AppointmentRow({
     >
       {(note || isLive) && (
         <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2">
-          {note ? <Text className="min-w-28 flex-1">{note}</Text> : null}
+          {note ? (
+            <Text className={isTextLarge() ? 'w-full' : 'min-w-28 flex-1'}>
+              {note}
+            </Text>
+          ) : null}
           {isLive && (
             <View className="flex-row gap-2">
               <Button

@@ -7,6 +7,7 @@ import { FormSheet } from '@/components/layout'
 import { Chips, DateField, Text, TextField } from '@/components/ui'
 import { useForm } from '@/lib/form'
 import { useLanguage } from '@/lib/i18n'
+import { halfWidth } from '@/lib/theme/large-text'
 import { typedInvoice } from './invoice-form'
 import { useInvoicesText } from './invoices-text'
 import type { ReactNode } from 'react'
@@ -70,16 +71,16 @@ export function InvoiceSheet({
   return (
     <FormSheet form={form} {...sheet}>
       {children}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <TextField
-          className="flex-1"
+          className={halfWidth()}
           label={labelOf('number')}
           autoCapitalize="characters"
           autoCorrect={false}
           {...form.field('number')}
         />
         <DateField
-          className="flex-1"
+          className={halfWidth()}
           label={labelOf('date')}
           {...form.field('date')}
           value={values.date ?? ''}
@@ -102,9 +103,9 @@ export function InvoiceSheet({
         value={workedOut.vat_rate}
       />
       <View className="gap-1.5">
-        <View className="flex-row gap-3">
-          <View className="flex-1">{amountField('vat')}</View>
-          <View className="flex-1">{amountField('total')}</View>
+        <View className="flex-row flex-wrap gap-3">
+          <View className={halfWidth()}>{amountField('vat')}</View>
+          <View className={halfWidth()}>{amountField('total')}</View>
         </View>
         <Text variant="small" tone="quiet">
           {t('workedOut')}
