@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs'
 import { expect, test } from 'vitest'
 import { useDemoOffice } from './support/demo-office'
 import { UPRIGHT, withLargeTextAndInsets } from './support/hidden-content'
+import { SHEETS } from './support/sheets'
 
 const { browser, owner, staff, client } = await useDemoOffice()
 
@@ -12,6 +13,18 @@ const screens = readdirSync(new URL('../mobile/app', import.meta.url), {
   .map((file) => file.replaceAll('\\', '/'))
   .filter((file) => file.endsWith('.tsx') && !/_layout|\+|^index/.test(file))
   .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, ''))
+
+const STAFF_SCREENS = [
+  '/office',
+  '/office/more',
+  '/office/board',
+  '/office/clients/[id]',
+  '/office/requests/standing',
+  '/office/requests/standing/new',
+  '/office/returns/extensions',
+  '/office/tasks/new',
+  '/office/settings',
+]
 
 const firstId = async (user, list) => (await user.get(list)).body.items[0].id
 const { body: drafted } = await owner.post('/assistant', {
@@ -61,6 +74,41 @@ async function visit(app, screen) {
   await app.role('heading').first().waitFor()
 }
 
+/** Calls `check` with each sheet of the screen open in turn. The app must be in Turkish. */
+async function withEachSheet(app, screen, check) {
+  const sheets = app.page.locator('[aria-modal="true"]')
+  for (const [index, way] of (SHEETS[screen] ?? []).entries()) {
+    for (const name of [way].flat()) await app.control(name).first().click()
+    await sheets.locator('[aria-busy="true"]').waitFor({ state: 'detached' })
+    await sheets.getByRole('heading').first().waitFor()
+    await check(`${screen} sheet ${index + 1}`)
+    await expect
+      .poll(async () => {
+        await app.page.keyboard.press('Escape')
+        return sheets.count()
+      })
+      .toBe(0)
+  }
+}
+
+async function expectSound(app, place, picture = 'every') {
+  const { width } = app.page.viewportSize()
+  await app.screenshot(picture + place.replace(/\W+/g, '-'))
+  await app
+    .expectAccessible()
+    .catch((error) => expect.soft(error.actual, place).toEqual([]))
+  expect.soft(await app.page.getByTestId('failed').count(), place).toBe(0)
+  expect
+    .soft(await app.page.evaluate('document.body.scrollWidth'), place)
+    .toBe(width)
+  if (width === 360)
+    expect.soft(await app.page.evaluate(findSmallTargets), place).toEqual([])
+}
+
+test('sheets are listed only for screens that exist', () => {
+  expect(screens).toEqual(expect.arrayContaining(Object.keys(SHEETS)))
+})
+
 test.each(
   sides.flatMap((side) => devices.map((device) => ({ ...side, ...device }))),
 )(
@@ -69,32 +117,41 @@ test.each(
     const app = await browser.open(device)
     for (const screen of screens.filter((each) => sideOf(each) === side)) {
       await visit(app, screen)
-      await app.screenshot(`every${screen.replace(/\W+/g, '-')}`)
-      await app
-        .expectAccessible()
-        .catch((error) => expect.soft(error.actual, screen).toEqual([]))
-      expect.soft(await app.page.getByTestId('failed').count(), screen).toBe(0)
-      expect
-        .soft(await app.page.evaluate('document.body.scrollWidth'), screen)
-        .toBe(device.width)
-      if (device.width === 360)
-        expect
-          .soft(await app.page.evaluate(findSmallTargets), screen)
-          .toEqual([])
+      await expectSound(app, screen)
+      if (device.language === 'tr')
+        await withEachSheet(app, screen, (sheet) => expectSound(app, sheet))
     }
   },
   900_000,
 )
 
+test.each([
+  { width: 360, language: 'tr' },
+  { width: 1280, language: 'en' },
+])(
+  'the screens that differ for staff load, fit and are accessible at $width in $language',
+  async (device) => {
+    const app = await browser.open({ as: staff, ...device })
+    for (const screen of STAFF_SCREENS) {
+      await visit(app, screen)
+      await expectSound(app, screen, 'staff')
+    }
+  },
+)
+
 test.each(sides)(
-  'no $side screen loses text at twice its size, within the safe areas',
+  'no $side screen or sheet loses text at twice its size, within the safe areas',
   async ({ side, as }) => {
     const app = await browser.open({ as, width: 360, language: 'tr' })
     const hiddenText = await withLargeTextAndInsets(app, UPRIGHT)
+    async function expectReadable(place) {
+      await app.screenshot(`large${place.replace(/\W+/g, '-')}`)
+      expect.soft(await hiddenText(), place).toEqual([])
+    }
     for (const screen of screens.filter((each) => sideOf(each) === side)) {
       await visit(app, screen)
-      await app.screenshot(`large${screen.replace(/\W+/g, '-')}`)
-      expect.soft(await hiddenText(), screen).toEqual([])
+      await expectReadable(screen)
+      await withEachSheet(app, screen, expectReadable)
     }
   },
   900_000,

@@ -48,17 +48,19 @@ export class AppPage {
     return this.top.getByText(text, { exact: true }).filter({ visible: true })
   }
 
-  /** Presses a button, link, tab, chip, checkbox or switch by its name. */
-  async tap(name: Name): Promise<void> {
+  /** A button, link, tab, chip, checkbox or switch. */
+  control(name: Name): Locator {
     const others = ['link', 'tab', 'radio', 'checkbox', 'switch'] as const
+    return others.reduce(
+      (found, role) => found.or(this.role(role, name)),
+      this.button(name),
+    )
+  }
+
+  async tap(name: Name): Promise<void> {
     // The screen being left may have a control of the same name.
     await this.page.getByTestId('opening').waitFor({ state: 'hidden' })
-    await others
-      .reduce(
-        (found, role) => found.or(this.role(role, name)),
-        this.button(name),
-      )
-      .click()
+    await this.control(name).click()
   }
 
   /** Waits until the text is on screen. */
