@@ -224,6 +224,10 @@ test('a name that many clients share finds their requests and no others', async 
       ({ client_name }) => client_name,
     )
   const names = clients.map(({ name }) => name)
-  expect(await namesFor('gida')).toEqual(names.slice(0, 55))
-  expect(await namesFor('tekstil')).toEqual(names.slice(55))
+  // Two letters are too few for the index.
+  for (const q of ['gida', 'gi'])
+    expect(await namesFor(q)).toEqual(names.slice(0, 55))
+  for (const q of ['tekstil', 'ks'])
+    expect(await namesFor(q)).toEqual(names.slice(55))
+  for (const q of ['mobilya', 'mo']) expect(await namesFor(q)).toEqual([])
 })
