@@ -24,7 +24,7 @@ export const tallies = pgTable(
     office_id: officeId(),
     /** A staff member, or the office. No foreign keys, since their checks could wait. */
     reader_id: uuid(),
-    /** In place of a reader, on a row written while access was changing. It counts for whoever reaches the client. */
+    /** In place of a reader, on a row that is not handed on yet. It counts for whoever reaches the client. */
     client_id: uuid(),
     topic: text().notNull(),
     detail: jsonb().notNull(),

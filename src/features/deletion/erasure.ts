@@ -1,3 +1,4 @@
+import { holdTallies } from '#/db/tallies'
 import { eraseLogins } from '../accounts/account-service'
 import { audit } from '../audit/audit-log'
 import { eraseDocuments, removeFilesOf } from '../documents/erasure'
@@ -70,6 +71,8 @@ async function carryOut(
   services: Services,
   id: string,
 ): Promise<void> {
+  // A staff member's access goes with them.
+  await holdTallies(scope)
   const request = await markDone(scope, id)
   if (!request) return
   await tellRequesters(scope, services, request)

@@ -1,15 +1,21 @@
 import { sql } from 'drizzle-orm'
 import fc from 'fast-check'
-import { describe, expect, test } from 'vitest'
+import { describe, expect, onTestFinished, test } from 'vitest'
 import { makeTaxNo } from '@portal/domain/tax-numbers'
 import { holdTallies } from '#/db/tallies'
+import { newAddress } from '#/testing/accounts'
 import { createOffice } from '#/testing/builders'
 import { upload } from '#/testing/papers'
 import { ok } from '#/testing/separation/cases'
 import { postgresUrl } from '#/testing/test-database'
 import { useServer } from '#/testing/use-server'
+import { carryOutDeletions } from '../deletion/erasure'
 import { cellIdOf } from '../returns/cell-id'
-import { assignClients, handOverOffice } from '../staff/staff-service'
+import {
+  assignClients,
+  changeMember,
+  handOverOffice,
+} from '../staff/staff-service'
 
 // The home and the batches read `tallies`. They must agree with a plain count of the rows that the reader reaches.
 
@@ -179,6 +185,18 @@ async function take(office, step) {
 const rowsNaming = (column, id) =>
   server.db.$count(sql`tallies`, sql`${sql.raw(column)} = ${id}`)
 
+const someoneWaits = () =>
+  expect
+    .poll(
+      () =>
+        server.db.$count(
+          sql`pg_stat_activity`,
+          sql`datname = current_database() and wait_event = 'advisory'`,
+        ),
+      { timeout: 10_000 },
+    )
+    .toBe(1)
+
 test('the counts equal a recount after every change', async () => {
   const office = await arrange()
   const done = new Set()
@@ -204,6 +222,51 @@ test('they follow a deleted client, a hand-over, and the erasure of a person and
   expect(await rowsNaming('reader_id', staff[0].id)).toBe(0)
   await server.db.execute(sql`delete from offices where id = ${office.id}`)
   expect(await rowsNaming('office_id', office.id)).toBe(0)
+})
+
+test('they follow a deactivation with a successor, and a hand-over and back', async () => {
+  const office = await arrange()
+  const { owner, staff } = office
+  for (const step of stepsOf(5, 30)) await take(office, step)
+  for (const [from, to] of [
+    [owner, staff[1]],
+    [staff[1], owner],
+  ]) {
+    await from.inScope((scope) => handOverOffice(scope, to.id))
+    await acts.upload(office, { place: 0 })
+    await expectTrueCounts(office)
+  }
+  const member = `/staff/${staff[1].id}`
+  await ok(owner.patch(member, { active: false, successor_id: staff[0].id }))
+  expect(await rowsNaming('reader_id', staff[1].id)).toBe(0)
+  await expectTrueCounts({ owner, staff: [staff[0]] })
+})
+
+test('a change to many clients does not merge the same rows for each of them', async () => {
+  const office = await arrange()
+  const { owner, staff } = office
+  for (let count = 0; count < 60; count++)
+    await acts.register(office, { place: 0 })
+  const merges = async ({ db }) =>
+    (
+      await db.execute(
+        sql`select pg_stat_get_xact_tuples_deleted('tallies'::regclass)::int as count`,
+      )
+    ).rows[0].count
+
+  await owner.inScope(async (scope) => {
+    const trackFrom = (period) =>
+      scope.db.execute(sql`update clients set track_from = ${period}`)
+    await trackFrom('2026-10')
+    const before = await merges(scope)
+    await trackFrom('2027-01')
+    expect(await merges(scope)).toBe(before)
+    await assignClients(scope, staff[1].id, [office.clients[3].id])
+    await trackFrom('2026-09')
+  })
+  await expectTrueCounts(office)
+  // The commit has handed every row on: one for each type of return and reader.
+  expect(await rowsNaming('office_id', office.id)).toBe(4 * 3)
 })
 
 // The embedded database runs one transaction at a time.
@@ -235,20 +298,65 @@ describe.runIf(postgresUrl)('at the same moment', () => {
     await office.owner.inScope(async ({ db }) => {
       await db.execute(sql`update clients set archived = true`)
       assigned = acts.assign(office, { place: 0, places: [3] })
-      await expect
-        .poll(
-          () =>
-            server.db.$count(
-              sql`pg_stat_activity`,
-              sql`datname = current_database() and wait_event = 'advisory'`,
-            ),
-          { timeout: 10_000 },
-        )
-        .toBe(1)
+      await someoneWaits()
       await db.execute(sql`update offices set name = 'Ofis'`)
     })
     await ok(assigned)
     await expectTrueCounts(office)
+  })
+
+  test('a writer of many changes counts for whoever gains their clients before it commits', async () => {
+    const office = await arrange()
+    const { owner, clients, staff } = office
+    const writer = await server.database.pool.connect()
+    onTestFinished(() => writer.release(true))
+    await owner.inScope(async (scope) => {
+      await holdTallies(scope)
+      await writer.query('begin')
+      for (const period of ['2026-08', '2026-09', '2027-01'])
+        await writer.query(
+          'update clients set track_from = $1 where office_id = $2',
+          [period, office.id],
+        )
+      await assignClients(scope, staff[0].id, [clients[3].id])
+    })
+    await writer.query('commit')
+    expect(await rowsNaming('client_id', clients[3].id)).toBe(0)
+    await expectTrueCounts(office)
+  })
+
+  test('an erasure waits for a writer, and leaves no row naming the person', async () => {
+    const office = await arrange()
+    const [leaver] = office.staff
+    await ok(leaver.post('/deletion-requests', {}))
+    server.setNow('2027-03-01T09:00:00Z')
+    let erased
+    await office.owner.inScope(async ({ db }) => {
+      await db.execute(sql`update clients set track_from = '2026-10'
+        where id = ${office.clients[0].id}`)
+      erased = server.jobs.runScheduled(carryOutDeletions)
+      await Promise.race([erased, someoneWaits()])
+      // An erasure that had locked its request first would deadlock here.
+      await db.execute(sql`select from deletion_requests for update`)
+    })
+    await erased
+    expect((await leaver.get('/home')).status).toBe(401)
+    expect(await rowsNaming('reader_id', leaver.id)).toBe(0)
+  })
+
+  test('a second invite waits for a deactivation before it locks the first', async () => {
+    const { owner } = await arrange()
+    const { id } = await ok(
+      owner.post('/staff', { email: newAddress(), display_name: 'Ali Kaya' }),
+    )
+    let invited
+    await owner.inScope(async (scope) => {
+      await holdTallies(scope)
+      invited = owner.post(`/staff/${id}/invite`, {})
+      await someoneWaits()
+      await changeMember(scope, id, { active: false })
+    })
+    expect((await invited).status).toBe(409)
   })
 
   test.each([3, 4])('any changes all count (seed %i)', async (seed) => {

@@ -71,7 +71,9 @@ export async function reinviteMember(
   email: string | undefined,
   delivery: Delivery,
 ): Promise<StaffInvite> {
-  // First, so that an acceptance under way has finished before `joined` is read.
+  // Before the invite's row, which a deactivation or a hand-over deletes under this lock.
+  await store.lockStaff(scope)
+  // So that an acceptance under way has finished before `joined` is read.
   await store.deleteInviteFor(scope, id)
   const member = await lockMember(scope, id)
   if (member.joined) throw alreadyJoined()
