@@ -3,8 +3,11 @@ import { text } from 'node:stream/consumers'
 import { SMTPServer } from 'smtp-server'
 import { onTestFinished } from 'vitest'
 
-/** A real SMTP server. `stalling` takes a mail in and never answers. */
-export async function startMailServer() {
+/**
+ * A real SMTP server. `stalling` takes a mail in and never answers.
+ * @param {(close: () => void) => void} atEnd
+ */
+export async function startMailServer(atEnd = onTestFinished) {
   const mail = { url: '', state: 'up', received: [], turnedAway: 0 }
   const smtp = new SMTPServer({
     authOptional: true,
@@ -27,7 +30,7 @@ export async function startMailServer() {
     },
   }).on('error', () => {})
   await once(smtp.listen(0, '127.0.0.1'), 'listening')
-  onTestFinished(() => smtp.close())
+  atEnd(() => smtp.close())
   mail.url = `smtp://127.0.0.1:${smtp.server.address().port}`
   return mail
 }
