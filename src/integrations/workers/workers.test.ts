@@ -1,5 +1,5 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
+import { getPriority, tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
 import { afterAll, beforeAll, expect, test, vi } from 'vitest'
@@ -10,6 +10,7 @@ import { WorkerFailure, defineWorker } from './workers'
 const source = `
   import { forbidden } from '${new URL('../../../packages/contract/src/common-refusals.ts', import.meta.url)}'
   export const reverse = (bytes: Uint8Array) => bytes.reverse()
+  export { getPriority } from 'node:os'
   export const pid = () => process.pid
   export const refuse = () => { throw forbidden().at('file').with({ row: 3 }) }
   export const crash = () => process.exit(1)
@@ -86,4 +87,9 @@ test('a built worker that hangs is killed and replaced', async () => {
 test('an idle process ends', async () => {
   const pid = await worker('sample', 'caller.ts', { idleMs: 10 })('pid')
   await vi.waitFor(() => expect(() => process.kill(pid, 0)).toThrow(), 30_000)
+}, 60_000)
+
+test('runs at a lower priority than the server', async () => {
+  const run = worker('sample', 'caller.ts')
+  expect(await run('getPriority')).toBeGreaterThan(getPriority())
 }, 60_000)

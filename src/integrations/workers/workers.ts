@@ -48,6 +48,10 @@ const HEAP_MEGABYTES = 1024
 const END_WITH_SERVER =
   'data:text/javascript,process.on("disconnect", () => process.exit())'
 
+/** On a busy machine, calls are answered first. Gentle, so that a worker still meets its time limit. */
+const GIVE_WAY = `data:text/javascript,import os from "node:os";
+  try { os.setPriority(Math.min(os.getPriority() + 5, 19)) } catch {}`
+
 function startPool(settings: WorkerSettings, processes: number): Tinypool {
   const extension = extname(new URL(settings.beside).pathname)
   const fromSource = extension === '.ts'
@@ -58,7 +62,10 @@ function startPool(settings: WorkerSettings, processes: number): Tinypool {
     serialization: 'advanced',
     execArgv: [
       `--max-old-space-size=${settings.heapMegabytes ?? HEAP_MEGABYTES}`,
+      // V8 would compile WebAssembly and collect garbage on four more cores.
+      '--v8-pool-size=1',
       ...['--import', END_WITH_SERVER],
+      ...['--import', GIVE_WAY],
       ...(fromSource ? ['--import', typeScriptLoader()] : []),
     ],
     env: process.env as Record<string, string>,
