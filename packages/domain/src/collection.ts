@@ -45,3 +45,7 @@ export function stateOf(
   const late = request.due_date !== null && request.due_date < today
   return request.stage === 'waiting' && late ? 'overdue' : request.stage
 }
+
+export function stageOf(state: RequestState): RequestStage {
+  return state === 'overdue' ? 'waiting' : state
+}

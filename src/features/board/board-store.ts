@@ -2,13 +2,19 @@ import { and, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { categories } from '@portal/contract/enums'
 import { id, text } from '@portal/contract/fields'
-import { missingStates } from '@portal/domain/collection'
+import {
+  collectingStages,
+  missingStates,
+  stageOf,
+} from '@portal/domain/collection'
 import { readCursor, toPage } from '#/db/paging'
 import { arrayOf, isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { clientMatches } from '../clients/client-filter-sql'
 import { COUNTS_AS_SENT, leastState, stateRank } from '../requests/papers-sql'
+import { fewClientsAt } from '../requests/stage-store'
+import type { SQL } from 'drizzle-orm'
 import type {
   BoardCell,
   BoardQuery,
@@ -27,10 +33,22 @@ type Cell<TKey extends keyof BoardCell> = Pick<BoardCell, 'category' | TKey> & {
 
 const cursorKey = z.tuple([text(1000), id])
 
+/** Changes no result. It names the clients who can be in the state, where they are few. */
+async function mayBeInState(
+  scope: Scope,
+  { state, period }: BoardQuery,
+): Promise<SQL | undefined> {
+  if (!state || state === 'not_asked') return undefined
+  const stages = state === 'missing' ? collectingStages : [stageOf(state)]
+  const ids = await fewClientsAt(scope, stages, [period])
+  return ids && isAnyId(clients.id, ids)
+}
+
 export async function pageClients(
-  { db, today }: Scope,
+  scope: Scope,
   query: BoardQuery,
 ): Promise<Page<Omit<BoardRow, 'cells'>>> {
+  const { db, today } = scope
   const { period, category, q, staff_id, state: wanted, limit } = query
   const after = readCursor(query.cursor, cursorKey)
   const state = sql<CollectionState>`(select ${leastState(today)} from document_requests r
@@ -52,6 +70,7 @@ export async function pageClients(
         clientMatches({ q, staff_id }),
         wanted &&
           sql`${state} = any(${arrayOf(wanted === 'missing' ? missingStates : [wanted], 'text')})`,
+        await mayBeInState(scope, query),
         after &&
           sql`(${clients.sort_key}, ${clients.id}) > (${after[0]}, ${after[1]})`,
       ),

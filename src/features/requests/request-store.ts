@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
-import { collectingStages } from '@portal/domain/collection'
+import { collectingStages, stageOf } from '@portal/domain/collection'
 import { clientNameOf } from '#/db/client-name-sql'
 import { keyset } from '#/db/keyset'
 import { found, isAnyId, mayBeRare } from '#/db/queries'
@@ -31,7 +31,7 @@ const stageOfStatus: Partial<Record<RequestStatus, 'waiting' | 'cancelled'>> = {
 }
 
 function stageAsked({ state, status }: RequestFilter): string | undefined {
-  if (state) return state === 'overdue' ? 'waiting' : state
+  if (state) return stageOf(state)
   return status && stageOfStatus[status]
 }
 
@@ -115,6 +115,9 @@ export async function pageRequests(
     matching(scope, filter),
     q ? await ofClientsNamed(scope, q) : undefined,
     stage ? mayBeRare(r.stage, stage) : undefined,
+    filter.category && !narrowed
+      ? mayBeRare(r.category, filter.category)
+      : undefined,
     newestFirst.after(filter.cursor),
   )
   const rows = await selectRequests(scope, where, filter.limit + 1)

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm'
+import { isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
 import { papersState } from '../requests/papers-sql'
@@ -18,6 +19,8 @@ interface Selection {
   after: SQL
   /** A condition on `client_id`. */
   isTheirDay: SQL
+  /** The only clients who can be shown, where that is known. */
+  among?: Array<string>
   today: Day
 }
 
@@ -48,6 +51,7 @@ function whoIsPending({
   filter,
   after,
   isTheirDay,
+  among,
   today,
 }: Selection): SQL {
   const matching = sql`from ${clients} where ${clientMatches(filter)}`
@@ -61,6 +65,7 @@ function whoIsPending({
     select c.* from (
       select client_id, sort_key, k.period, ${firstMonthOf(sql`k.period`)}
       from (${pendingClients}) pending where ${someSpanHasBegun} and (sort_key, client_id) > ${after}
+        and ${among ? isAnyId(sql`client_id`, among) : sql`true`}
       order by sort_key, client_id offset 0) cell,
     lateral (select * ${matching} and id = cell.client_id offset 0) c
     where ${sql.join(conditions, sql` and `)}

@@ -2,8 +2,13 @@ import { sql } from 'drizzle-orm'
 import { z } from 'zod'
 import * as fields from '@portal/contract/fields'
 import { taxType } from '@portal/contract/returns'
+import { collectingStages } from '@portal/domain/collection'
+import { shiftPeriod } from '@portal/domain/days'
+import { longestMonths } from '@portal/domain/return-cells'
+import { periodsBetween } from '@portal/domain/return-periods'
 import { readCursor, toPage } from '#/db/paging'
 import { columnsOf } from '#/db/queries'
+import { fewClientsAt } from '../requests/stage-store'
 import { recordColumns } from './cell-store'
 import { dueDayTable, isTheirDay } from './due-day-sql'
 import { rankOf } from './office-calendar'
@@ -24,13 +29,28 @@ const cursorKey = z.tuple([
   fields.id,
 ])
 
+/** Those who still owe papers for a month that one of the returns may cover, where they are few. */
+function fewWaiting(
+  scope: Scope,
+  days: Array<DueDay>,
+): Promise<Array<string> | undefined> {
+  const months = days.flatMap(({ term: { type, period } }) =>
+    periodsBetween(
+      shiftPeriod(period, 1 - longestMonths(type, period)),
+      period,
+    ),
+  )
+  return fewClientsAt(scope, collectingStages, [...new Set(months)])
+}
+
 /** Goes through the days in turn, and each day's clients by name, until the page is full. */
 export async function pageWorklist(
-  { db, today }: Scope,
+  scope: Scope,
   allDays: Array<DueDay>,
   show: WorklistView,
   { cursor, limit, ...filter }: ClientFilter & PageQuery,
 ): Promise<Page<StoredCell>> {
+  const { db, today } = scope
   const key = readCursor(cursor, cursorKey)
   const resumeAt = key?.slice(0, 3).join(' ') ?? ''
   const days = allDays.filter((each) => rankOf(each) >= resumeAt)
@@ -43,6 +63,7 @@ export async function pageWorklist(
     filter,
     after,
     isTheirDay: isTheirDay(days),
+    among: show === 'waiting' ? await fewWaiting(scope, days) : undefined,
     today,
   })
   const record = recordColumns(
