@@ -3,10 +3,7 @@ import { text } from 'node:stream/consumers'
 import { SMTPServer } from 'smtp-server'
 import { onTestFinished } from 'vitest'
 
-/**
- * A real SMTP server. `stalling` takes a mail in and never answers.
- * @param {(close: () => void) => void} atEnd
- */
+/** A real SMTP server. `stalling` takes a mail in and never answers. */
 export async function startMailServer(atEnd = onTestFinished) {
   const mail = { url: '', state: 'up', received: [], turnedAway: 0 }
   const smtp = new SMTPServer({

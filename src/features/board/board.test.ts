@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest'
+import { categories } from '@portal/contract/enums'
 import { createOffice } from '#/testing/builders'
 import { upload } from '#/testing/papers'
 import { useServer } from '#/testing/use-server'
@@ -121,3 +122,19 @@ test.each(['', 'receipt', 'invoice', 'other'])(
     expect(states.sort()).toEqual(items.map(({ state }) => state).sort())
   },
 )
+
+test('finds who is missing among many requests as among few', async () => {
+  const office = await createOffice(server)
+  const clients = []
+  for (let count = 0; count < 91; count++)
+    clients.push(await office.addClient())
+  const client_ids = clients.slice(1).map(({ id }) => id)
+  await office.owner.post('/requests', { client_ids, categories, period })
+
+  const { body } = await office.owner.get(
+    `/board?period=${period}&state=missing&limit=100`,
+  )
+  expect(body.items.map((row) => row.client_id).sort()).toEqual(
+    client_ids.sort(),
+  )
+})

@@ -44,7 +44,7 @@ export async function listWorklist(
       : calendar.dueIn(month ?? periodOf(today))
   const ofType = days.filter(({ term }) => term.type === (type ?? term.type))
   const page = await pageWorklist(scope, ofType, show, query)
-  return { ...page, items: await withPapers(scope, page.items) }
+  return { ...page, items: await withPapers(scope, page.items, show) }
 }
 
 export async function readOutlook(

@@ -6,7 +6,7 @@ import { papersState } from '../requests/papers-sql'
 import { filedClients, isAmong, pendingClients } from './due-day-sql'
 import type { SQL } from 'drizzle-orm'
 import type { ClientFilter } from '@portal/contract/clients'
-import type { WorklistView } from '@portal/contract/return-table'
+import type { WorklistRow, WorklistView } from '@portal/contract/return-table'
 import type { Day } from '@portal/domain/days'
 
 // A view's rows of `clients` for the due day `k`, in name order. Each reads an index in
@@ -23,6 +23,11 @@ interface Selection {
   among?: Array<string>
   today: Day
 }
+
+/** The views that hold only rows whose papers have come this far. */
+export const papersInView: Partial<
+  Record<WorklistView, WorklistRow['papers']>
+> = { ready: 'in', waiting: 'waiting' }
 
 /** A column for a row that has `months`, where its period ends in `lastMonth`. */
 export const firstMonthOf = (lastMonth: SQL): SQL =>
@@ -59,8 +64,8 @@ function whoIsPending({
   // A filter may match few clients, so those are found before any is looked up.
   if (Object.values(filter).some(Boolean))
     conditions.push(isAmong(sql`client_id`, sql`select id ${matching}`))
-  if (show === 'ready' || show === 'waiting')
-    conditions.push(sql`${papersOf(today)} = ${show === 'ready' ? 'in' : show}`)
+  const papers = papersInView[show]
+  if (papers) conditions.push(sql`${papersOf(today)} = ${papers}`)
   return sql`
     select c.* from (
       select client_id, sort_key, k.period, ${firstMonthOf(sql`k.period`)}

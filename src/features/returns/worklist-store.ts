@@ -13,7 +13,12 @@ import { recordColumns } from './cell-store'
 import { dueDayTable, isTheirDay } from './due-day-sql'
 import { rankOf } from './office-calendar'
 import { cellOf } from './stored-cell'
-import { clientsShown, firstMonthOf, papersOf } from './worklist-sql'
+import {
+  clientsShown,
+  firstMonthOf,
+  papersInView,
+  papersOf,
+} from './worklist-sql'
 import type { ClientFilter } from '@portal/contract/clients'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type { WorklistRow, WorklistView } from '@portal/contract/return-table'
@@ -97,7 +102,10 @@ export async function pageWorklist(
 export async function withPapers(
   { db, today }: Scope,
   cells: Array<StoredCell>,
+  show: WorklistView,
 ): Promise<Array<WorklistRow>> {
+  const papers = papersInView[show]
+  if (papers) return cells.map((cell) => ({ ...cell, papers }))
   const columns = { client_id: 'uuid', period: 'text', months: 'int' }
   const { rows } = await db.execute<Pick<WorklistRow, 'papers'>>(sql`
     select ${papersOf(today)} as papers from (
