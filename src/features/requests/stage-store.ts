@@ -4,7 +4,7 @@ import type { RequestStage } from '@portal/domain/collection'
 import type { Period } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
 
-const FEW_REQUESTS = 400
+const FEW_REQUESTS = 200
 
 /**
  * The clients with a request of these periods at one of these stages, where they are few.

@@ -46,6 +46,13 @@ export const pendingClients = sql`
   from pending_spans
   where type = k.type and k.period between first_period and last_period and (by_hand or months <= k.longest)`
 
+/** One lookup, which spares reading through every client where all have filed. */
+export const someSpanHasBegun = (
+  type: SQL | string,
+  by: SQL | string | null,
+): SQL =>
+  sql`exists (select from pending_spans where type = ${type} and first_period <= ${by})`
+
 export const filedClients = sql`
   select client_id from returns where status = 'filed' and type = k.type and period = k.period`
 

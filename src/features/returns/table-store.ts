@@ -9,7 +9,7 @@ import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
 import { recordColumns } from './cell-store'
 import { countOnDays } from './count-store'
-import { isAmong } from './due-day-sql'
+import { isAmong, someSpanHasBegun } from './due-day-sql'
 import { dueDaysOf } from './office-calendar'
 import type { SQL } from 'drizzle-orm'
 import type { Page, PageQuery } from '@portal/contract/paging'
@@ -46,7 +46,8 @@ function isInTable(
   const matching = only ? eq(clients.id, only) : clientMatches(filters)
   if (!filters.missing) return matching
   const ended = terms.filter((term) => term.period < periodOf(today))
-  return sql`${matching} and ${isAmong(sql`${clients.id}`, pendingInAny(filters.type, ended))}`
+  const begun = someSpanHasBegun(filters.type, ended.at(-1)?.period ?? null)
+  return sql`${matching} and ${begun} and ${isAmong(sql`${clients.id}`, pendingInAny(filters.type, ended))}`
 }
 
 export async function pageTableClients(

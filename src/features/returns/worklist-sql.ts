@@ -3,7 +3,12 @@ import { isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
 import { papersState } from '../requests/papers-sql'
-import { filedClients, isAmong, pendingClients } from './due-day-sql'
+import {
+  filedClients,
+  isAmong,
+  pendingClients,
+  someSpanHasBegun,
+} from './due-day-sql'
 import type { SQL } from 'drizzle-orm'
 import type { ClientFilter } from '@portal/contract/clients'
 import type { WorklistRow, WorklistView } from '@portal/contract/return-table'
@@ -48,9 +53,6 @@ function whoFiled({ filter, after, isTheirDay }: Selection): SQL {
     order by sort_key, id`
 }
 
-/** One lookup, which spares reading through every client where all have filed. */
-const someSpanHasBegun = sql`exists (select from pending_spans where type = k.type and first_period <= k.period)`
-
 function whoIsPending({
   show,
   filter,
@@ -69,7 +71,7 @@ function whoIsPending({
   return sql`
     select c.* from (
       select client_id, sort_key, k.period, ${firstMonthOf(sql`k.period`)}
-      from (${pendingClients}) pending where ${someSpanHasBegun} and (sort_key, client_id) > ${after}
+      from (${pendingClients}) pending where ${someSpanHasBegun(sql`k.type`, sql`k.period`)} and (sort_key, client_id) > ${after}
         and ${among ? isAnyId(sql`client_id`, among) : sql`true`}
       order by sort_key, client_id offset 0) cell,
     lateral (select * ${matching} and id = cell.client_id offset 0) c
