@@ -12,6 +12,7 @@ import { arrayOf, isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { clientMatches } from '../clients/client-filter-sql'
+import { withCandidates } from '../clients/client-search-store'
 import { COUNTS_AS_SENT, leastState, stateRank } from '../requests/papers-sql'
 import { fewClientsAt } from '../requests/stage-store'
 import type { SQL } from 'drizzle-orm'
@@ -67,7 +68,7 @@ export async function pageClients(
     .from(clients)
     .where(
       and(
-        clientMatches({ q, staff_id }),
+        clientMatches(await withCandidates(scope, { q, staff_id })),
         wanted &&
           sql`${state} = any(${arrayOf(wanted === 'missing' ? missingStates : [wanted], 'text')})`,
         await mayBeInState(scope, query),

@@ -17,7 +17,6 @@ const PAGE_SIZE = 1000
 
 /** The server's own working state. Any other table is the office's, new ones included. */
 const NOT_RECORDS = new Set([
-  'batch_tallies',
   'document_exports',
   'document_words',
   'download_tickets',
@@ -27,8 +26,10 @@ const NOT_RECORDS = new Set([
   'reset_codes',
   'storage_use',
   'stored_replies',
+  'tallies',
+  'word_bitmaps',
 ])
-const WORKING_COLUMN = /^(sealed_.*|.*_hash|.*_key|search_text|push_tokens)$/
+const WORKING_COLUMN = /^(sealed_.*|.*_hash|.*_key|search_.*|push_tokens)$/
 
 export async function listRecordTables({
   db,

@@ -1,14 +1,9 @@
 import { sql } from 'drizzle-orm'
-import { isAnyId } from '#/db/queries'
+import { isAmong, isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
 import { papersState } from '../requests/papers-sql'
-import {
-  filedClients,
-  isAmong,
-  pendingClients,
-  someSpanHasBegun,
-} from './due-day-sql'
+import { filedClients, pendingClients, someSpanHasBegun } from './due-day-sql'
 import type { SQL } from 'drizzle-orm'
 import type { ClientFilter } from '@portal/contract/clients'
 import type { WorklistRow, WorklistView } from '@portal/contract/return-table'
@@ -36,7 +31,7 @@ export const papersInView: Partial<
 
 /** A column for a row that has `months`, where its period ends in `lastMonth`. */
 export const firstMonthOf = (lastMonth: SQL): SQL =>
-  sql`case months when 1 then ${lastMonth} else period_numbered(month_number(${lastMonth}) - months + 1) end as first_month`
+  sql`period_numbered(month_number(${lastMonth}) - months + 1) as first_month`
 
 /** How far the papers have come for the row named `cell`. */
 export function papersOf(today: Day): SQL {
