@@ -58,7 +58,7 @@ export async function listWorklist(
     show,
     await withCandidates(scope, query),
   )
-  return { ...page, items: await withPapers(scope, page.items) }
+  return { ...page, items: await withPapers(scope, page.items, show) }
 }
 
 export async function readOutlook(

@@ -1,12 +1,12 @@
 import { sql } from 'drizzle-orm'
-import { isAmong } from '#/db/queries'
+import { isAmong, isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
 import { papersState } from '../requests/papers-sql'
-import { filedClients, pendingClients } from './due-day-sql'
+import { filedClients, pendingClients, someSpanHasBegun } from './due-day-sql'
 import type { SQL } from 'drizzle-orm'
 import type { ClientFilter } from '@portal/contract/clients'
-import type { WorklistView } from '@portal/contract/return-table'
+import type { WorklistRow, WorklistView } from '@portal/contract/return-table'
 import type { Day } from '@portal/domain/days'
 
 // A view's rows of `clients` for the due day `k`, in name order. Each reads an index in
@@ -19,8 +19,15 @@ interface Selection {
   after: SQL
   /** A condition on `client_id`. */
   isTheirDay: SQL
+  /** The only clients who can be shown, where that is known. */
+  among?: Array<string>
   today: Day
 }
+
+/** The views that hold only rows whose papers have come this far. */
+export const papersInView: Partial<
+  Record<WorklistView, WorklistRow['papers']>
+> = { ready: 'in', waiting: 'waiting' }
 
 /** A column for a row that has `months`, where its period ends in `lastMonth`. */
 export const firstMonthOf = (lastMonth: SQL): SQL =>
@@ -41,14 +48,12 @@ function whoFiled({ filter, after, isTheirDay }: Selection): SQL {
     order by sort_key, id`
 }
 
-/** One lookup, which spares reading through every client where all have filed. */
-const someSpanHasBegun = sql`exists (select from pending_spans where type = k.type and first_period <= k.period)`
-
 function whoIsPending({
   show,
   filter,
   after,
   isTheirDay,
+  among,
   today,
 }: Selection): SQL {
   const matching = sql`from ${clients} where ${clientMatches(filter)}`
@@ -56,12 +61,13 @@ function whoIsPending({
   // A filter may match few clients, so those are found before any is looked up.
   if (Object.values(filter).some(Boolean))
     conditions.push(isAmong(sql`client_id`, sql`select id ${matching}`))
-  if (show === 'ready' || show === 'waiting')
-    conditions.push(sql`${papersOf(today)} = ${show === 'ready' ? 'in' : show}`)
+  const papers = papersInView[show]
+  if (papers) conditions.push(sql`${papersOf(today)} = ${papers}`)
   return sql`
     select c.* from (
       select client_id, sort_key, k.period, ${firstMonthOf(sql`k.period`)}
-      from (${pendingClients}) pending where ${someSpanHasBegun} and (sort_key, client_id) > ${after}
+      from (${pendingClients}) pending where ${someSpanHasBegun(sql`k.type`, sql`k.period`)} and (sort_key, client_id) > ${after}
+        and ${among ? isAnyId(sql`client_id`, among) : sql`true`}
       order by sort_key, client_id offset 0) cell,
     lateral (select * ${matching} and id = cell.client_id offset 0) c
     where ${sql.join(conditions, sql` and `)}
