@@ -62,6 +62,7 @@ export const documents = pgTable(
     index().on(t.office_id, t.uploaded_at, t.id),
     index().on(t.office_id, t.period, t.uploaded_at, t.id),
     index().on(t.office_id, t.category, t.uploaded_at, t.id),
+    index().on(t.office_id, t.category, t.period, t.uploaded_at, t.id),
     index().on(t.client_id, t.uploaded_at, t.id),
     index().on(t.client_id, t.period, t.category),
     index().on(t.client_id, t.sha256),

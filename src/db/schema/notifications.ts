@@ -55,6 +55,9 @@ export const notifications = pgTable(
       t.id,
     ),
     index().on(t.client_id, t.ref_id),
+    index('notifications_of_deletion_requests')
+      .on(t.ref_id)
+      .where(sql`kind = 'deletion_request'`),
     refersTo(t, t.user_id, profiles),
     refersTo(t, t.client_id, clients),
     oneOf(t.kind, notificationKinds),

@@ -136,6 +136,9 @@ export const documentRequests = pgTable(
     index().on(t.batch_id, t.created_at, t.id),
     index().on(t.office_id, t.period, t.created_at, t.id),
     index().on(t.office_id, t.created_at, t.id),
+    index().on(t.office_id, t.category, t.created_at, t.id),
+    index().on(t.office_id, t.period, t.stage, t.client_id),
+    index().on(t.batch_id, t.stage, t.created_at, t.id),
     index('document_requests_by_stage').on(
       t.office_id,
       t.stage,

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm'
-import { isAmong, isAnyId } from '#/db/queries'
+import { isAmong } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
 import { papersState } from '../requests/papers-sql'
@@ -19,8 +19,8 @@ interface Selection {
   after: SQL
   /** A condition on `client_id`. */
   isTheirDay: SQL
-  /** The only clients who can be shown, where that is known. */
-  among?: Array<string>
+  /** A cheap first test of `client_id` and `months`, where there is one. */
+  mayBeShown: SQL | undefined
   today: Day
 }
 
@@ -53,7 +53,7 @@ function whoIsPending({
   filter,
   after,
   isTheirDay,
-  among,
+  mayBeShown = sql`true`,
   today,
 }: Selection): SQL {
   const matching = sql`from ${clients} where ${clientMatches(filter)}`
@@ -67,7 +67,7 @@ function whoIsPending({
     select c.* from (
       select client_id, sort_key, k.period, ${firstMonthOf(sql`k.period`)}
       from (${pendingClients}) pending where ${someSpanHasBegun(sql`k.type`, sql`k.period`)} and (sort_key, client_id) > ${after}
-        and ${among ? isAnyId(sql`client_id`, among) : sql`true`}
+        and ${mayBeShown}
       order by sort_key, client_id offset 0) cell,
     lateral (select * ${matching} and id = cell.client_id offset 0) c
     where ${sql.join(conditions, sql` and `)}

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm'
+import { or, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import * as fields from '@portal/contract/fields'
 import { taxType } from '@portal/contract/returns'
@@ -7,7 +7,7 @@ import { shiftPeriod } from '@portal/domain/days'
 import { longestMonths } from '@portal/domain/return-cells'
 import { periodsBetween } from '@portal/domain/return-periods'
 import { readCursor, toPage } from '#/db/paging'
-import { columnsOf } from '#/db/queries'
+import { columnsOf, isAnyId } from '#/db/queries'
 import { fewClientsAt } from '../requests/stage-store'
 import { recordColumns } from './cell-store'
 import { dueDayTable, isTheirDay } from './due-day-sql'
@@ -19,6 +19,7 @@ import {
   papersInView,
   papersOf,
 } from './worklist-sql'
+import type { SQL } from 'drizzle-orm'
 import type { ClientFilter } from '@portal/contract/clients'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type { WorklistRow, WorklistView } from '@portal/contract/return-table'
@@ -34,18 +35,33 @@ const cursorKey = z.tuple([
   fields.id,
 ])
 
-/** Those who still owe papers for a month that one of the returns may cover, where they are few. */
-function fewWaiting(
+/** Changes no result. Where few clients can be ready or waiting, it spares looking up the others' papers. */
+async function mayBeShown(
   scope: Scope,
   days: Array<DueDay>,
-): Promise<Array<string> | undefined> {
-  const months = days.flatMap(({ term: { type, period } }) =>
+  show: WorklistView,
+): Promise<SQL | undefined> {
+  if (!papersInView[show]) return undefined
+  const covered = days.map(({ term: { type, period } }) =>
     periodsBetween(
       shiftPeriod(period, 1 - longestMonths(type, period)),
       period,
     ),
   )
-  return fewClientsAt(scope, collectingStages, [...new Set(months)])
+  // A quarter's earlier months are in for nearly everyone, so only monthly returns can be ruled out as not ready.
+  const onlyMonthly =
+    show === 'ready' && covered.some((months) => months.length > 1)
+  const months = onlyMonthly
+    ? days.map(({ term }) => term.period)
+    : covered.flat()
+  const ids = await fewClientsAt(
+    scope,
+    show === 'ready' ? ['all_sent', 'accepted'] : collectingStages,
+    [...new Set(months)],
+  )
+  if (!ids) return undefined
+  const named = isAnyId(sql`client_id`, ids)
+  return onlyMonthly ? or(sql`months > 1`, named) : named
 }
 
 /** Goes through the days in turn, and each day's clients by name, until the page is full. */
@@ -68,7 +84,7 @@ export async function pageWorklist(
     filter,
     after,
     isTheirDay: isTheirDay(days),
-    among: show === 'waiting' ? await fewWaiting(scope, days) : undefined,
+    mayBeShown: await mayBeShown(scope, days, show),
     today,
   })
   const record = recordColumns(

@@ -1,0 +1,5 @@
+CREATE INDEX "documents_office_id_category_period_uploaded_at_id_index" ON "documents" USING btree ("office_id","category","period","uploaded_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_of_deletion_requests" ON "notifications" USING btree ("ref_id") WHERE kind = 'deletion_request';--> statement-breakpoint
+CREATE INDEX "document_requests_office_id_category_created_at_id_index" ON "document_requests" USING btree ("office_id","category","created_at","id");--> statement-breakpoint
+CREATE INDEX "document_requests_office_id_period_stage_client_id_index" ON "document_requests" USING btree ("office_id","period","stage","client_id");--> statement-breakpoint
+CREATE INDEX "document_requests_batch_id_stage_created_at_id_index" ON "document_requests" USING btree ("batch_id","stage","created_at","id");
