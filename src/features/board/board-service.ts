@@ -8,6 +8,7 @@ import type {
   BoardScope,
   BoardTotals,
 } from '@portal/contract/board'
+import type { Category } from '@portal/contract/enums'
 import type { Page } from '@portal/contract/paging'
 import type { CollectionState } from '@portal/domain/collection'
 import type { Scope } from '#/db/scope'
@@ -18,6 +19,15 @@ function byCell<T extends { client_id: string; category: string }>(
 ): (clientId: string, category: string) => T | undefined {
   const cells = new Map(rows.map((row) => [row.client_id + row.category, row]))
   return (clientId, category) => cells.get(clientId + category)
+}
+
+/** A client's state: the least advanced among the categories that are looked at. */
+function leastOf(
+  { category }: BoardScope,
+  stateIn: (category: Category) => CollectionState | undefined,
+): CollectionState {
+  const states = (category ? [category] : categories).map(stateIn)
+  return collectionStates.find((state) => states.includes(state)) ?? 'not_asked'
 }
 
 export async function readBoard(
@@ -39,6 +49,7 @@ export async function readBoard(
     }))
   const items = page.items.map((row) => ({
     ...row,
+    state: leastOf(query, (name) => asked(row.client_id, name)?.state),
     cells: cellsOf(row.client_id),
   }))
   return { ...page, items }
@@ -51,15 +62,10 @@ export async function readTotals(
   const standings = await store.countStandings(scope, query)
   const count = (holds: (standing: Standing) => boolean): number =>
     standings.filter(holds).reduce((sum, { clients }) => sum + clients, 0)
-  const judged = query.category ? [query.category] : categories
-  const leastOf = (standing: Standing): CollectionState | undefined =>
-    collectionStates.find((state) =>
-      judged.some((name) => standing[name] === state),
-    )
 
   const clients = collectionStates.map((state) => [
     state,
-    count((each) => leastOf(each) === state),
+    count((each) => leastOf(query, (name) => each[name]) === state),
   ])
   return {
     clients: Object.fromEntries(clients),

@@ -48,18 +48,17 @@ async function mayBeInState(
 export async function pageClients(
   scope: Scope,
   query: BoardQuery,
-): Promise<Page<Omit<BoardRow, 'cells'>>> {
+): Promise<Page<Omit<BoardRow, 'cells' | 'state'>>> {
   const { db, today } = scope
   const { period, category, q, staff_id, state: wanted, limit } = query
   const after = readCursor(query.cursor, cursorKey)
-  const state = sql<CollectionState>`(select ${leastState(today)} from document_requests r
+  const state = sql`(select ${leastState(today)} from document_requests r
     where r.client_id = ${clients}.id and r.period = ${period} ${category ? sql`and r.category = ${category}` : sql``})`
   const rows = await db
     .select({
       client_id: clients.id,
       client_name: clients.name,
       sort_key: clients.sort_key,
-      state,
       last_reminded_at:
         sql`(select l.reminded_at from ${lastReminders} l where l.client_id = ${clients}.id)`.mapWith(
           lastReminders.reminded_at,
