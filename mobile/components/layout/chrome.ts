@@ -1,7 +1,8 @@
-import { router } from 'expo-router'
-import { createContext } from 'react'
+import { router, usePathname } from 'expo-router'
+import { createContext, useSyncExternalStore } from 'react'
 import { Platform } from 'react-native'
 import { hasUnsavedChanges } from '@/lib/form/unsaved-changes'
+import { comingMoves, comingPath } from './coming-moves'
 import type { ReactNode } from 'react'
 import type { IconName } from '../ui/icon'
 
@@ -32,11 +33,13 @@ export function iconOf({ icon }: Destination, isOpen: boolean): IconName {
   return isOpen ? icon : (`${icon}-outline` as IconName)
 }
 
-/** The destination that a path lies under. */
-export function destinationOf(
+/** The destination that the address lies under, or is about to. */
+export function useOpenDestination(
   destinations: ReadonlyArray<Destination>,
-  path: string,
 ): Destination | undefined {
+  const current = usePathname()
+  const path =
+    useSyncExternalStore(comingMoves.subscribe, comingPath) ?? current
   return destinations
     .filter(({ href }) => `${path}/`.startsWith(`${href}/`))
     .sort((a, b) => b.href.length - a.href.length)[0]

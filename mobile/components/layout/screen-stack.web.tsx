@@ -1,11 +1,15 @@
 import { Navigator } from 'expo-router'
 import { cloneElement, useDeferredValue, useMemo, useState } from 'react'
 import { ScreenShownContext } from '@/lib/screen-shown'
+import { useStore } from '@/lib/store'
 import { cn } from '@/lib/theme/cn'
 import { Box } from '../elements'
+import { comingMoves, paintTapsBeforeMoving } from './coming-moves'
 import { keptPlaces, placesOf } from './screen-places'
 import type { ReactNode } from 'react'
 import type { ScreenStackProps } from './screen-stack'
+
+paintTapsBeforeMoving()
 
 function Layer({
   isOpen,
@@ -50,19 +54,23 @@ function Layers({ isTab }: ScreenStackProps): ReactNode {
     })
     return { state, openKey, layers }
   }, [state, descriptors, places])
-  // The router changes its state within the tap. The next screen is drawn afterwards, in slices.
+  // The router changes its state in one task. The next screen is drawn afterwards, in slices.
   const shown = useDeferredValue(wanted)
+  const moves = useStore(comingMoves)
+  const isLeaving =
+    shown.openKey !== wanted.openKey ||
+    moves.some(({ kind }) => kind !== 'setParams')
   return (
     <Box className="flex-1">
       {shown.layers}
-      {shown.state !== state && (
+      {(moves.length > 0 || shown.state !== state) && (
         <Box
           aria-hidden
           testID="opening"
           className={cn(
             'absolute inset-x-0 top-0 border-t-[3px] border-brand',
             // A screen on its way out takes no more taps.
-            shown.openKey !== wanted.openKey && 'bottom-0',
+            isLeaving && 'bottom-0',
           )}
         />
       )}

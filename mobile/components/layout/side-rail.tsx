@@ -1,4 +1,3 @@
-import { usePathname } from 'expo-router'
 import { use } from 'react'
 import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -9,7 +8,12 @@ import { useKitText } from '../kit-text'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
 import { Touchable } from '../ui/touchable'
-import { ChromeContext, destinationOf, iconOf, openDestination } from './chrome'
+import {
+  ChromeContext,
+  iconOf,
+  openDestination,
+  useOpenDestination,
+} from './chrome'
 import type { ReactNode } from 'react'
 
 const WIDTH = 240
@@ -23,7 +27,7 @@ export function SideRail({
 }): ReactNode {
   const t = useKitText()
   const { rail, actions, status } = use(ChromeContext)
-  const open = destinationOf(rail.flat(), usePathname())
+  const open = useOpenDestination(rail.flat())
   const insets = useSafeAreaInsets()
   return (
     <Box

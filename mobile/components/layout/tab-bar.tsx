@@ -1,4 +1,3 @@
-import { usePathname } from 'expo-router'
 import { memo, use } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Box } from '../elements'
@@ -6,13 +5,18 @@ import { useKitText } from '../kit-text'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
 import { Touchable } from '../ui/touchable'
-import { ChromeContext, destinationOf, iconOf, openDestination } from './chrome'
+import {
+  ChromeContext,
+  iconOf,
+  openDestination,
+  useOpenDestination,
+} from './chrome'
 import type { ReactNode } from 'react'
 
 export const TabBar = memo(function PlainTabBar(): ReactNode {
   const t = useKitText()
   const { tabs } = use(ChromeContext)
-  const open = destinationOf(tabs, usePathname())
+  const open = useOpenDestination(tabs)
   const { bottom } = useSafeAreaInsets()
   return (
     <Box
