@@ -18,7 +18,9 @@ import { Scroller } from './scroller'
 import { Heading, Text } from './text'
 import { useIsCovered } from './use-is-covered'
 import { useIsShort } from './use-is-short'
+import { useScrim } from './use-scrim'
 import type { ReactNode } from 'react'
+import type { Scrim } from './use-scrim'
 
 const dialogs = createStore<ReadonlyArray<string>>([])
 
@@ -31,10 +33,14 @@ export interface DialogProps {
   /** False for content that scrolls itself, such as a list: it gets a tall, unpadded area. */
   scroll?: boolean
   size?: 'regular' | 'large'
+  /** From `useScrim`, where the owner waits for it too before its own work. */
+  scrim?: Scrim
   children?: ReactNode
 }
 
-export function DialogFrame({
+type FrameProps = DialogProps & { overlay?: ReactNode }
+
+function Dialog({
   title,
   subtitle,
   onClose,
@@ -43,7 +49,8 @@ export function DialogFrame({
   size = 'regular',
   children,
   overlay,
-}: DialogProps & { overlay?: ReactNode }): ReactNode {
+  scrim,
+}: FrameProps): ReactNode {
   const t = useCommonText()
   const isWide = useIsWide()
   const isCovered = useIsCovered(dialogs)
@@ -77,6 +84,7 @@ export function DialogFrame({
       aria-label={title}
       aria-hidden={Platform.OS === 'web' && isCovered}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      onShow={scrim?.lift}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -138,4 +146,9 @@ export function DialogFrame({
       </KeyboardAvoidingView>
     </Modal>
   )
+}
+
+export function DialogFrame(props: FrameProps): ReactNode {
+  const scrim = useScrim(props.scrim)
+  return scrim.isPainted && <Dialog {...props} scrim={scrim} />
 }

@@ -5,6 +5,7 @@ import { getReturn } from '@portal/contract/returns'
 import { ErrorState } from '@/components/data'
 import { FormSheet } from '@/components/layout'
 import { DateField, Notice, Text, TextField } from '@/components/ui'
+import { useScrim } from '@/components/ui/use-scrim'
 import { useRead, useWrite } from '@/lib/api'
 import { useForm } from '@/lib/form'
 import { dotted, today, useCommonText, useFormat } from '@/lib/i18n'
@@ -18,6 +19,7 @@ import { MarkingFields } from './marking-fields'
 import { staleCellsOf, useUndo } from './use-undo'
 import type { ReactNode } from 'react'
 import type { Cell } from '@portal/contract/returns'
+import type { Scrim } from '@/components/ui/use-scrim'
 
 export type OpenedCell = Cell & { client_name: string; months?: number }
 
@@ -26,11 +28,17 @@ interface CellSheetProps {
   onClose: () => void
 }
 
+interface CellFormProps extends CellSheetProps {
+  scrim: Scrim
+  onChanged: (cell: Cell) => void
+}
+
 function CellForm({
   cell,
+  scrim,
   onClose,
   onChanged,
-}: CellSheetProps & { onChanged: (cell: Cell) => void }): ReactNode {
+}: CellFormProps): ReactNode {
   const t = useCellText()
   const common = useCommonText()
   const format = useFormat()
@@ -86,6 +94,7 @@ function CellForm({
       title={names.title(current)}
       subtitle={cell.client_name}
       form={form}
+      scrim={scrim}
       submitLabel={
         status === current.status ? undefined : t(`markAs.${status}`)
       }
@@ -139,10 +148,13 @@ function CellForm({
 /** Sets one cell. An attached slip can change the figures, so the form then starts afresh. */
 export function CellSheet({ cell, onClose }: CellSheetProps): ReactNode {
   const [base, setBase] = useState(cell)
+  const scrim = useScrim()
+  if (!scrim.isPainted) return null
   return (
     <CellForm
       key={base.version}
       cell={base}
+      scrim={scrim}
       onClose={onClose}
       onChanged={(changed) => setBase({ ...cell, ...changed })}
     />
