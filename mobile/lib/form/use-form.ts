@@ -3,6 +3,7 @@ import { useRef, useState } from 'react'
 import { ApiError } from '@portal/api-client'
 import { check } from '@portal/contract/issues'
 import { inLanguage } from '@portal/contract/refusal'
+import { afterPaint } from '@/lib/device/after-paint'
 import { page } from '@/lib/device/page'
 import { errorMessage, useCommonText, useLanguage } from '@/lib/i18n'
 import type { DeepKeys, DeepValue } from '@tanstack/react-form'
@@ -143,6 +144,8 @@ export function useForm<TValues extends object, TSchema extends z.ZodType>({
       )
     },
     async submit() {
+      // The button shows that it is busy before the form is redrawn and sent.
+      if (checked.ok) await new Promise<void>(afterPaint)
       if (api.state.isSubmitting) return
       setAttempted(true)
       setFailure(undefined)
