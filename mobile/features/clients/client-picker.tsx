@@ -4,6 +4,7 @@ import { Box } from '@/components/elements'
 import { PagedList } from '@/components/data/paged-list'
 import { Checkbox, IconButton, Text } from '@/components/ui'
 import { usePagedRead, useRead } from '@/lib/api'
+import { useEcho } from '@/lib/use-echo'
 import { useStable } from '@/lib/use-stable'
 import { ClientRow } from './client-row'
 import { ClientSearchBar } from './client-search-bar'
@@ -124,14 +125,15 @@ const ChoiceList = memo(function PlainChoiceList({
 
 /** Chooses clients for a bulk action. It scrolls itself: give its screen or sheet `scroll={false}`. */
 export function ClientPicker({
-  value,
+  value: given,
   onChange,
   ...list
 }: ClientPickerProps): ReactNode {
+  const [value, change] = useEcho(given, onChange)
   const choose = useStable<Parameters<Choice['choose']>>((ids, on) => {
     const named = new Set(ids)
     const others = value.filter((id) => !named.has(id))
-    onChange(on ? [...others, ...ids] : others)
+    change(on ? [...others, ...ids] : others)
   })
   const choice = useMemo(
     () => ({ chosen: new Set(value), choose }),

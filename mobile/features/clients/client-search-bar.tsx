@@ -3,6 +3,7 @@ import { Box } from '@/components/elements'
 import { FormFooter } from '@/components/layout'
 import { Button, Chips, IconButton, SearchField, Sheet } from '@/components/ui'
 import { useCommonText } from '@/lib/i18n'
+import { useEcho } from '@/lib/use-echo'
 import { useClientsText } from './clients-text'
 import { useFilterChoices } from './use-filter-choices'
 import type { ReactNode } from 'react'
@@ -23,7 +24,7 @@ export const ClientSearchBar = memo(function PlainClientSearchBar({
   const common = useCommonText()
   const [open, setOpen] = useState(false)
   const { bookType, others } = useFilterChoices(withArchive)
-  const { filters, change } = search
+  const [filters, change] = useEcho(search.filters, search.change)
 
   const chipsOf = ({ name, label, options }: FilterChoice): ReactNode => (
     <Chips
@@ -32,7 +33,7 @@ export const ClientSearchBar = memo(function PlainClientSearchBar({
       label={label}
       options={options}
       value={filters[name]}
-      onChange={(value) => change({ [name]: value })}
+      onChange={(value) => change({ ...filters, [name]: value })}
     />
   )
   const applied = others.flatMap(({ name, options }) =>
@@ -69,7 +70,7 @@ export const ClientSearchBar = memo(function PlainClientSearchBar({
               icon="close"
               label={label}
               accessibilityLabel={t('removeFilter', { label })}
-              onPress={() => change({ [name]: undefined })}
+              onPress={() => change({ ...filters, [name]: undefined })}
             />
           ))}
         </Box>
