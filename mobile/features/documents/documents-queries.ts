@@ -9,6 +9,7 @@ import {
   restoreDocument,
 } from '@portal/contract/documents'
 import { usePagedRead, useWrite } from '@/lib/api'
+import { ownTask } from '@/lib/api/own-task'
 import { dataUri } from '@/lib/data-uri'
 import { toast } from '@/lib/feedback'
 import { useAccount } from '@/lib/session'
@@ -35,6 +36,7 @@ export function useThumbnailUri({
     {
       queryKey: [id],
       async queryFn({ signal }) {
+        await ownTask(signal)
         const input = { params: { id } }
         const bytes = await api.call(getDocumentThumbnail, input, { signal })
         return dataUri(bytes, 'image/jpeg')
