@@ -14,7 +14,7 @@ type Paging = Pick<
   'error' | 'refetch' | 'hasMore' | 'isLoadingMore' | 'loadMore'
 >
 
-interface PagedListProps<T> extends Pick<
+export interface PagedListProps<T> extends Pick<
   FlashListProps<T>,
   'numColumns' | 'getItemType' | 'stickyHeaderIndices' | 'extraData'
 > {

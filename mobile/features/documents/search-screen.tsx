@@ -14,7 +14,18 @@ import { useDocumentsText } from './documents-text'
 import { SearchFilters } from './search-filters'
 import { DocumentViewer } from './viewer/viewer-screen'
 import type { ReactNode } from 'react'
-import type { ClientDocument } from '@portal/contract/documents'
+import type { ClientDocument, DocumentFilter } from '@portal/contract/documents'
+import type { PagedListProps } from '@/components/data/paged-list'
+
+/** Reads for itself, so that a new page redraws neither the screen nor the filters. */
+function Found({
+  filter,
+  ...list
+}: Omit<PagedListProps<ClientDocument>, 'query'> & {
+  filter: DocumentFilter
+}): ReactNode {
+  return <PagedList query={useDocuments(filter)} {...list} />
+}
 
 export function SearchScreen(): ReactNode {
   const t = useDocumentsText()
@@ -24,7 +35,6 @@ export function SearchScreen(): ReactNode {
   const [exporting, setExporting] = useState(false)
   const q = useDebounced(chosen.q)
   const filter = useMemo(() => readFilter({ ...chosen, q }), [chosen, q])
-  const documents = useDocuments(filter)
   const { selectedId, open, close } = useSelection((id) =>
     viewerHref(home, id, filter),
   )
@@ -67,8 +77,8 @@ export function SearchScreen(): ReactNode {
           />
         }
       >
-        <PagedList
-          query={documents}
+        <Found
+          filter={filter}
           header={
             <>
               <SearchField
