@@ -45,9 +45,8 @@ export function recordColumns(
     array_to_json(array(select o from (
       select type, frequency, starts, ends from return_obligations
       where client_id = c.id and ${isOfType}) o)) as obligations,
-    array_to_json(array(
-      select array[type, period, status, filed_at::text, amount::text, pay_by::text, version::text] from returns
-      where client_id = c.id and ${isOfType} and period between ${first} and ${last})) as marks`
+    (select string_agg(concat(type, ' ', period, ' ', status, ' ', filed_at, ' ', amount, ' ', pay_by, ' ', version, ';'), '')
+      from returns where client_id = c.id and ${isOfType} and period between ${first} and ${last}) as marks`
 }
 
 /** The cells with these ids that the caller may reach, tracked or not. */

@@ -2,23 +2,19 @@ import { ruleOnCell } from '@portal/domain/return-cells'
 import { cellIdOf } from './cell-id'
 import { dueDateOf } from './office-calendar'
 import type { NamedCell } from '@portal/contract/returns'
-import type { Day, Period } from '@portal/domain/days'
+import type { Day } from '@portal/domain/days'
 import type { CellRuling, TrackedClient } from '@portal/domain/return-cells'
-import type { ReturnStatus, TaxType } from '@portal/domain/return-periods'
+import type { ReturnStatus } from '@portal/domain/return-periods'
 import type { Term } from './office-calendar'
 
-/** A row of `returns`. A page has hundreds, and the database writes lists twice as fast as objects. */
+/** A row of `returns`, after its type and period. A null is empty. */
 type Mark = [
-  type: TaxType,
-  period: Period,
-  status: ReturnStatus | null,
-  filed_at: Day | null,
-  amount: string | null,
-  pay_by: Day | null,
-  version: string,
+  status?: ReturnStatus | '',
+  filed_at?: Day,
+  amount?: string,
+  pay_by?: Day,
+  version?: string,
 ]
-
-const UNMARKED = [null, null, null, null, null, null, '0'] as const
 
 /** All that a client's cells are worked out from. */
 export type ClientRecord = TrackedClient & {
@@ -27,18 +23,25 @@ export type ClientRecord = TrackedClient & {
   tax_id: string
   sort_key: string
   extension_ids: Array<string>
-  marks: Array<Mark>
+  /** Rows that end in `;`, with spaces between values. A page has hundreds, and JSON takes longer to write and read. */
+  marks: string | null
 }
 
 /** A cell with what only the server needs. Replies leave those members out. */
 export type StoredCell = NamedCell &
   CellRuling & { stored_status: ReturnStatus | null }
 
+function markOf({ marks }: ClientRecord, { type, period }: Term): Mark {
+  const key = `${type} ${period} `
+  const at = marks?.indexOf(key) ?? -1
+  if (!marks || at < 0) return []
+  return marks.slice(at + key.length, marks.indexOf(';', at)).split(' ') as Mark
+}
+
 export function cellOf(client: ClientRecord, term: Term): StoredCell {
   const { type, period } = term
-  const [, , stored_status, filed_at, amount, pay_by, version] =
-    client.marks.find((mark) => mark[0] === type && mark[1] === period) ??
-    UNMARKED
+  const [status, filed_at, amount, pay_by, version = 0] = markOf(client, term)
+  const stored_status = status || null
   const ruling = ruleOnCell(client, term, stored_status)
   return {
     id: cellIdOf({ client_id: client.id, type, period }),
@@ -47,9 +50,9 @@ export function cellOf(client: ClientRecord, term: Term): StoredCell {
     type,
     period,
     stored_status,
-    filed_at,
-    amount,
-    pay_by,
+    filed_at: filed_at || null,
+    amount: amount || null,
+    pay_by: pay_by || null,
     version: Number(version),
     due_date:
       ruling.status === 'n_a' ? null : dueDateOf(term, client.extension_ids),
