@@ -4,7 +4,7 @@ import * as fields from '@portal/contract/fields'
 import { taxType } from '@portal/contract/returns'
 import { collectingStages } from '@portal/domain/collection'
 import { shiftPeriod } from '@portal/domain/days'
-import { longestMonths } from '@portal/domain/return-cells'
+import { longestMonths, usualMonths } from '@portal/domain/return-cells'
 import { periodsBetween } from '@portal/domain/return-periods'
 import { readCursor, toPage } from '#/db/paging'
 import { columnsOf, isAnyId } from '#/db/queries'
@@ -42,12 +42,14 @@ async function mayBeShown(
   show: WorklistView,
 ): Promise<SQL | undefined> {
   if (!papersInView[show]) return undefined
-  const covered = days.map(({ term: { type, period } }) =>
-    periodsBetween(
-      shiftPeriod(period, 1 - longestMonths(type, period)),
-      period,
-    ),
-  )
+  const covered = days.map(({ term: { type, period } }) => {
+    // A return set to pending by hand has the usual length, in any month.
+    const months = Math.max(
+      longestMonths(type, period),
+      usualMonths(type, period),
+    )
+    return periodsBetween(shiftPeriod(period, 1 - months), period)
+  })
   // A quarter's earlier months are in for nearly everyone, so only monthly returns can be ruled out as not ready.
   const onlyMonthly =
     show === 'ready' && covered.some((months) => months.length > 1)
