@@ -47,6 +47,13 @@ export function mayBeRare(
   return sql`${column} between ${least} and ${greatest}`
 }
 
+/** `isAnyId`, for ids so few that their rows should be fetched, and not sifted from a list. */
+export function isOneOfFew(column: SQLWrapper, ids: Array<string>): SQL {
+  const inOrder = ids.toSorted()
+  if (!inOrder[0]) return sql`false`
+  return sql`(${mayBeRare(column, inOrder[0], inOrder.at(-1))} and ${isAnyId(column, ids)})`
+}
+
 /** The first row. Under row security, no row means foreign or unknown: both are 403. */
 export function found<T>(rows: ReadonlyArray<T>): T {
   if (rows[0] === undefined) throw forbidden()

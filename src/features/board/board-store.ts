@@ -1,18 +1,16 @@
 import { and, sql } from 'drizzle-orm'
-import { z } from 'zod'
 import { categories } from '@portal/contract/enums'
-import { id, text } from '@portal/contract/fields'
 import {
   collectingStages,
   missingStates,
   stageOf,
 } from '@portal/domain/collection'
-import { readCursor, toPage } from '#/db/paging'
+import { toPage } from '#/db/paging'
 import { arrayOf, isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { clientMatches } from '../clients/client-filter-sql'
-import { withCandidates } from '../clients/client-search-store'
+import { readNameCursor } from '../clients/name-cursor'
 import { COUNTS_AS_SENT, leastState, stateRank } from '../requests/papers-sql'
 import { fewClientsAt } from '../requests/stage-store'
 import type { SQL } from 'drizzle-orm'
@@ -32,8 +30,6 @@ type Cell<TKey extends keyof BoardCell> = Pick<BoardCell, 'category' | TKey> & {
   client_id: string
 }
 
-const cursorKey = z.tuple([text(1000), id])
-
 /** Changes no result. It names the clients who can be in the state, where they are few. */
 async function mayBeInState(
   scope: Scope,
@@ -48,10 +44,11 @@ async function mayBeInState(
 export async function pageClients(
   scope: Scope,
   query: BoardQuery,
+  candidates: Array<string> | undefined,
 ): Promise<Page<Omit<BoardRow, 'cells' | 'state'>>> {
   const { db, today } = scope
   const { period, category, q, staff_id, state: wanted, limit } = query
-  const after = readCursor(query.cursor, cursorKey)
+  const after = readNameCursor(query.cursor)
   const state = sql`(select ${leastState(today)} from document_requests r
     where r.client_id = ${clients}.id and r.period = ${period} ${category ? sql`and r.category = ${category}` : sql``})`
   const rows = await db
@@ -67,12 +64,11 @@ export async function pageClients(
     .from(clients)
     .where(
       and(
-        clientMatches(await withCandidates(scope, { q, staff_id })),
+        clientMatches({ q, staff_id, candidates }),
         wanted &&
           sql`${state} = any(${arrayOf(wanted === 'missing' ? missingStates : [wanted], 'text')})`,
         await mayBeInState(scope, query),
-        after &&
-          sql`(${clients.sort_key}, ${clients.id}) > (${after[0]}, ${after[1]})`,
+        sql`(${clients.sort_key}, ${clients.id}) > ${after}`,
       ),
     )
     .orderBy(clients.sort_key, clients.id)

@@ -1,6 +1,6 @@
 import { and, sql } from 'drizzle-orm'
 import { clients } from '#/db/schema/clients'
-import { NUMBERS_MARK, searchTerms } from './client-lookup'
+import { searchTerms } from './client-lookup'
 import type { SQL, SQLWrapper } from 'drizzle-orm'
 import type { ClientFilter } from '@portal/contract/clients'
 
@@ -13,8 +13,6 @@ const hasActiveStaff = sql`exists (
   select from staff_access access join profiles staff on staff.id = access.staff_id
   where access.client_id = clients.id and staff.active)`
 
-const names = sql`split_part(${clients.search_text}, '${sql.raw(NUMBERS_MARK)}', 1)`
-
 const conditions = {
   archived: (value) => sql`${clients.archived} = ${value}`,
   book_type: (value) => sql`${clients.book_type} = ${value}`,
@@ -25,20 +23,15 @@ const conditions = {
   staff_id: (value) =>
     sql`(${clients.id} in (select access.client_id from staff_access access where access.staff_id = ${value})) is true`,
   candidates: (value) => sql`${clients.id} = any(${value}::uuid[])`,
-  digits: (value) => sql`strpos(${clients.search_text}, ${value}) > 0`,
-  patterns: (value) => sql`${names} like all (${value}::text[])`,
+  patterns: (value) => sql`${clients.search_text} like all (${value}::text[])`,
 } satisfies Record<string, (value: SQLWrapper) => SQL>
 
-type Filter = ClientFilter & { candidates?: Array<string> }
+export type NarrowedFilter = ClientFilter & { candidates?: Array<string> }
 type ConditionName = keyof typeof conditions
 type ConditionValues = Partial<Record<ConditionName, unknown>>
 
-const containing = (word: string): string =>
-  `%${word.replace(/[\\%_]/g, '\\$&')}%`
-
 /** The conditions that a filter sets, each with its value. */
-export function conditionValues(filter: Filter): ConditionValues {
-  const { digits, words } = searchTerms(filter.q ?? '')
+export function conditionValues(filter: NarrowedFilter): ConditionValues {
   const unassigned = filter.staff_id === 'none'
   const values: ConditionValues = {
     archived: filter.archived ?? false,
@@ -48,8 +41,7 @@ export function conditionValues(filter: Filter): ConditionValues {
     assigned: unassigned ? false : undefined,
     staff_id: unassigned ? undefined : filter.staff_id,
     candidates: filter.candidates,
-    digits,
-    patterns: words?.map(containing),
+    patterns: searchTerms(filter.q)?.patterns,
   }
   return Object.fromEntries(
     Object.entries(values).filter(([, value]) => value !== undefined),
@@ -65,7 +57,7 @@ export function allConditions(
 }
 
 /** The register's filters, for any query that reads `clients` under that name. */
-export function clientMatches(filter: Filter): SQL {
+export function clientMatches(filter: NarrowedFilter): SQL {
   const values = conditionValues(filter)
   return allConditions(values, (name) => sql.param(values[name]))
 }

@@ -2,7 +2,7 @@ import { withoutSpaces } from '@portal/domain/tax-numbers'
 import { foldForSearch, turkishSortKey } from '@portal/domain/turkish-text'
 
 /** Parts a client's names from its numbers in `search_text`. Folded text never holds it. */
-export const NUMBERS_MARK = '\t'
+const NUMBERS_MARK = '\t'
 
 interface Searchable {
   name: string
@@ -30,13 +30,25 @@ export function lookupColumns(client: Searchable): {
   }
 }
 
-/** Digits alone may be part of a number. In "Depo 12" they are part of a name. */
-export function searchTerms(q: string): {
-  digits?: string
-  words?: Array<string>
-} {
+const containing = (part: string): string =>
+  `%${part.replace(/[\\%_]/g, '\\$&')}%`
+
+/**
+ * What a search asks for: its parts, and the `like` patterns that `search_text` must all match.
+ * Digits alone may be part of a number. In "Depo 12" they are part of a name.
+ */
+export function searchTerms(
+  q = '',
+): { parts: Array<string>; patterns: Array<string> } | undefined {
   const folded = foldForSearch(q)
-  if (folded === '') return {}
+  if (folded === '') return undefined
   const digits = withoutSpaces(folded)
-  return /^\d+$/.test(digits) ? { digits } : { words: folded.split(' ') }
+  if (/^\d+$/.test(digits))
+    return { parts: [digits], patterns: [containing(digits)] }
+  const parts = folded.split(' ')
+  const beforeBothNumbers = `${NUMBERS_MARK}%`.repeat(2)
+  return {
+    parts,
+    patterns: parts.map((part) => containing(part) + beforeBothNumbers),
+  }
 }

@@ -1,7 +1,5 @@
 import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm'
-import { z } from 'zod'
-import { id } from '@portal/contract/fields'
-import { readCursor, toPage } from '#/db/paging'
+import { toPage } from '#/db/paging'
 import { prepared } from '#/db/prepared'
 import { arrayOf, found, isAnyId, waitForTurn } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
@@ -11,7 +9,8 @@ import {
   conditionValues,
   hasJoined,
 } from './client-filter-sql'
-import { withCandidates } from './client-search-store'
+import { pageAmongCandidates } from './client-search-store'
+import { readNameCursor } from './name-cursor'
 import type { SQL } from 'drizzle-orm'
 import type {
   Client,
@@ -50,7 +49,6 @@ const detailColumns = {
 }
 
 const inTurkishOrder = [clients.sort_key, clients.id]
-const cursorKey = z.tuple([z.string().regex(/^[ -~]*$/), id])
 
 type PageRow = ClientSummary & { sort_key: string }
 type PageStatement = ReturnType<typeof prepared<Array<PageRow>>>
@@ -81,21 +79,21 @@ function pageStatement(
   return statement
 }
 
-const BEFORE_ALL = ['', '00000000-0000-0000-0000-000000000000'] as const
-
-export async function pageClients(
+export function pageClients(
   scope: Scope,
   query: ClientFilter & PageQuery,
 ): Promise<Page<ClientSummary>> {
-  const [afterKey, afterId] = readCursor(query.cursor, cursorKey) ?? BEFORE_ALL
-  const values = conditionValues(await withCandidates(scope, query))
-  const rows = await pageStatement(values)(scope, {
-    ...values,
-    afterKey,
-    afterId,
-    rows: query.limit + 1,
+  const [afterKey, afterId] = readNameCursor(query.cursor)
+  return pageAmongCandidates(scope, query, async (candidates) => {
+    const values = conditionValues({ ...query, candidates })
+    const rows = await pageStatement(values)(scope, {
+      ...values,
+      afterKey,
+      afterId,
+      rows: query.limit + 1,
+    })
+    return toPage(rows, query.limit, (row) => [row.sort_key, row.id])
   })
-  return toPage(rows, query.limit, (row) => [row.sort_key, row.id])
 }
 
 export async function readClientIds(

@@ -3,13 +3,13 @@ import { alias } from 'drizzle-orm/pg-core'
 import { collectingStages, stageOf } from '@portal/domain/collection'
 import { clientNameOf } from '#/db/client-name-sql'
 import { keyset } from '#/db/keyset'
-import { arrayOf, found, isAmong, isAnyId, mayBeRare } from '#/db/queries'
+import { arrayOf, found, isAmong, isOneOfFew, mayBeRare } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { documentRequests } from '#/db/schema/requests'
 import { countTallied } from '#/db/tallies'
 import { clientMatches } from '../clients/client-filter-sql'
-import { withCandidates } from '../clients/client-search-store'
+import { findCandidates } from '../clients/client-search-store'
 import { COUNTS_AS_SENT, isOverdue } from './papers-sql'
 import type { SQL } from 'drizzle-orm'
 import type { RequestStatus } from '@portal/contract/enums'
@@ -20,8 +20,6 @@ import type { Day } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
 
 const FEW_CLIENTS = 50
-/** A name that is common in the office may still be rare among a staff member's clients. */
-const MANY_CLIENTS = 1000
 
 const r = alias(documentRequests, 'r')
 const { reopened: _, ...shownColumns } = getTableColumns(r)
@@ -82,26 +80,14 @@ async function someClients(
 }
 
 /** A few clients' requests are gathered. With more, the newest requests soon fill a page. */
-async function ofClientsNamed(
-  scope: Scope,
-  q: string,
-): Promise<SQL | undefined> {
+async function ofClientsNamed(scope: Scope, q: string): Promise<SQL> {
   const named = or(clientMatches({ q }), clientMatches({ q, archived: true }))
-  const { candidates } = await withCandidates(scope, { q }, MANY_CLIENTS)
+  const candidates = await findCandidates(scope, { q })
   const ids = candidates ?? (await someClients(scope, named))
-  if (ids.length > FEW_CLIENTS) {
-    return and(
-      candidates &&
-        isAmong(r.client_id, sql`select unnest(${arrayOf(ids, 'uuid')})`),
-      sql`exists (select from clients where clients.id = r.client_id and ${named} offset 0)`,
-    )
-  }
-  const inOrder = ids.toSorted()
-  if (!inOrder[0]) return sql`false`
-  return and(
-    mayBeRare(r.client_id, inOrder[0], inOrder.at(-1)),
-    sql`r.client_id = any(array(select id from clients where ${isAnyId(clients.id, ids)} and ${named}))`,
-  )
+  if (ids.length <= FEW_CLIENTS) return isOneOfFew(r.client_id, ids)
+  return candidates
+    ? isAmong(r.client_id, sql`select unnest(${arrayOf(ids, 'uuid')})`)
+    : sql`exists (select from clients where clients.id = r.client_id and ${named} offset 0)`
 }
 
 function selectRequests(

@@ -115,10 +115,11 @@ export async function findClients(
   numbers: Array<string>,
   ids: Array<string>,
 ): Promise<Array<KnownClient>> {
+  // A union uses each column's index, where `or` reads the whole register.
+  const known = sql`select id, name, tax_no, national_id from clients`
   const { rows } = await db.execute<KnownClient>(sql`
-    select id, name, tax_no, national_id from clients
-    where tax_no in (select unnest(${arrayOf(numbers, 'text')}))
-      or national_id in (select unnest(${arrayOf(numbers, 'text')}))
-      or id in (select unnest(${arrayOf(ids, 'uuid')}))`)
+    ${known} where tax_no = any(${arrayOf(numbers, 'text')})
+    union ${known} where national_id = any(${arrayOf(numbers, 'text')})
+    union ${known} where ${isAnyId(sql`id`, ids)}`)
   return rows
 }

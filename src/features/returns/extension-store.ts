@@ -1,5 +1,6 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm'
 import { keyset } from '#/db/keyset'
+import { prepared } from '#/db/prepared'
 import { arrayOf, found } from '#/db/queries'
 import { returnExtensions as extensions } from '#/db/schema/returns'
 import type { Page, PageQuery } from '@portal/contract/paging'
@@ -10,9 +11,9 @@ export type ExtensionRow = typeof extensions.$inferSelect
 const order = keyset(extensions, ['due_date', 'id'], 'desc')
 
 /** An office enters a handful a year. */
-export function readAllExtensions({ db }: Scope): Promise<Array<ExtensionRow>> {
-  return db.select().from(extensions)
-}
+export const readAllExtensions = prepared<Array<ExtensionRow>>((db) =>
+  db.select().from(extensions),
+)
 
 export async function pageExtensions(
   { db }: Scope,

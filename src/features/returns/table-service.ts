@@ -1,6 +1,6 @@
 import { periodsOfYear } from '@portal/domain/return-periods'
 import { everyItem } from '#/db/paging'
-import { withCandidates } from '../clients/client-search-store'
+import { pageAmongCandidates } from '../clients/client-search-store'
 import { audit } from '../audit/audit-log'
 import { requireClients } from '../clients/client-access'
 import { loadOfficeCalendar } from './office-calendar'
@@ -35,10 +35,10 @@ export async function listTable(
   query: TableFilters & PageQuery,
 ): Promise<Page<NumberedRow>> {
   const terms = await columnsOf(scope, query)
-  const { items, next_cursor } = await pageTableClients(
+  const { items, next_cursor } = await pageAmongCandidates(
     scope,
-    await withCandidates(scope, query),
-    terms,
+    query,
+    (candidates) => pageTableClients(scope, { ...query, candidates }, terms),
   )
   return {
     items: items.map((client) => ({

@@ -1,13 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm'
-import { z } from 'zod'
-import { id } from '@portal/contract/fields'
 import { periodOf } from '@portal/domain/days'
 import { longestMonths } from '@portal/domain/return-cells'
 import { MONTHS_IN } from '@portal/domain/return-periods'
-import { readCursor, toPage } from '#/db/paging'
+import { toPage } from '#/db/paging'
 import { isAmong } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
+import { readNameCursor } from '../clients/name-cursor'
 import { recordColumns } from './cell-store'
 import { countOnDays } from './count-store'
 import { someSpanHasBegun } from './due-day-sql'
@@ -20,8 +19,6 @@ import type { Scope } from '#/db/scope'
 import type { Tally } from './count-store'
 import type { Term } from './office-calendar'
 import type { ClientRecord } from './stored-cell'
-
-const cursorKey = z.tuple([z.string().regex(/^[ -~]*$/), id])
 
 /** The clients with a pending cell among these terms, which follow each other. */
 function pendingInAny(type: TaxType, terms: Array<Term>): SQL {
@@ -53,11 +50,10 @@ function isInTable(
 
 export async function pageTableClients(
   scope: Scope,
-  query: TableFilters & PageQuery,
+  query: TableFilters & PageQuery & { candidates?: Array<string> },
   terms: Array<Term>,
 ): Promise<Page<ClientRecord>> {
-  const key = readCursor(query.cursor, cursorKey)
-  const after = key && sql`(sort_key, id) > (${key[0]}, ${key[1]})`
+  const after = sql`(sort_key, id) > ${readNameCursor(query.cursor)}`
   const { rows } = await scope.db.execute<ClientRecord>(sql`
     select ${recordColumns(terms)} from (
       select * from ${clients} where ${and(isInTable(scope, query, terms), after)}

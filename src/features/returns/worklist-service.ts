@@ -1,7 +1,7 @@
 import { dayInPeriod, periodOf, shiftPeriod } from '@portal/domain/days'
 import { periodsBetween, taxTypes } from '@portal/domain/return-periods'
 import { clientMatches } from '../clients/client-filter-sql'
-import { withCandidates } from '../clients/client-search-store'
+import { findCandidates } from '../clients/client-search-store'
 import {
   countOnDays,
   countPendingInTerms,
@@ -52,12 +52,8 @@ export async function listWorklist(
       ? await backlogBefore(scope, calendar, today)
       : calendar.dueIn(month ?? periodOf(today))
   const ofType = days.filter(({ term }) => term.type === (type ?? term.type))
-  const page = await pageWorklist(
-    scope,
-    ofType,
-    show,
-    await withCandidates(scope, query),
-  )
+  const candidates = await findCandidates(scope, { q: query.q })
+  const page = await pageWorklist(scope, ofType, show, { ...query, candidates })
   return { ...page, items: await withPapers(scope, page.items, show) }
 }
 

@@ -7,7 +7,7 @@ import { shiftPeriod } from '@portal/domain/days'
 import { longestMonths, usualMonths } from '@portal/domain/return-cells'
 import { periodsBetween } from '@portal/domain/return-periods'
 import { readCursor, toPage } from '#/db/paging'
-import { columnsOf, isAnyId } from '#/db/queries'
+import { columnsOf, isOneOfFew } from '#/db/queries'
 import { fewClientsAt } from '../requests/stage-store'
 import { recordColumns } from './cell-store'
 import { dueDayTable, isTheirDay } from './due-day-sql'
@@ -20,10 +20,10 @@ import {
   papersOf,
 } from './worklist-sql'
 import type { SQL } from 'drizzle-orm'
-import type { ClientFilter } from '@portal/contract/clients'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type { WorklistRow, WorklistView } from '@portal/contract/return-table'
 import type { Scope } from '#/db/scope'
+import type { NarrowedFilter } from '../clients/client-filter-sql'
 import type { DueDay } from './office-calendar'
 import type { ClientRecord, StoredCell } from './stored-cell'
 
@@ -62,7 +62,7 @@ async function mayBeShown(
     [...new Set(months)],
   )
   if (!ids) return undefined
-  const named = isAnyId(sql`client_id`, ids)
+  const named = isOneOfFew(sql`client_id`, ids)
   return onlyMonthly ? or(sql`months > 1`, named) : named
 }
 
@@ -71,7 +71,7 @@ export async function pageWorklist(
   scope: Scope,
   allDays: Array<DueDay>,
   show: WorklistView,
-  { cursor, limit, ...filter }: ClientFilter & PageQuery,
+  { cursor, limit, ...filter }: NarrowedFilter & PageQuery,
 ): Promise<Page<StoredCell>> {
   const { db, today } = scope
   const key = readCursor(cursor, cursorKey)
