@@ -1,6 +1,5 @@
 import { categories } from '@portal/contract/enums'
 import { collectionStates, missingStates } from '@portal/domain/collection'
-import { pageAmongCandidates } from '../clients/client-search-store'
 import * as store from './board-store'
 import type {
   BoardCell,
@@ -35,9 +34,7 @@ export async function readBoard(
   scope: Scope,
   query: BoardQuery,
 ): Promise<Page<BoardRow>> {
-  const page = await pageAmongCandidates(scope, query, (candidates) =>
-    store.pageClients(scope, query, candidates),
-  )
+  const page = await store.pageClients(scope, query)
   const ids = page.items.map((row) => row.client_id)
   const [asked, sent] = await Promise.all([
     store.askedCells(scope, query.period, ids).then(byCell),

@@ -10,7 +10,7 @@ import { arrayOf, isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { clientMatches } from '../clients/client-filter-sql'
-import { readNameCursor } from '../clients/name-cursor'
+import { isOnPage, pageValues } from '../clients/name-page-sql'
 import { COUNTS_AS_SENT, leastState, stateRank } from '../requests/papers-sql'
 import { fewClientsAt } from '../requests/stage-store'
 import type { SQL } from 'drizzle-orm'
@@ -44,11 +44,9 @@ async function mayBeInState(
 export async function pageClients(
   scope: Scope,
   query: BoardQuery,
-  candidates: Array<string> | undefined,
 ): Promise<Page<Omit<BoardRow, 'cells' | 'state'>>> {
   const { db, today } = scope
-  const { period, category, q, staff_id, state: wanted, limit } = query
-  const after = readNameCursor(query.cursor)
+  const { period, category, q, staff_id, state: wanted, cursor, limit } = query
   const state = sql`(select ${leastState(today)} from document_requests r
     where r.client_id = ${clients}.id and r.period = ${period} ${category ? sql`and r.category = ${category}` : sql``})`
   const rows = await db
@@ -64,11 +62,10 @@ export async function pageClients(
     .from(clients)
     .where(
       and(
-        clientMatches({ q, staff_id, candidates }),
+        isOnPage(pageValues({ q, staff_id, cursor, limit }, Boolean(wanted))),
         wanted &&
           sql`${state} = any(${arrayOf(wanted === 'missing' ? missingStates : [wanted], 'text')})`,
         await mayBeInState(scope, query),
-        sql`(${clients.sort_key}, ${clients.id}) > ${after}`,
       ),
     )
     .orderBy(clients.sort_key, clients.id)

@@ -52,7 +52,8 @@ export function allConditions(
   values: ConditionValues,
   bind: (name: ConditionName) => SQLWrapper,
 ): SQL {
-  const given = Object.keys(values) as Array<ConditionName>
+  const names = Object.keys(conditions) as Array<ConditionName>
+  const given = names.filter((name) => name in values)
   return sql`${and(...given.map((name) => conditions[name](bind(name))))}`
 }
 
@@ -60,4 +61,9 @@ export function allConditions(
 export function clientMatches(filter: NarrowedFilter): SQL {
   const values = conditionValues(filter)
   return allConditions(values, (name) => sql.param(values[name]))
+}
+
+/** The search alone, which archived clients match too. */
+export function clientIsNamed(q: string | undefined): SQL {
+  return conditions.patterns(sql.param(searchTerms(q)?.patterns ?? []))
 }

@@ -5,7 +5,7 @@ import { foldForSearch } from '@portal/domain/turkish-text'
 import { madeUpClient } from '#/demo/made-up-clients'
 import { createOffice } from '#/testing/builders'
 import { useServer } from '#/testing/use-server'
-import { findCandidates } from './client-search-store'
+import { fewNamed } from './client-search-store'
 
 const server = await useServer()
 const [office, other] = [await createOffice(server), await createOffice(server)]
@@ -19,7 +19,7 @@ const staff = await office.addStaff(assigned)
 
 const idsOf = (rows) => rows.map(({ id }) => id).sort()
 const candidatesOf = (user, q) =>
-  user.inScope(async (scope) => (await findCandidates(scope, { q }))?.sort())
+  user.inScope(async (scope) => (await fewNamed(scope, q))?.sort())
 const namesOf = ({ name, officers }) =>
   foldForSearch([name, ...officers.map((each) => each.full_name)].join(' '))
 
@@ -52,18 +52,21 @@ test('any parts of a name find exactly the clients that have them all', async ()
   )
 })
 
-test("a name's candidates are all within reach, and two letters have none", async () => {
+test("a name's candidates are all within reach, and a common name has none", async () => {
   const inFood = (rows) => rows.filter(({ name }) => name.includes('Gıda'))
   expect(await candidatesOf(owner, 'gıda')).toEqual(idsOf(inFood(clients)))
   expect(await candidatesOf(staff, 'gıda')).toEqual(idsOf(inFood(assigned)))
   const login = await office.addLogin(clients[0])
   expect(await candidatesOf(login, 'gıda')).toEqual([clients[0].id])
-  expect(await candidatesOf(owner, 'gı')).toBeUndefined()
+  expect(await candidatesOf(owner, 'gı')).toEqual(idsOf(inFood(clients)))
+  for (const q of ['ltd', 'lt'])
+    expect(await candidatesOf(owner, q)).toBeUndefined()
 })
 
 test.each([
   '/clients?q=ltd',
-  // This filter drops most candidates, so the first few do not fill a page.
+  '/board?period=2027-01&q=ltd',
+  '/returns?type=vat&year=2027&q=ltd',
   `/clients?q=ltd&staff_id=${staff.id}`,
   `/board?period=2027-01&q=ltd&staff_id=${staff.id}`,
   `/returns?type=vat&year=2027&q=ltd&staff_id=${staff.id}`,
@@ -83,13 +86,22 @@ test.each([
   )
 })
 
-test('a name with more matches than the index takes has no candidates', async () => {
-  const { rows } = await owner.inScope(({ db }) =>
-    db.execute(
-      sql`select clients_with_trigrams('{ltd}', '{%ltd%}', 20, '', ${owner.id}, 5) as ids`,
-    ),
+test('a name too common for the index is still found, page after page', async () => {
+  const big = await createOffice(server)
+  await big.owner.inScope(({ db }) =>
+    db.execute(sql`
+      insert into clients (name, kind, tax_no, book_type, track_from, sort_key, search_text, created_at)
+      select 'Ortak ' || n, 'company', n, 'simplified', '2027-01', n, 'ortak ' || n || E'\\t\\t', now()
+      from generate_series(1000, 2100) n`),
   )
-  expect(rows).toEqual([{ ids: null }])
+  expect(await candidatesOf(big.owner, 'ortak')).toBeUndefined()
+  const first = (await big.owner.get('/clients?q=ortak&limit=2')).body
+  const second = await big.owner.get(
+    `/clients?q=ortak&limit=2&cursor=${first.next_cursor}`,
+  )
+  expect(
+    [...first.items, ...second.body.items].map(({ name }) => name),
+  ).toEqual([1000, 1001, 1002, 1003].map((n) => `Ortak ${n}`))
 })
 
 test('a renamed client is found by the new name alone', async () => {

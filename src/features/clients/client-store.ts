@@ -1,16 +1,10 @@
-import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm'
+import { count, desc, eq, isNotNull, sql } from 'drizzle-orm'
 import { toPage } from '#/db/paging'
 import { prepared } from '#/db/prepared'
 import { arrayOf, found, isAnyId, waitForTurn } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
-import {
-  allConditions,
-  clientMatches,
-  conditionValues,
-  hasJoined,
-} from './client-filter-sql'
-import { pageAmongCandidates } from './client-search-store'
-import { readNameCursor } from './name-cursor'
+import { allConditions, clientMatches, hasJoined } from './client-filter-sql'
+import { isOnPage, pageValues } from './name-page-sql'
 import type { SQL } from 'drizzle-orm'
 import type {
   Client,
@@ -19,6 +13,7 @@ import type {
 } from '@portal/contract/clients'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type { Scope } from '#/db/scope'
+import type { PageValues } from './name-page-sql'
 
 const summaryColumns = {
   id: clients.id,
@@ -50,15 +45,15 @@ const detailColumns = {
 
 const inTurkishOrder = [clients.sort_key, clients.id]
 
+const STEPS_A_FIND = 15
+
 type PageRow = ClientSummary & { sort_key: string }
 type PageStatement = ReturnType<typeof prepared<Array<PageRow>>>
 
 /** One for each combination of filters, so that each has its own plan. */
 const pageStatements = new Map<string, PageStatement>()
 
-function pageStatement(
-  values: ReturnType<typeof conditionValues>,
-): PageStatement {
+function pageStatement(values: PageValues): PageStatement {
   const combination = Object.keys(values).join()
   const statement =
     pageStatements.get(combination) ??
@@ -66,12 +61,7 @@ function pageStatement(
       db
         .select({ ...summaryColumns, sort_key: clients.sort_key })
         .from(clients)
-        .where(
-          and(
-            allConditions(values, sql.placeholder),
-            sql`(${clients.sort_key}, ${clients.id}) > (${sql.placeholder('afterKey')}, ${sql.placeholder('afterId')})`,
-          ),
-        )
+        .where(isOnPage(values, sql.placeholder))
         .orderBy(...inTurkishOrder)
         .limit(sql.placeholder('rows')),
     )
@@ -79,21 +69,41 @@ function pageStatement(
   return statement
 }
 
-export function pageClients(
+/** A search of the next rows alone. It spares a common word the index, which reads every match. */
+const selectNearby = prepared((db) =>
+  db
+    .select({ ...summaryColumns, sort_key: clients.sort_key })
+    .from(
+      // Under the table's own name, which the columns and conditions use.
+      db
+        .select()
+        .from(clients)
+        .where(isOnPage({ archived: undefined }, sql.placeholder))
+        .orderBy(...inTurkishOrder)
+        .limit(sql.placeholder('steps'))
+        .as('clients'),
+    )
+    .where(allConditions({ patterns: [] }, sql.placeholder))
+    .orderBy(...inTurkishOrder)
+    .limit(sql.placeholder('rows')),
+)
+
+export async function pageClients(
   scope: Scope,
   query: ClientFilter & PageQuery,
 ): Promise<Page<ClientSummary>> {
-  const [afterKey, afterId] = readNameCursor(query.cursor)
-  return pageAmongCandidates(scope, query, async (candidates) => {
-    const values = conditionValues({ ...query, candidates })
-    const rows = await pageStatement(values)(scope, {
-      ...values,
-      afterKey,
-      afterId,
-      rows: query.limit + 1,
-    })
-    return toPage(rows, query.limit, (row) => [row.sort_key, row.id])
-  })
+  const values = pageValues(query)
+  const nearby = values.parts
+    ? await selectNearby(scope, {
+        ...values,
+        steps: STEPS_A_FIND * query.limit,
+      })
+    : []
+  const rows =
+    nearby.length > query.limit
+      ? nearby
+      : await pageStatement(values)(scope, values)
+  return toPage(rows, query.limit, (row) => [row.sort_key, row.id])
 }
 
 export async function readClientIds(

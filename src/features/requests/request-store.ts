@@ -1,15 +1,14 @@
-import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import { collectingStages, stageOf } from '@portal/domain/collection'
 import { clientNameOf } from '#/db/client-name-sql'
 import { keyset } from '#/db/keyset'
-import { arrayOf, found, isAmong, isOneOfFew, mayBeRare } from '#/db/queries'
-import { clients } from '#/db/schema/clients'
+import { found, isOneOfFew, mayBeRare } from '#/db/queries'
 import { lastReminders } from '#/db/schema/reminders'
 import { documentRequests } from '#/db/schema/requests'
 import { countTallied } from '#/db/tallies'
-import { clientMatches } from '../clients/client-filter-sql'
-import { findCandidates } from '../clients/client-search-store'
+import { clientIsNamed } from '../clients/client-filter-sql'
+import { fewNamed } from '../clients/client-search-store'
 import { COUNTS_AS_SENT, isOverdue } from './papers-sql'
 import type { SQL } from 'drizzle-orm'
 import type { RequestStatus } from '@portal/contract/enums'
@@ -18,8 +17,6 @@ import type { DocumentRequest, RequestFilter } from '@portal/contract/requests'
 import type { RequestState } from '@portal/domain/collection'
 import type { Day } from '@portal/domain/days'
 import type { Scope } from '#/db/scope'
-
-const FEW_CLIENTS = 50
 
 const r = alias(documentRequests, 'r')
 const { reopened: _, ...shownColumns } = getTableColumns(r)
@@ -67,27 +64,12 @@ function matching(scope: Scope, filter: RequestFilter): SQL | undefined {
   )
 }
 
-async function someClients(
-  { db }: Scope,
-  where: SQL | undefined,
-): Promise<Array<string>> {
-  const rows = await db
-    .select({ id: clients.id })
-    .from(clients)
-    .where(where)
-    .limit(FEW_CLIENTS + 1)
-  return rows.map(({ id }) => id)
-}
-
 /** A few clients' requests are gathered. With more, the newest requests soon fill a page. */
 async function ofClientsNamed(scope: Scope, q: string): Promise<SQL> {
-  const named = or(clientMatches({ q }), clientMatches({ q, archived: true }))
-  const candidates = await findCandidates(scope, { q })
-  const ids = candidates ?? (await someClients(scope, named))
-  if (ids.length <= FEW_CLIENTS) return isOneOfFew(r.client_id, ids)
-  return candidates
-    ? isAmong(r.client_id, sql`select unnest(${arrayOf(ids, 'uuid')})`)
-    : sql`exists (select from clients where clients.id = r.client_id and ${named} offset 0)`
+  const ids = await fewNamed(scope, q)
+  return ids
+    ? isOneOfFew(r.client_id, ids)
+    : sql`exists (select from clients where clients.id = r.client_id and ${clientIsNamed(q)} offset 0)`
 }
 
 function selectRequests(

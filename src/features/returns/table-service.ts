@@ -1,6 +1,5 @@
 import { periodsOfYear } from '@portal/domain/return-periods'
 import { everyItem } from '#/db/paging'
-import { pageAmongCandidates } from '../clients/client-search-store'
 import { audit } from '../audit/audit-log'
 import { requireClients } from '../clients/client-access'
 import { loadOfficeCalendar } from './office-calendar'
@@ -35,11 +34,7 @@ export async function listTable(
   query: TableFilters & PageQuery,
 ): Promise<Page<NumberedRow>> {
   const terms = await columnsOf(scope, query)
-  const { items, next_cursor } = await pageAmongCandidates(
-    scope,
-    query,
-    (candidates) => pageTableClients(scope, { ...query, candidates }, terms),
-  )
+  const { items, next_cursor } = await pageTableClients(scope, query, terms)
   return {
     items: items.map((client) => ({
       client_id: client.id,

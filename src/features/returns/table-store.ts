@@ -6,7 +6,7 @@ import { toPage } from '#/db/paging'
 import { isAmong } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
-import { readNameCursor } from '../clients/name-cursor'
+import { isOnPage, pageValues } from '../clients/name-page-sql'
 import { recordColumns } from './cell-store'
 import { countOnDays } from './count-store'
 import { someSpanHasBegun } from './due-day-sql'
@@ -34,29 +34,39 @@ function pendingInAny(type: TaxType, terms: Array<Term>): SQL {
     where type = ${type} and ${overlaps(periods)} and (by_hand or ${sql.join(eachLength, sql` or `)})`
 }
 
-function isInTable(
-  { caller, today }: Scope,
+/** Asked for by id, an archived client's history stays readable. */
+function isTheOneAsked(
+  { caller }: Scope,
+  filters: TableFilters,
+): SQL | undefined {
+  const only = filters.client_id ?? caller.client_id
+  return only ? eq(clients.id, only) : undefined
+}
+
+function isMissing(
+  { today }: Scope,
   filters: TableFilters,
   terms: Array<Term>,
 ): SQL {
-  // Asked for by id, an archived client's history stays readable.
-  const only = filters.client_id ?? caller.client_id
-  const matching = only ? eq(clients.id, only) : clientMatches(filters)
-  if (!filters.missing) return matching
+  if (!filters.missing) return sql`true`
   const ended = terms.filter((term) => term.period < periodOf(today))
   const begun = someSpanHasBegun(filters.type, ended.at(-1)?.period ?? null)
-  return sql`${matching} and ${begun} and ${isAmong(sql`${clients.id}`, pendingInAny(filters.type, ended))}`
+  return sql`${begun} and ${isAmong(clients.id, pendingInAny(filters.type, ended))}`
 }
 
 export async function pageTableClients(
   scope: Scope,
-  query: TableFilters & PageQuery & { candidates?: Array<string> },
+  query: TableFilters & PageQuery,
   terms: Array<Term>,
 ): Promise<Page<ClientRecord>> {
-  const after = sql`(sort_key, id) > ${readNameCursor(query.cursor)}`
+  const onPage = isOnPage(pageValues(query, query.missing))
+  const where = and(
+    isTheOneAsked(scope, query) ?? onPage,
+    isMissing(scope, query, terms),
+  )
   const { rows } = await scope.db.execute<ClientRecord>(sql`
     select ${recordColumns(terms)} from (
-      select * from ${clients} where ${and(isInTable(scope, query, terms), after)}
+      select * from ${clients} where ${where}
       order by sort_key, id limit ${query.limit + 1}) c
     order by sort_key, id`)
   return toPage(rows, query.limit, (row) => [row.sort_key, row.id])
@@ -67,5 +77,10 @@ export function countTable(
   filters: TableFilters,
   terms: Array<Term>,
 ): Promise<Array<Tally>> {
-  return countOnDays(scope, dueDaysOf(terms), isInTable(scope, filters, terms))
+  const matching = isTheOneAsked(scope, filters) ?? clientMatches(filters)
+  return countOnDays(
+    scope,
+    dueDaysOf(terms),
+    sql`${matching} and ${isMissing(scope, filters, terms)}`,
+  )
 }

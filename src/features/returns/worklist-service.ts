@@ -1,7 +1,7 @@
 import { dayInPeriod, periodOf, shiftPeriod } from '@portal/domain/days'
 import { periodsBetween, taxTypes } from '@portal/domain/return-periods'
 import { clientMatches } from '../clients/client-filter-sql'
-import { findCandidates } from '../clients/client-search-store'
+import { fewNamed } from '../clients/client-search-store'
 import {
   countOnDays,
   countPendingInTerms,
@@ -52,7 +52,7 @@ export async function listWorklist(
       ? await backlogBefore(scope, calendar, today)
       : calendar.dueIn(month ?? periodOf(today))
   const ofType = days.filter(({ term }) => term.type === (type ?? term.type))
-  const candidates = await findCandidates(scope, { q: query.q })
+  const candidates = await fewNamed(scope, query.q)
   const page = await pageWorklist(scope, ofType, show, { ...query, candidates })
   return { ...page, items: await withPapers(scope, page.items, show) }
 }

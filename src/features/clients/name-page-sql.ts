@@ -1,0 +1,55 @@
+import { and, sql } from 'drizzle-orm'
+import { z } from 'zod'
+import { id } from '@portal/contract/fields'
+import { readCursor } from '#/db/paging'
+import { clients } from '#/db/schema/clients'
+import { allConditions, conditionValues } from './client-filter-sql'
+import { searchTerms } from './client-lookup'
+import type { SQL, SQLWrapper } from 'drizzle-orm'
+import type { ClientFilter } from '@portal/contract/clients'
+import type { PageQuery } from '@portal/contract/paging'
+
+// Which rows of `clients` can be on a page of a list in name order.
+
+const cursorKey = z.tuple([z.string().regex(/^[ -~]*$/), id])
+const BEFORE_ALL = ['', '00000000-0000-0000-0000-000000000000'] as const
+
+/** The index reads every match in the office, so with more than this a walk is quicker. */
+const MOST_MATCHES = sql.raw('400')
+
+export type PageValues = Record<string, unknown>
+
+/** `hasOwnFilter` says that the list drops rows for a reason besides the register's filters. */
+export function pageValues(
+  query: ClientFilter & PageQuery,
+  hasOwnFilter = false,
+): PageValues {
+  const [afterKey, afterId] = readCursor(query.cursor, cursorKey) ?? BEFORE_ALL
+  const { archived, patterns, ...otherFilters } = conditionValues(query)
+  const isPlainSearch =
+    patterns && !hasOwnFilter && Object.keys(otherFilters).length === 0
+  return {
+    archived,
+    ...(patterns ? { patterns } : {}),
+    ...(isPlainSearch ? { parts: searchTerms(query.q)?.parts } : otherFilters),
+    afterKey,
+    afterId,
+    rows: query.limit + 1,
+  }
+}
+
+export function isOnPage(
+  values: PageValues,
+  bind = (name: string): SQLWrapper => sql.param(values[name]),
+): SQL {
+  const after = sql`${bind('afterKey')}, ${bind('afterId')}`
+  const matches = sql`${and(
+    allConditions(values, bind),
+    sql`(${clients.sort_key}, ${clients.id}) > (${after})`,
+  )}`
+  if (!values.parts) return matches
+  // The index gives the page itself, unless the search is too short or too common for it.
+  return sql`${clients.id} = any((select coalesce(
+    clients_with_trigrams(${bind('parts')}, ${bind('patterns')}, ${MOST_MATCHES}, ${bind('archived')}, ${after}, ${bind('rows')}::int),
+    array(select id from clients where ${matches} order by sort_key, id limit ${bind('rows')}::int)))::uuid[])`
+}
