@@ -1,8 +1,8 @@
 import * as api from '@portal/contract/clients'
+import { pageClients } from './client-page-store'
 import { createClient, updateClient } from './client-service'
 import {
   countClients,
-  pageClients,
   readClient,
   readClientIds,
   readTaxOffices,
