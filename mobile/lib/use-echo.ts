@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { afterPaint } from './device/after-paint'
 import { useStable } from './use-stable'
 
-/** Lets a control show its new value a frame before its owner hears of it, and redraws the whole screen. */
+/** Lets a control show its new value a frame before its owner hears of it and redraws the whole screen. */
 export function useEcho<TShown, TNext extends TShown>(
   value: TShown,
   onChange: (value: TNext) => void,

@@ -22,7 +22,7 @@ export const comingMoves = createStore<ReadonlyArray<Move>>([])
 
 /** The path of the tab or other destination that is about to open. */
 export function comingPath(): string | undefined {
-  const move = comingMoves.get().find(({ kind }) => kind === 'navigate')
+  const move = comingMoves.get().findLast(({ kind }) => kind === 'navigate')
   return move && String(move.given[0]).split('?')[0]
 }
 

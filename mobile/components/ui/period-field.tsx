@@ -130,7 +130,15 @@ export function PeriodStepper({
   const t = useKitText()
   const format = useFormat()
   const [open, setOpen] = useState(false)
-  const { label, value, onChange, min, max } = choice
+  const { label, min, max } = choice
+  // A screen that keeps the month in its address hears late, and a second tap must go on from the first.
+  const [asked, setAsked] = useState<Period>()
+  if (asked === choice.value) setAsked(undefined)
+  const value = asked ?? choice.value
+  function onChange(next: Period): void {
+    setAsked(next)
+    choice.onChange(next)
+  }
   return (
     <Box className={cn(stepperClass, className)}>
       <IconButton
@@ -152,7 +160,14 @@ export function PeriodStepper({
         disabled={value === max}
         onPress={() => onChange(shiftPeriod(value, 1))}
       />
-      {open && <MonthSheet {...choice} onClose={() => setOpen(false)} />}
+      {open && (
+        <MonthSheet
+          {...choice}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </Box>
   )
 }

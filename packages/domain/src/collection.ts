@@ -22,10 +22,13 @@ export type RequestOutcome = (typeof requestOutcomes)[number]
 /** The stages in which a request is on the client's home and takes files. */
 export const collectingStages = ['waiting', 'some_sent'] as const
 
+/** The stages in which a request's papers are in. */
+export const completeStages = ['all_sent', 'accepted'] as const
+
 export const missingStates = ['overdue', ...collectingStages] as const
 
 /** Least advanced first: a cell with several requests shows the earliest. */
-export const askedStates = [...missingStates, 'all_sent', 'accepted'] as const
+export const askedStates = [...missingStates, ...completeStages] as const
 
 export const collectionStates = [...askedStates, 'not_asked'] as const
 export type CollectionState = (typeof collectionStates)[number]

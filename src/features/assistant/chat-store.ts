@@ -4,6 +4,7 @@ import { keyset } from '#/db/keyset'
 import { found, isAnyId } from '#/db/queries'
 import { chatMessages as messages } from '#/db/schema/chat'
 import { clients } from '#/db/schema/clients'
+import { containing } from '../clients/client-lookup'
 import type { AnswerPayload, ChatMessage } from '@portal/contract/assistant'
 import type { InvoiceDraft } from '@portal/contract/invoices'
 import type { Page, PageQuery } from '@portal/contract/paging'
@@ -89,7 +90,7 @@ export function clientsContaining(
     .select({ id, name, tax_no, national_id })
     .from(clients)
     .where(
-      sql`${clients.search_text} like any (${sql.param(fragments.map((part) => `%${part}%`))}::text[])`,
+      sql`${clients.search_text} like any (${sql.param(fragments.map(containing))}::text[])`,
     )
     .orderBy(clients.sort_key)
 }

@@ -13,7 +13,7 @@ const hasActiveStaff = sql`exists (
   select from staff_access access join profiles staff on staff.id = access.staff_id
   where access.client_id = clients.id and staff.active)`
 
-const conditions = {
+export const conditions = {
   archived: (value) => sql`${clients.archived} = ${value}`,
   book_type: (value) => sql`${clients.book_type} = ${value}`,
   kind: (value) => sql`${clients.kind} = ${value}`,
@@ -28,7 +28,7 @@ const conditions = {
 
 export type NarrowedFilter = ClientFilter & { candidates?: Array<string> }
 type ConditionName = keyof typeof conditions
-type ConditionValues = Partial<Record<ConditionName, unknown>>
+export type ConditionValues = Partial<Record<ConditionName, unknown>>
 
 /** The conditions that a filter sets, each with its value. */
 export function conditionValues(filter: NarrowedFilter): ConditionValues {
@@ -53,7 +53,7 @@ export function allConditions(
   bind: (name: ConditionName) => SQLWrapper,
 ): SQL {
   const names = Object.keys(conditions) as Array<ConditionName>
-  const given = names.filter((name) => name in values)
+  const given = names.filter((name) => values[name] !== undefined)
   return sql`${and(...given.map((name) => conditions[name](bind(name))))}`
 }
 

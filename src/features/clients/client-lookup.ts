@@ -30,7 +30,7 @@ export function lookupColumns(client: Searchable): {
   }
 }
 
-const containing = (part: string): string =>
+export const containing = (part: string): string =>
   `%${part.replace(/[\\%_]/g, '\\$&')}%`
 
 /**

@@ -1,10 +1,10 @@
-import { sql } from 'drizzle-orm'
+import { and, sql } from 'drizzle-orm'
 import { toPage } from '#/db/paging'
 import { prepared } from '#/db/prepared'
 import { clients } from '#/db/schema/clients'
-import { allConditions } from './client-filter-sql'
+import { conditions } from './client-filter-sql'
 import { inTurkishOrder, summaryColumns } from './client-store'
-import { isOnPage, pageValues } from './name-page-sql'
+import { isOnPage, isPastCursor, pageValues } from './name-page-sql'
 import type { ClientFilter, ClientSummary } from '@portal/contract/clients'
 import type { Page, PageQuery } from '@portal/contract/paging'
 import type { Scope } from '#/db/scope'
@@ -44,12 +44,17 @@ const selectNearby = prepared((db) =>
       db
         .select()
         .from(clients)
-        .where(isOnPage({ archived: undefined }, sql.placeholder))
+        .where(
+          and(
+            conditions.archived(sql.placeholder('archived')),
+            isPastCursor(sql.placeholder),
+          ),
+        )
         .orderBy(...inTurkishOrder)
         .limit(sql.placeholder('steps'))
         .as('clients'),
     )
-    .where(allConditions({ patterns: [] }, sql.placeholder))
+    .where(conditions.patterns(sql.placeholder('patterns')))
     .orderBy(...inTurkishOrder)
     .limit(sql.placeholder('rows')),
 )

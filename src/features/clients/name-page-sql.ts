@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { id } from '@portal/contract/fields'
 import { readCursor } from '#/db/paging'
@@ -8,16 +8,27 @@ import { searchTerms } from './client-lookup'
 import type { SQL, SQLWrapper } from 'drizzle-orm'
 import type { ClientFilter } from '@portal/contract/clients'
 import type { PageQuery } from '@portal/contract/paging'
+import type { ConditionValues } from './client-filter-sql'
 
 // Which rows of `clients` can be on a page of a list in name order.
 
-const cursorKey = z.tuple([z.string().regex(/^[ -~]*$/), id])
-const BEFORE_ALL = ['', '00000000-0000-0000-0000-000000000000'] as const
+export const sortKey = z.string().regex(/^[ -~]*$/)
+/** A sort key and an id. */
+export const BEFORE_ALL = ['', '00000000-0000-0000-0000-000000000000'] as const
+const cursorKey = z.tuple([sortKey, id])
 
 /** The index reads every match in the office, so with more than this a walk is quicker. */
 const MOST_MATCHES = sql.raw('400')
 
-export type PageValues = Record<string, unknown>
+export type PageValues = ConditionValues & {
+  /** Set where the search is the only filter, so that the index can give the page. */
+  parts?: Array<string>
+  afterKey: string
+  afterId: string
+  rows: number
+}
+
+type Bind = (name: keyof PageValues) => SQLWrapper
 
 /** `hasOwnFilter` says that the list drops rows for a reason besides the register's filters. */
 export function pageValues(
@@ -38,18 +49,22 @@ export function pageValues(
   }
 }
 
-export function isOnPage(
-  values: PageValues,
-  bind = (name: string): SQLWrapper => sql.param(values[name]),
-): SQL {
-  const after = sql`${bind('afterKey')}, ${bind('afterId')}`
-  const matches = sql`${and(
-    allConditions(values, bind),
-    sql`(${clients.sort_key}, ${clients.id}) > (${after})`,
-  )}`
+const cursorOf = (bind: Bind): SQL =>
+  sql`${bind('afterKey')}, ${bind('afterId')}`
+
+export const isPastCursor = (bind: Bind): SQL =>
+  sql`(${clients.sort_key}, ${clients.id}) > (${cursorOf(bind)})`
+
+export const paramsOf =
+  (values: PageValues): Bind =>
+  (name) =>
+    sql.param(values[name])
+
+export function isOnPage(values: PageValues, bind = paramsOf(values)): SQL {
+  const matches = sql`${allConditions(values, bind)} and ${isPastCursor(bind)}`
   if (!values.parts) return matches
   // The index gives the page itself, unless the search is too short or too common for it.
   return sql`${clients.id} = any((select coalesce(
-    clients_with_trigrams(${bind('parts')}, ${bind('patterns')}, ${MOST_MATCHES}, ${bind('archived')}, ${after}, ${bind('rows')}::int),
+    clients_with_trigrams(${bind('parts')}, ${bind('patterns')}, ${MOST_MATCHES}, ${bind('archived')}, ${cursorOf(bind)}, ${bind('rows')}::int),
     array(select id from clients where ${matches} order by sort_key, id limit ${bind('rows')}::int)))::uuid[])`
 }

@@ -6,7 +6,12 @@ import { toPage } from '#/db/paging'
 import { isAmong } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
-import { isOnPage, pageValues } from '../clients/name-page-sql'
+import {
+  isOnPage,
+  isPastCursor,
+  pageValues,
+  paramsOf,
+} from '../clients/name-page-sql'
 import { recordColumns } from './cell-store'
 import { countOnDays } from './count-store'
 import { someSpanHasBegun } from './due-day-sql'
@@ -59,9 +64,10 @@ export async function pageTableClients(
   query: TableFilters & PageQuery,
   terms: Array<Term>,
 ): Promise<Page<ClientRecord>> {
-  const onPage = isOnPage(pageValues(query, query.missing))
+  const values = pageValues(query, query.missing)
+  const asked = isTheOneAsked(scope, query)
   const where = and(
-    isTheOneAsked(scope, query) ?? onPage,
+    asked ? and(asked, isPastCursor(paramsOf(values))) : isOnPage(values),
     isMissing(scope, query, terms),
   )
   const { rows } = await scope.db.execute<ClientRecord>(sql`

@@ -1,20 +1,21 @@
 import { sql } from 'drizzle-orm'
+import { completeStages } from '@portal/domain/collection'
 import { isAmong } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
 import { papersState } from '../requests/papers-sql'
 import { filedClients, pendingClients, someSpanHasBegun } from './due-day-sql'
 import type { SQL } from 'drizzle-orm'
-import type { ClientFilter } from '@portal/contract/clients'
 import type { WorklistRow, WorklistView } from '@portal/contract/return-table'
 import type { Day } from '@portal/domain/days'
+import type { NarrowedFilter } from '../clients/client-filter-sql'
 
 // A view's rows of `clients` for the due day `k`, in name order. Each reads an index in
 // that order, so that only a page of them is looked at.
 
 interface Selection {
   show: WorklistView
-  filter: ClientFilter
+  filter: NarrowedFilter
   /** The sort key and id to go on from. */
   after: SQL
   /** A condition on `client_id`. */
@@ -36,7 +37,7 @@ export const firstMonthOf = (lastMonth: SQL): SQL =>
 /** How far the papers have come for the row named `cell`. */
 export function papersOf(today: Day): SQL {
   return sql`case ${papersState(sql`cell.client_id`, sql`cell.first_month`, sql`cell.period`, today)}
-    when 'not_asked' then 'not_asked' when 'all_sent' then 'in' when 'accepted' then 'in' else 'waiting' end`
+    when 'not_asked' then 'not_asked' ${sql.raw(completeStages.map((stage) => `when '${stage}' then 'in'`).join(' '))} else 'waiting' end`
 }
 
 function whoFiled({ filter, after, isTheirDay }: Selection): SQL {

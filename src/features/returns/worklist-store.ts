@@ -2,12 +2,13 @@ import { or, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import * as fields from '@portal/contract/fields'
 import { taxType } from '@portal/contract/returns'
-import { collectingStages } from '@portal/domain/collection'
+import { collectingStages, completeStages } from '@portal/domain/collection'
 import { shiftPeriod } from '@portal/domain/days'
 import { longestMonths, usualMonths } from '@portal/domain/return-cells'
 import { periodsBetween } from '@portal/domain/return-periods'
 import { readCursor, toPage } from '#/db/paging'
 import { columnsOf, isOneOfFew } from '#/db/queries'
+import { BEFORE_ALL, sortKey } from '../clients/name-page-sql'
 import { fewClientsAt } from '../requests/stage-store'
 import { recordColumns } from './cell-store'
 import { dueDayTable, isTheirDay } from './due-day-sql'
@@ -31,7 +32,7 @@ const cursorKey = z.tuple([
   fields.day,
   taxType,
   fields.period,
-  z.string().regex(/^[ -~]*$/),
+  sortKey,
   fields.id,
 ])
 
@@ -58,7 +59,7 @@ async function mayBeShown(
     : covered.flat()
   const ids = await fewClientsAt(
     scope,
-    show === 'ready' ? ['all_sent', 'accepted'] : collectingStages,
+    show === 'ready' ? completeStages : collectingStages,
     [...new Set(months)],
   )
   if (!ids) return undefined
@@ -79,8 +80,8 @@ export async function pageWorklist(
   const days = allDays.filter((each) => rankOf(each) >= resumeAt)
   const isResumed = sql`k.place = ${days.map(rankOf).indexOf(resumeAt) + 1}`
   const after = sql`(
-    case when ${isResumed} then ${key?.[3] ?? null} else '' end,
-    case when ${isResumed} then ${key?.[4] ?? null} else '00000000-0000-0000-0000-000000000000'::uuid end)`
+    case when ${isResumed} then ${key?.[3] ?? null} else ${BEFORE_ALL[0]} end,
+    case when ${isResumed} then ${key?.[4] ?? null} else ${BEFORE_ALL[1]}::uuid end)`
   const shown = clientsShown({
     show,
     filter,
