@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm'
+import { and, not, sql } from 'drizzle-orm'
 import { categories } from '@portal/contract/enums'
 import {
   collectingStages,
@@ -6,7 +6,7 @@ import {
   stageOf,
 } from '@portal/domain/collection'
 import { toPage } from '#/db/paging'
-import { arrayOf, isAnyId } from '#/db/queries'
+import { arrayOf, isAmong, isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { clientMatches } from '../clients/client-filter-sql'
@@ -30,26 +30,32 @@ type Cell<TKey extends keyof BoardCell> = Pick<BoardCell, 'category' | TKey> & {
   client_id: string
 }
 
-/** Changes no result. It names the clients who can be in the state, where they are few. */
-async function mayBeInState(
+async function isInState(
   scope: Scope,
-  { state, period }: BoardQuery,
+  { state, period, category }: BoardQuery,
 ): Promise<SQL | undefined> {
-  if (!state || state === 'not_asked') return undefined
+  if (!state) return undefined
+  const requests = sql`document_requests r where r.period = ${period} ${category ? sql`and r.category = ${category}` : sql``}`
+  if (state === 'not_asked') {
+    const asked = sql`select r.client_id from ${requests} and r.stage <> 'cancelled'`
+    return not(isAmong(clients.id, asked))
+  }
+  const states = state === 'missing' ? missingStates : [state]
   const stages = state === 'missing' ? collectingStages : [stageOf(state)]
+  // Naming the clients who can be in the state, where they are few, changes no result.
   const ids = await fewClientsAt(scope, stages, [period])
-  return ids && isAnyId(clients.id, ids)
+  return and(
+    sql`(select ${leastState(scope.today)} from ${requests} and r.client_id = ${clients}.id) = any(${arrayOf(states, 'text')})`,
+    ids && isAnyId(clients.id, ids),
+  )
 }
 
 export async function pageClients(
   scope: Scope,
   query: BoardQuery,
 ): Promise<Page<Omit<BoardRow, 'cells' | 'state'>>> {
-  const { db, today } = scope
-  const { period, category, q, staff_id, state: wanted, cursor, limit } = query
-  const state = sql`(select ${leastState(today)} from document_requests r
-    where r.client_id = ${clients}.id and r.period = ${period} ${category ? sql`and r.category = ${category}` : sql``})`
-  const rows = await db
+  const { q, staff_id, state, cursor, limit } = query
+  const rows = await scope.db
     .select({
       client_id: clients.id,
       client_name: clients.name,
@@ -62,10 +68,8 @@ export async function pageClients(
     .from(clients)
     .where(
       and(
-        isOnPage(pageValues({ q, staff_id, cursor, limit }, Boolean(wanted))),
-        wanted &&
-          sql`${state} = any(${arrayOf(wanted === 'missing' ? missingStates : [wanted], 'text')})`,
-        await mayBeInState(scope, query),
+        isOnPage(pageValues({ q, staff_id, cursor, limit }, Boolean(state))),
+        await isInState(scope, query),
       ),
     )
     .orderBy(clients.sort_key, clients.id)

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
 import { categories } from '@portal/contract/enums'
+import { collectionStates } from '@portal/domain/collection'
 import { createOffice } from '#/testing/builders'
 import { upload } from '#/testing/papers'
 import { useServer } from '#/testing/use-server'
@@ -120,6 +121,23 @@ test.each(['', 'receipt', 'invoice', 'other'])(
       Array(count).fill(state),
     )
     expect(states.sort()).toEqual(items.map(({ state }) => state).sort())
+  },
+)
+
+test.each(['', 'receipt', 'invoice', 'other'])(
+  'each state’s filter keeps the rows in that state when judged by "%s"',
+  async (category) => {
+    const { owner, clients, ask, read } = await arrange()
+    await ask([clients[4]], { category: 'invoice' })
+    await ask([clients[5]], { period: '2026-11' })
+    const [withdrawn] = await ask([clients[5]])
+    await owner.patch(`/requests/${withdrawn.id}`, { status: 'cancelled' })
+    const { items } = await read(`category=${category}`)
+    for (const state of collectionStates) {
+      expect((await read(`category=${category}&state=${state}`)).items).toEqual(
+        items.filter((row) => row.state === state),
+      )
+    }
   },
 )
 
