@@ -35,6 +35,10 @@ export function isAnyId(column: SQLWrapper, ids: ReadonlyArray<string>): SQL {
 export const isAmong = (id: SQLWrapper, ids: SQL): SQL =>
   sql`(${id} in (${ids})) is true`
 
+/** `isAnyId`, for sifting a list in its order. A kept plan would compare each row with every id. */
+export const isAmongIds = (id: SQLWrapper, ids: Array<string>): SQL =>
+  isAmong(id, sql`select unnest(${arrayOf(ids, 'uuid')})`)
+
 /**
  * Goes beside a test for these values, and changes no result. The planner takes a
  * range for rare, so it uses that column's index and does not sift the whole list.

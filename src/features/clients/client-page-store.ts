@@ -64,12 +64,14 @@ export async function pageClients(
   query: ClientFilter & PageQuery,
 ): Promise<Page<ClientSummary>> {
   const values = pageValues(query)
-  const nearby = values.parts
-    ? await selectNearby(scope, {
-        ...values,
-        steps: STEPS_A_FIND * query.limit,
-      })
-    : []
+  // A staff member's next rows lie among everyone else's, which costs more than the index.
+  const nearby =
+    values.parts && scope.caller.role === 'owner'
+      ? await selectNearby(scope, {
+          ...values,
+          steps: STEPS_A_FIND * query.limit,
+        })
+      : []
   const rows =
     nearby.length > query.limit
       ? nearby

@@ -3,6 +3,7 @@ import { arrayOf, found } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientIsNamed } from './client-filter-sql'
 import { searchTerms } from './client-lookup'
+import { MOST_MATCHES } from './name-page-sql'
 import type { Scope } from '#/db/scope'
 
 /** With more clients than this, walking a list soon fills a page. */
@@ -17,7 +18,7 @@ export async function fewNamed(
   if (!terms) return undefined
   const { parts, patterns } = terms
   const ids = parts.some((part) => part.length >= 3)
-    ? sql`clients_with_trigrams(${arrayOf(parts, 'text')}, ${arrayOf(patterns, 'text')}, ${FEW})`
+    ? sql`clients_with_trigrams(${arrayOf(parts, 'text')}, ${arrayOf(patterns, 'text')}, ${MOST_MATCHES}, how_many => ${FEW + 1})`
     : sql`array(select id from ${clients} where ${clientIsNamed(q)} limit ${FEW + 1})`
   const { rows } = await db.execute<{ ids: Array<string> | null }>(
     sql`select ${ids} as ids`,

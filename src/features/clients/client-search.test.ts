@@ -61,7 +61,24 @@ test("a name's candidates are all within reach, and a common name has none", asy
   expect(await candidatesOf(owner, 'gı')).toEqual(idsOf(inFood(clients)))
   for (const q of ['ltd', 'lt'])
     expect(await candidatesOf(owner, q)).toBeUndefined()
+  expect(await candidatesOf(staff, 'ltd')).toEqual(
+    idsOf(assigned.filter(({ name }) => name.includes('Ltd'))),
+  )
 })
+
+test.each(['Gıda', 'Ltd'])(
+  'a search of the worklist for %s keeps those clients’ rows, in order',
+  async (name) => {
+    const path = '/returns/worklist?month=2027-03&type=vat&limit=500'
+    for (const user of [owner, staff]) {
+      const { items } = (await user.get(path)).body
+      const expected = items.filter((row) => row.client_name.includes(name))
+      expect(expected.length).toBeGreaterThan(0)
+      const { body } = await user.get(`${path}&q=${encodeURIComponent(name)}`)
+      expect(body.items).toEqual(expected)
+    }
+  },
+)
 
 test.each([
   '/clients?q=ltd',

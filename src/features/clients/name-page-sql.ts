@@ -18,7 +18,7 @@ export const BEFORE_ALL = ['', '00000000-0000-0000-0000-000000000000'] as const
 const cursorKey = z.tuple([sortKey, id])
 
 /** The index reads every match in the office, so with more than this a walk is quicker. */
-const MOST_MATCHES = sql.raw('400')
+export const MOST_MATCHES = sql.raw('400')
 
 export type PageValues = ConditionValues & {
   /** Set where the search is the only filter, so that the index can give the page. */

@@ -3,7 +3,7 @@ import { alias } from 'drizzle-orm/pg-core'
 import { collectingStages, stageOf } from '@portal/domain/collection'
 import { clientNameOf } from '#/db/client-name-sql'
 import { keyset } from '#/db/keyset'
-import { found, isOneOfFew, mayBeRare } from '#/db/queries'
+import { found, isAmongIds, isOneOfFew, mayBeRare } from '#/db/queries'
 import { lastReminders } from '#/db/schema/reminders'
 import { documentRequests } from '#/db/schema/requests'
 import { countTallied } from '#/db/tallies'
@@ -64,12 +64,16 @@ function matching(scope: Scope, filter: RequestFilter): SQL | undefined {
   )
 }
 
-/** A few clients' requests are gathered. With more, the newest requests soon fill a page. */
+/** So many clients' requests are gathered. With more, the newest requests soon fill a page. */
+const MOST_GATHERED = 40
+
 async function ofClientsNamed(scope: Scope, q: string): Promise<SQL> {
   const ids = await fewNamed(scope, q)
-  return ids
+  if (!ids)
+    return sql`exists (select from clients where clients.id = r.client_id and ${clientIsNamed(q)} offset 0)`
+  return ids.length <= MOST_GATHERED
     ? isOneOfFew(r.client_id, ids)
-    : sql`exists (select from clients where clients.id = r.client_id and ${clientIsNamed(q)} offset 0)`
+    : isAmongIds(r.client_id, ids)
 }
 
 function selectRequests(

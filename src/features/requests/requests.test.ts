@@ -210,11 +210,11 @@ test('filters narrow the list, and pages neither skip nor repeat', async () => {
 test('a name that many clients share finds their requests and no others', async () => {
   const { owner, addClient } = await createOffice(server)
   const clients = []
-  for (let n = 0; n < 60; n += 1) {
-    clients.push(
-      await addClient({ name: `${n < 55 ? 'Gıda' : 'Tekstil'} ${n}` }),
-    )
-  }
+  // Each count takes another way through the store.
+  const trades = { Gıda: 55, Tekstil: 5, Yazılım: 105 }
+  for (const [trade, count] of Object.entries(trades))
+    for (let n = 0; n < count; n += 1)
+      clients.push(await addClient({ name: `${trade} ${n}` }))
   await owner.post('/requests', {
     client_ids: clients.map(({ id }) => id),
     category: 'invoice',
@@ -228,6 +228,8 @@ test('a name that many clients share finds their requests and no others', async 
   for (const q of ['gida', 'gi'])
     expect(await namesFor(q)).toEqual(names.slice(0, 55))
   for (const q of ['tekstil', 'ks'])
-    expect(await namesFor(q)).toEqual(names.slice(55))
+    expect(await namesFor(q)).toEqual(names.slice(55, 60))
+  for (const q of ['yazilim', 'ya'])
+    expect(await namesFor(q)).toEqual(names.slice(60))
   for (const q of ['mobilya', 'mo']) expect(await namesFor(q)).toEqual([])
 })

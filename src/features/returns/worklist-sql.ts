@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { completeStages } from '@portal/domain/collection'
-import { isAmong } from '#/db/queries'
+import { isAmong, isAmongIds } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
 import { papersState } from '../requests/papers-sql'
@@ -60,7 +60,10 @@ function whoIsPending({
   const matching = sql`from ${clients} where ${clientMatches(filter)}`
   const conditions = [isTheirDay]
   // A filter may match few clients, so those are found before any is looked up.
-  if (Object.values(filter).some(Boolean))
+  // A name without candidates is common, and soon fills a page.
+  const { q: _, candidates, ...others } = filter
+  if (candidates) conditions.push(isAmongIds(sql`client_id`, candidates))
+  else if (Object.values(others).some(Boolean))
     conditions.push(isAmong(sql`client_id`, sql`select id ${matching}`))
   const papers = papersInView[show]
   if (papers) conditions.push(sql`${papersOf(today)} = ${papers}`)
