@@ -1,4 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
+import { ownTask } from '@/lib/api/own-task'
 import { cacheStore } from '@/lib/device/cache-store'
 import { KEPT_MS, REPLIES, isRefused } from './query-cache'
 import { accountKey, session } from './session-store'
@@ -12,27 +13,39 @@ const MAX_KEPT_REPLIES = 150
 /** After a restart each kept page is fetched again, one after the other. */
 const MAX_KEPT_PAGES = 2
 
-function firstPages(data: unknown): InfiniteData<unknown> {
-  const { pages, pageParams } = data as InfiniteData<unknown>
+type Reply = PersistedClient['clientState']['queries'][number]
+
+/** What is kept of a list that is too long to keep whole. */
+function firstPages({
+  queryKey,
+  state,
+}: Reply): InfiniteData<unknown> | undefined {
+  if (queryKey.at(-1) !== 'pages') return undefined
+  const { pages, pageParams } = state.data as InfiniteData<unknown>
+  if (pages.length <= MAX_KEPT_PAGES) return undefined
   return {
     pages: pages.slice(0, MAX_KEPT_PAGES),
     pageParams: pageParams.slice(0, MAX_KEPT_PAGES),
   }
 }
 
+/** Differ whenever the copy would. Scrolling on through a long list changes none of them. */
+function marksOf({ clientState }: PersistedClient): Array<unknown> {
+  return clientState.queries.flatMap(
+    (reply) => firstPages(reply)?.pages ?? reply.state.dataUpdatedAt,
+  )
+}
+
 function serialize({ clientState, ...rest }: PersistedClient): string {
   const queries = [...clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .slice(0, MAX_KEPT_REPLIES)
-    .map(({ state, ...query }) => ({
-      ...query,
+    .map((reply) => ({
+      ...reply,
       // Shown at once after a restart, and fetched again behind the scenes.
       state: {
-        ...state,
-        data:
-          query.queryKey.at(-1) === 'pages'
-            ? firstPages(state.data)
-            : state.data,
+        ...reply.state,
+        data: firstPages(reply) ?? reply.state.data,
         status: 'success',
         error: null,
         fetchFailureReason: null,
@@ -53,13 +66,17 @@ export function persistenceFor(
   const persister = createAsyncStoragePersister({
     storage: {
       getItem: cacheStore.read,
-      // A delayed save must not bring back what sign-out has wiped.
-      setItem: (_, value) => stillSignedIn() && cacheStore.write(value),
+      async setItem(_, value) {
+        await ownTask()
+        // A delayed save must not bring back what sign-out has wiped.
+        if (stillSignedIn()) await cacheStore.write(value)
+      },
       removeItem: cacheStore.wipe,
     },
-    serialize,
+    // Reading a reply, serialising the copy and storing it would make one long task.
+    serialize: (client) => ownTask().then(() => serialize(client)),
   })
-  let savedStamp: number | undefined
+  let saved: Array<unknown> | undefined
   return {
     buster: key,
     maxAge: KEPT_MS,
@@ -75,12 +92,12 @@ export function persistenceFor(
       ...persister,
       // Called at every event in the cache, though few of them bring or withdraw a reply.
       persistClient(client) {
-        const stamp = client.clientState.queries.reduce(
-          (sum, { state }) => sum + state.dataUpdatedAt,
-          0,
-        )
-        if (stamp === savedStamp) return
-        savedStamp = stamp
+        const marks = marksOf(client)
+        const isSaved =
+          saved?.length === marks.length &&
+          saved.every((mark, index) => mark === marks[index])
+        if (isSaved) return
+        saved = marks
         return persister.persistClient(client)
       },
     },
