@@ -29,7 +29,8 @@ export function useClientSearch(initial: ClientFilters = {}): ClientSearch {
       text,
       setText,
       filters,
-      change: (changed) => setFilters({ ...filters, ...changed }),
+      change: (changed) =>
+        setFilters((current) => ({ ...current, ...changed })),
       clear() {
         setText('')
         setFilters({})
