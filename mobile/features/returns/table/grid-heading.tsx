@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { monthOf, shiftPeriod } from '@portal/domain/days'
 import { Box } from '@/components/elements'
 import { IconButton, Text, Touchable } from '@/components/ui'
@@ -7,19 +8,20 @@ import { useTableText } from './table-text'
 import type { ReactNode } from 'react'
 import type { MonthTotal } from '@portal/contract/return-table'
 import type { Period } from '@portal/domain/days'
+import type { MonthColumn } from './use-grid-columns'
 import type { TableView } from './use-table-view'
 
 interface GridHeadingProps {
   view: TableView
-  periods: Array<Period>
-  totals: Array<MonthTotal>
+  columns: Array<MonthColumn>
+  totals: Array<MonthTotal> | undefined
   width: number
   onPress: (period: Period) => void
 }
 
-export function GridHeading({
+export const GridHeading = memo(function PlainGridHeading({
   view,
-  periods,
+  columns,
   totals,
   width,
   onPress,
@@ -27,14 +29,14 @@ export function GridHeading({
   const t = useTableText()
   const format = useFormat()
   const step = (direction: number): void =>
-    view.showPeriod(shiftPeriod(view.period, direction * periods.length))
+    view.showPeriod(shiftPeriod(view.period, direction * columns.length))
   return (
     <Box className="min-h-12 flex-row border-y border-line-strong">
       <Box className="flex-1 flex-row items-center">
         <Text variant="label" tone="quiet" numberOfLines={1} className="flex-1">
           {t('client')}
         </Text>
-        {periods.length < 12 && (
+        {columns.length < 12 && (
           <>
             <IconButton
               icon="chevron-back"
@@ -51,12 +53,12 @@ export function GridHeading({
           </>
         )}
       </Box>
-      {periods.map((period) => {
+      {columns.map(({ id: period }) => {
         const {
           filed = 0,
           pending = 0,
           overdue = 0,
-        } = totals.find((each) => each.period === period) ?? {}
+        } = totals?.find((each) => each.period === period) ?? {}
         const total = filed + pending
         const isDue = period === view.due
         const month = format.shortMonth(monthOf(period))
@@ -93,4 +95,4 @@ export function GridHeading({
       })}
     </Box>
   )
-}
+})

@@ -6,6 +6,7 @@ import { usePagedRead, useRead } from '@/lib/api'
 import { toast } from '@/lib/feedback'
 import { today } from '@/lib/i18n'
 import { useApi } from '@/lib/session'
+import { useStable } from '@/lib/use-stable'
 import { CellSheet } from '../cell/cell-sheet'
 import { readAllPages } from '../read-all-pages'
 import { GridHeading } from './grid-heading'
@@ -47,14 +48,13 @@ const Grid = memo(function PlainGrid({
   const totals = useRead(getReturnTotals, { query: filters })
   const span = monthsFitting(width)
   const columns = useGridColumns(rows.items, view.period, span)
-  const periods = columns.map((column) => column.id)
   const cellWidth = Math.min(
     Math.max(Math.floor(width / (span + 4)), CELL_WIDTH.least),
     CELL_WIDTH.most,
   )
   const { actions, cursor } = useGridActions({
     last: { row: rows.items.length - 1, column: span - 1 },
-    firstColumn: periods.indexOf(view.period),
+    firstColumn: columns.findIndex(({ id }) => id === view.period),
     selection,
     onOpen,
   })
@@ -96,16 +96,19 @@ const Grid = memo(function PlainGrid({
       pending.some((cell) => !selection.cells.has(cell.id)),
     )
   }
+  const pressHeading = useStable(
+    (period: Period) => void togglePending(period).catch(toast.error),
+  )
 
   return (
     <>
       <View className="z-10 -mb-1 bg-paper px-4">
         <GridHeading
           view={view}
-          periods={periods}
-          totals={totals.data?.items ?? []}
+          columns={columns}
+          totals={totals.data?.items}
           width={cellWidth}
-          onPress={(period) => void togglePending(period).catch(toast.error)}
+          onPress={pressHeading}
         />
       </View>
       <PagedList
