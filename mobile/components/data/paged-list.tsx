@@ -1,25 +1,22 @@
 import { FlashList } from '@shopify/flash-list'
-import { useCallback } from 'react'
+import { useCallback, useRef } from 'react'
 import { cn } from '@/lib/theme/cn'
 import { Box } from '../elements'
-import { Spinner } from '../ui/button'
-import { EmptyState, ErrorState, QueryState } from './states'
+import { ListScroller } from './list-scroller'
+import { NextPage } from './next-page'
+import { EmptyState, QueryState } from './states'
 import { usePullToRefresh } from './use-pull-to-refresh'
 import type { FlashListProps, ListRenderItemInfo } from '@shopify/flash-list'
 import type { ReactNode } from 'react'
-import type { PagedRead, Read } from '@/lib/api'
-
-type Paging = Pick<
-  PagedRead<unknown>,
-  'error' | 'refetch' | 'hasMore' | 'isLoadingMore' | 'loadMore'
->
+import type { Read } from '@/lib/api'
+import type { Paging } from './next-page'
 
 export interface PagedListProps<T> extends Pick<
   FlashListProps<T>,
   'numColumns' | 'getItemType' | 'stickyHeaderIndices' | 'extraData'
 > {
   /** From `usePagedRead`, or anything whose `data` is a list. */
-  query: Pick<Read<ReadonlyArray<unknown>>, 'data'> & Partial<Paging>
+  query: Pick<Read<ReadonlyArray<unknown>>, 'data'> & Paging
   /** Rows are recycled: keep no state in them. From `useCallback`, it spares them the screen's other changes. */
   renderItem: (item: T, index: number) => ReactNode
   /** The item's `id` by default. */
@@ -41,6 +38,9 @@ type Items<T> =
 /** A phone's default. A browser's is twice that, and every row drawn ahead slows a tap. */
 const DRAW_DISTANCE = 250
 
+/** A page that comes only once the end is in sight has its first rows drawn all in one task. */
+const SCREENS_AHEAD = 2
+
 /** Leaves room for the floating add button. */
 const contentStyle = { paddingHorizontal: 12, paddingBottom: 88 }
 
@@ -56,7 +56,7 @@ export function PagedList<T>({
   flush,
   ...list
 }: PagedListProps<T> & Items<T>): ReactNode {
-  const stalled = query.error && query.hasMore && !query.isLoadingMore
+  const askForMore = useRef<() => void>(null)
   const renderRow = useCallback(
     ({ item, index, target }: ListRenderItemInfo<T>) => (
       <Box
@@ -75,8 +75,9 @@ export function PagedList<T>({
       data={items ?? query.data}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      onEndReached={query.loadMore}
-      onEndReachedThreshold={1}
+      renderScrollComponent={ListScroller}
+      onEndReached={() => askForMore.current?.()}
+      onEndReachedThreshold={SCREENS_AHEAD}
       drawDistance={DRAW_DISTANCE}
       refreshControl={usePullToRefresh()}
       keyboardShouldPersistTaps="handled"
@@ -98,13 +99,7 @@ export function PagedList<T>({
       }
       ListFooterComponent={
         <Box className="gap-3 px-1 pt-2">
-          {query.isLoadingMore && <Spinner />}
-          {stalled && (
-            <ErrorState
-              error={query.error}
-              onRetry={() => query.loadMore?.()}
-            />
-          )}
+          <NextPage ref={askForMore} query={query} />
           {footer}
         </Box>
       }

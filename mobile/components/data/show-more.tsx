@@ -7,7 +7,7 @@ import type { PagedRead } from '@/lib/api'
 export function ShowMore({
   query,
 }: {
-  query: Pick<PagedRead<unknown>, 'hasMore' | 'isLoadingMore' | 'loadMore'>
+  query: Pick<PagedRead<unknown>, 'hasMore' | 'loadMore'>
 }): ReactNode {
   const t = useKitText()
   return (
@@ -16,7 +16,6 @@ export function ShowMore({
         variant="ghost"
         size="small"
         label={t('showMore')}
-        busy={query.isLoadingMore}
         onPress={query.loadMore}
       />
     )

@@ -43,7 +43,7 @@ function useMonthSlots(month: Period): PagedRead<Slot> {
   )
   const isIdle = !slots.isFetching && !slots.error
   useEffect(() => {
-    if (isIdle) slots.loadMore()
+    if (isIdle) void slots.loadMore()
   }, [isIdle, slots])
   return slots
 }

@@ -36,9 +36,9 @@ export function Thread({ history, pending, onAsk }: ThreadProps): ReactNode {
     showNewest()
   }
 
-  function showEarlier(): void {
+  function showEarlier(): Promise<void> {
     newestTop.current = null
-    history.loadMore()
+    return history.loadMore()
   }
 
   return (
@@ -58,7 +58,6 @@ export function Thread({ history, pending, onAsk }: ThreadProps): ReactNode {
                   variant="ghost"
                   size="small"
                   label={t('earlier')}
-                  busy={history.isLoadingMore}
                   onPress={showEarlier}
                 />
               ) : (

@@ -4,6 +4,7 @@ import {
   useQuery,
 } from '@tanstack/react-query'
 import { use, useMemo } from 'react'
+import { whenIdle } from '@/lib/device/when-idle'
 import { ScreenShownContext } from '@/lib/screen-shown'
 import { useApi } from '@/lib/session/account'
 import { REPLIES, isRefused } from '@/lib/session/query-cache'
@@ -37,8 +38,8 @@ export interface PagedRead<TItem, TPage = Page<TItem>> extends Read<
   /** For what a list gives beside its items, such as totals. */
   firstPage: TPage | undefined
   hasMore: boolean
-  isLoadingMore: boolean
-  loadMore: () => void
+  /** Ends when the page has come or has failed, which `error` then tells. */
+  loadMore: () => Promise<void>
 }
 
 type ItemOf<T extends Route> =
@@ -87,12 +88,16 @@ export function usePagedRead<T extends Route>(
   const { query } = input as { query?: object }
   const result = useInfiniteQuery({
     queryKey: [...readKey(route, input), 'pages'],
-    queryFn: ({ signal, pageParam: cursor }) =>
-      api.call(
+    async queryFn({ signal, pageParam: cursor }) {
+      const page = await api.call(
         route,
         { ...(input as object), query: { ...query, cursor } } as RouteInput<T>,
         { signal },
-      ) as Promise<Page<ItemOf<T>>>,
+      )
+      // A new page makes a list that is being scrolled finish its coming rows in the same task.
+      if (cursor) await whenIdle()
+      return page as Page<ItemOf<T>>
+    },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next_cursor,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
@@ -115,10 +120,9 @@ export function usePagedRead<T extends Route>(
     isPlaceholderData: result.isPlaceholderData,
     refetch: result.refetch,
     hasMore: result.hasNextPage,
-    isLoadingMore: result.isFetchingNextPage,
-    loadMore() {
+    async loadMore() {
       if (result.hasNextPage)
-        void result.fetchNextPage({ cancelRefetch: false })
+        await result.fetchNextPage({ cancelRefetch: false })
     },
   }
 }

@@ -39,7 +39,7 @@ export function DocumentViewer({
   const atListsEnd = Boolean(filter && document) && !next && !list.error
   const needsMore = atListsEnd && !list.isFetching
   useEffect(() => {
-    if (needsMore) list.loadMore()
+    if (needsMore) void list.loadMore()
   })
 
   const back = (): void => previous && onOpen(previous.id)
