@@ -123,7 +123,7 @@ export const documentRequests = pgTable(
   },
   (t) => [
     unique().on(t.office_id, t.id),
-    // It holds all that a client's progress is read from.
+    // It holds all that a client's progress is read from, and the order of a list.
     index('document_requests_of_clients').on(
       t.client_id,
       t.period,
@@ -132,7 +132,12 @@ export const documentRequests = pgTable(
       t.stage,
       t.due_date,
       t.office_id,
+      t.created_at,
+      t.id,
     ),
+    index('waiting_requests_of_clients')
+      .on(t.client_id, t.office_id)
+      .where(sql`stage = 'waiting'`),
     index().on(t.batch_id, t.created_at, t.id),
     index().on(t.office_id, t.period, t.created_at, t.id),
     index().on(t.office_id, t.created_at, t.id),
@@ -155,5 +160,27 @@ export const documentRequests = pgTable(
     allow('select', reaches()),
     allow('insert', `${IS_OFFICE} and ${reaches()}`),
     allow('update', reaches()),
+  ],
+)
+
+/**
+ * Each run of months in which a live client was asked for the same categories, or for none.
+ * A span may say too little and never too much. Triggers write them.
+ */
+export const askedSpans = pgTable(
+  'asked_spans',
+  {
+    office_id: officeId(),
+    client_id: uuid().notNull(),
+    /** The sum of each category's `category_bit`. */
+    asked: integer().notNull(),
+    first_month: integer().notNull(),
+    last_month: integer().notNull(),
+  },
+  (t) => [
+    index().on(t.client_id, t.office_id),
+    index().on(t.office_id, t.asked, t.first_month, t.last_month),
+    refersTo(t, t.client_id, clients),
+    allow('select', reaches()),
   ],
 )

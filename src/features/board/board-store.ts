@@ -1,4 +1,4 @@
-import { and, not, sql } from 'drizzle-orm'
+import { and, sql } from 'drizzle-orm'
 import { categories } from '@portal/contract/enums'
 import {
   collectingStages,
@@ -6,13 +6,14 @@ import {
   stageOf,
 } from '@portal/domain/collection'
 import { toPage } from '#/db/paging'
-import { arrayOf, isAmong, isAnyId } from '#/db/queries'
+import { arrayOf, isAnyId } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { lastReminders } from '#/db/schema/reminders'
 import { clientMatches } from '../clients/client-filter-sql'
 import { isOnPage, pageValues } from '../clients/name-page-sql'
 import { COUNTS_AS_SENT, leastState, stateRank } from '../requests/papers-sql'
 import { fewClientsAt } from '../requests/stage-store'
+import { fewUnasked } from './asked-spans-store'
 import type { SQL } from 'drizzle-orm'
 import type {
   BoardCell,
@@ -36,14 +37,16 @@ async function isInState(
 ): Promise<SQL | undefined> {
   if (!state) return undefined
   const requests = sql`document_requests r where r.period = ${period} ${category ? sql`and r.category = ${category}` : sql``}`
-  if (state === 'not_asked') {
-    const asked = sql`select r.client_id from ${requests} and r.stage <> 'cancelled'`
-    return not(isAmong(clients.id, asked))
-  }
   const states = state === 'missing' ? missingStates : [state]
-  const stages = state === 'missing' ? collectingStages : [stageOf(state)]
   // Naming the clients who can be in the state, where they are few, changes no result.
-  const ids = await fewClientsAt(scope, stages, [period])
+  const ids =
+    state === 'not_asked'
+      ? await fewUnasked(scope, period, category)
+      : await fewClientsAt(
+          scope,
+          state === 'missing' ? collectingStages : [stageOf(state)],
+          [period],
+        )
   return and(
     sql`(select ${leastState(scope.today)} from ${requests} and r.client_id = ${clients}.id) = any(${arrayOf(states, 'text')})`,
     ids && isAnyId(clients.id, ids),

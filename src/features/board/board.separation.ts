@@ -7,4 +7,5 @@ export default separationCases({
     `GET /board/totals?period=2026-12&staff_id=${id.staff}`,
     'GET /board/totals?period=2026-12',
   ],
+  tables: { asked_spans: 'client' },
 })

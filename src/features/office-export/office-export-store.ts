@@ -17,6 +17,7 @@ const PAGE_SIZE = 1000
 
 /** The server's own working state. Any other table is the office's, new ones included. */
 const NOT_RECORDS = new Set([
+  'asked_spans',
   'document_exports',
   'document_words',
   'download_tickets',

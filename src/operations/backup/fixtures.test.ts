@@ -27,6 +27,8 @@ test.each(readdirSync(folder))('the backup %s still opens', async (name) => {
   expect((await owner.get('/clients?q=gida')).body.items).toHaveLength(1)
   const { bytes } = await owner.get(`/documents/${paper.id}/file`)
   expect(bytes.toString()).toBe('%PDF-1.7 fixture')
+  const board = await owner.get('/board?period=2027-06&state=not_asked')
+  expect(board.body.items).toMatchObject([{ client_name: 'Işık Gıda' }])
   const totals = await owner.get('/returns/totals?type=vat&year=2027')
   expect(totals.body.items).toMatchObject(Array(12).fill({ pending: 1 }))
 })
