@@ -6,10 +6,10 @@ import { searchTerms } from './client-lookup'
 import { MOST_MATCHES } from './name-page-sql'
 import type { Scope } from '#/db/scope'
 
-/** With more clients than this, walking a list soon fills a page. */
+/** A search that the index cannot serve stops at this many clients. With more, walking a list soon fills a page. */
 const FEW = 100
 
-/** The clients in reach who match `q`, archived or not, where they are few. */
+/** The clients in reach who match `q`, archived or not, in name order. A common name has no such list. */
 export async function fewNamed(
   { db }: Scope,
   q: string | undefined,
@@ -17,12 +17,16 @@ export async function fewNamed(
   const terms = searchTerms(q)
   if (!terms) return undefined
   const { parts, patterns } = terms
-  const ids = parts.some((part) => part.length >= 3)
-    ? sql`clients_with_trigrams(${arrayOf(parts, 'text')}, ${arrayOf(patterns, 'text')}, ${MOST_MATCHES}, how_many => ${FEW + 1})`
-    : sql`array(select id from ${clients} where ${clientIsNamed(q)} limit ${FEW + 1})`
+  const indexed = sql`clients_with_trigrams(${arrayOf(parts, 'text')}, ${arrayOf(patterns, 'text')}, ${MOST_MATCHES})`
+  // A shorter part has no trigram, and may be what makes the name rare.
+  const ids = parts.every((part) => part.length >= 3)
+    ? indexed
+    : sql`coalesce(${indexed}, (
+        select coalesce(array_agg(id order by sort_key, id), '{}')
+        from (select id, sort_key from ${clients} where ${clientIsNamed(q)} limit ${FEW + 1}) named
+        having count(*) <= ${FEW}))`
   const { rows } = await db.execute<{ ids: Array<string> | null }>(
     sql`select ${ids} as ids`,
   )
-  const named = found(rows).ids
-  return named && named.length <= FEW ? named : undefined
+  return found(rows).ids ?? undefined
 }

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { completeStages } from '@portal/domain/collection'
-import { isAmong, isAmongIds } from '#/db/queries'
+import { arrayOf, isAmong } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
 import { papersState } from '../requests/papers-sql'
@@ -57,25 +57,32 @@ function whoIsPending({
   mayBeShown = sql`true`,
   today,
 }: Selection): SQL {
-  const matching = sql`from ${clients} where ${clientMatches(filter)}`
+  const { q, candidates, ...others } = filter
+  const matching = sql`from ${clients} where ${clientMatches({ q, ...others })}`
   const conditions = [isTheirDay]
   // A filter may match few clients, so those are found before any is looked up.
   // A name without candidates is common, and soon fills a page.
-  const { q: _, candidates, ...others } = filter
-  if (candidates) conditions.push(isAmongIds(sql`client_id`, candidates))
-  else if (Object.values(others).some(Boolean))
+  if (!candidates && Object.values(others).some(Boolean))
     conditions.push(isAmong(sql`client_id`, sql`select id ${matching}`))
   const papers = papersInView[show]
   if (papers) conditions.push(sql`${papersOf(today)} = ${papers}`)
+  // Candidates come in name order too, so they are looked up only until the page is full.
+  const [pending, order] = candidates
+    ? [
+        sql`unnest(${arrayOf(candidates, 'uuid')}) with ordinality named (id, turn),
+          lateral (${pendingClients} and client_id = named.id offset 0) pending`,
+        sql`turn`,
+      ]
+    : [sql`(${pendingClients}) pending`, sql`name_key, client_id`]
   return sql`
     select c.* from (
-      select client_id, sort_key, k.period, ${firstMonthOf(sql`k.period`)}
-      from (${pendingClients}) pending where ${someSpanHasBegun(sql`k.type`, sql`k.period`)} and (sort_key, client_id) > ${after}
+      select *, sort_key as name_key, k.period, ${firstMonthOf(sql`k.period`)}
+      from ${pending} where ${someSpanHasBegun(sql`k.type`, sql`k.period`)} and (sort_key, client_id) > ${after}
         and ${mayBeShown}
-      order by sort_key, client_id offset 0) cell,
+      order by ${order} offset 0) cell,
     lateral (select * ${matching} and id = cell.client_id offset 0) c
     where ${sql.join(conditions, sql` and `)}
-    order by cell.sort_key, cell.client_id`
+    order by ${order}`
 }
 
 export function clientsShown(selection: Selection): SQL {
