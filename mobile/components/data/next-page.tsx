@@ -1,4 +1,5 @@
 import { useImperativeHandle, useState } from 'react'
+import { whenIdle } from '@/lib/device/when-idle'
 import { Spinner } from '../ui/button'
 import { ErrorState } from './states'
 import type { ReactNode, Ref } from 'react'
@@ -21,7 +22,8 @@ export function NextPage({
   async function load(): Promise<void> {
     if (!query.hasMore) return
     setAwaited((count) => count + 1)
-    await query.loadMore?.()
+    // A new page makes a list that is being scrolled finish its coming rows in the same task.
+    await query.loadMore?.(whenIdle)
     // The cache tells the list in a timer of its own, and the spinner stays until then.
     setTimeout(() => setAwaited((count) => count - 1))
   }

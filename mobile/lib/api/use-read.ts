@@ -3,8 +3,7 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query'
-import { use, useMemo } from 'react'
-import { whenIdle } from '@/lib/device/when-idle'
+import { use, useMemo, useRef } from 'react'
 import { ScreenShownContext } from '@/lib/screen-shown'
 import { useApi } from '@/lib/session/account'
 import { REPLIES, isRefused } from '@/lib/session/query-cache'
@@ -38,8 +37,8 @@ export interface PagedRead<TItem, TPage = Page<TItem>> extends Read<
   /** For what a list gives beside its items, such as totals. */
   firstPage: TPage | undefined
   hasMore: boolean
-  /** Ends when the page has come or has failed, which `error` then tells. */
-  loadMore: () => Promise<void>
+  /** Ends when the page has come or has failed, which `error` then tells. Once fetched, the page waits for `hold`. */
+  loadMore: (hold?: () => Promise<void>) => Promise<void>
 }
 
 type ItemOf<T extends Route> =
@@ -86,16 +85,17 @@ export function usePagedRead<T extends Route>(
 ): PagedRead<ItemOf<T>, RouteReply<T>> {
   const api = useApi()
   const { query } = input as { query?: object }
+  const holdNextPage = useRef<() => Promise<void>>(undefined)
   const result = useInfiniteQuery({
     queryKey: [...readKey(route, input), 'pages'],
-    async queryFn({ signal, pageParam: cursor }) {
+    async queryFn({ client, queryKey, signal, pageParam: cursor }) {
       const page = await api.call(
         route,
         { ...(input as object), query: { ...query, cursor } } as RouteInput<T>,
         { signal },
       )
-      // A new page makes a list that is being scrolled finish its coming rows in the same task.
-      if (cursor) await whenIdle()
+      if (client.getQueryState(queryKey)?.fetchMeta?.fetchMore)
+        await holdNextPage.current?.()
       return page as Page<ItemOf<T>>
     },
     initialPageParam: undefined as string | undefined,
@@ -120,7 +120,8 @@ export function usePagedRead<T extends Route>(
     isPlaceholderData: result.isPlaceholderData,
     refetch: result.refetch,
     hasMore: result.hasNextPage,
-    async loadMore() {
+    async loadMore(hold) {
+      holdNextPage.current = hold
       if (result.hasNextPage)
         await result.fetchNextPage({ cancelRefetch: false })
     },
