@@ -65,3 +65,24 @@ test('only the page that scrolling asks for waits for an idle moment', async () 
   expect(await rowsAfter(showMore)).toBe('1,2,3')
   expect(whenIdle).toHaveBeenCalledTimes(1)
 })
+
+test.each([
+  ['is under way', [refresh, scrollToEnd, scrollToEnd]],
+  ['interrupts it', [scrollToEnd, refresh]],
+])('the next page comes, once, though a refresh %s', async (_, steps) => {
+  expect(await rowsAfter(...steps)).toBe('1,2')
+})
+
+test('a page that failed is not asked for again unbidden', async () => {
+  mockApi.call.mockRejectedValueOnce(new Error('Not now.'))
+  expect(await rowsAfter(scrollToEnd)).toBe('1')
+  expect(await rowsAfter(scrollToEnd)).toBe('1,2')
+})
+
+test('a list that was left asks for no more', async () => {
+  mockApi.call.mockClear()
+  await act(async () => scrollToEnd())
+  screen.unmount()
+  await jest.advanceTimersByTimeAsync(20 * REPLY_MS)
+  expect(mockApi.call).toHaveBeenCalledTimes(1)
+})

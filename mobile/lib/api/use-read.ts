@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
 } from '@tanstack/react-query'
 import { use, useMemo, useRef } from 'react'
 import { ScreenShownContext } from '@/lib/screen-shown'
@@ -85,16 +86,18 @@ export function usePagedRead<T extends Route>(
 ): PagedRead<ItemOf<T>, RouteReply<T>> {
   const api = useApi()
   const { query } = input as { query?: object }
+  const queries = useQueryClient()
+  const queryKey = [...readKey(route, input), 'pages']
   const holdNextPage = useRef<() => Promise<void>>(undefined)
   const result = useInfiniteQuery({
-    queryKey: [...readKey(route, input), 'pages'],
-    async queryFn({ client, queryKey, signal, pageParam: cursor }) {
+    queryKey,
+    async queryFn({ signal, pageParam: cursor }) {
       const page = await api.call(
         route,
         { ...(input as object), query: { ...query, cursor } } as RouteInput<T>,
         { signal },
       )
-      if (client.getQueryState(queryKey)?.fetchMeta?.fetchMore)
+      if (queries.getQueryState(queryKey)?.fetchMeta?.fetchMore)
         await holdNextPage.current?.()
       return page as Page<ItemOf<T>>
     },
@@ -122,8 +125,16 @@ export function usePagedRead<T extends Route>(
     hasMore: result.hasNextPage,
     async loadMore(hold) {
       holdNextPage.current = hold
-      if (result.hasNextPage)
-        await result.fetchNextPage({ cancelRefetch: false })
+      let isWanted = result.hasNextPage
+      while (isWanted) {
+        const after = await result.fetchNextPage({ cancelRefetch: false })
+        // A refresh takes the place of this call, and a list asks only once.
+        isWanted =
+          after.hasNextPage &&
+          !after.error &&
+          after.data?.pages.length === pages?.length &&
+          Boolean(queries.getQueryCache().find({ queryKey, type: 'active' }))
+      }
     },
   }
 }
