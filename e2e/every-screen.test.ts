@@ -1,10 +1,11 @@
 import { readdirSync } from 'node:fs'
-import { expect, test } from 'vitest'
+import { afterEach, expect, test } from 'vitest'
+import { accept, newAddress } from '#/testing/accounts'
 import { useDemoOffice } from './support/demo-office'
 import { UPRIGHT, withLargeTextAndInsets } from './support/hidden-content'
 import { SHEETS } from './support/sheets'
 
-const { browser, owner, staff, client } = await useDemoOffice()
+const { server, browser, owner, staff, client } = await useDemoOffice()
 
 // Taken from the route files, so that a new screen joins by itself.
 const screens = readdirSync(new URL('../mobile/app', import.meta.url), {
@@ -42,6 +43,23 @@ const ids = {
   tasks: await firstId(owner, '/tasks'),
 }
 
+// A login waits for review once whoever invited it has lost the client.
+const { body: assigned } = await staff.get('/clients')
+const client_ids = assigned.items.map(({ id }) => id)
+const lost = client_ids.find((id) => id !== ids.clients)
+await accept(
+  server,
+  await staff.post(`/clients/${lost}/invite`, { email: newAddress() }),
+)
+for (const kept of [client_ids.filter((id) => id !== lost), client_ids])
+  await owner.put(`/staff/${ids.staff}/clients`, { client_ids: kept })
+
+// A chosen slip stays on the server, and would hide the drop zone from the next test.
+afterEach(async () => {
+  for (const { id } of (await owner.get('/returns/import')).body.items)
+    await owner.post('/returns/import/discard', { ids: [id] })
+})
+
 function findSmallTargets() {
   const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch']
   return [
@@ -78,7 +96,14 @@ async function visit(app, screen) {
 async function withEachSheet(app, screen, check) {
   const sheets = app.page.locator('[aria-modal="true"]')
   for (const [index, way] of (SHEETS[screen] ?? []).entries()) {
-    for (const name of [way].flat()) await app.control(name).first().click()
+    for (const step of [way].flat()) {
+      if (step.files) {
+        await app.chooseFiles(step.chooser, step.files)
+        await app.page
+          .getByRole('button', { name: step.files.at(-1).name })
+          .waitFor()
+      } else await app.control(step).first().click()
+    }
     await sheets.locator('[aria-busy="true"]').waitFor({ state: 'detached' })
     await sheets.getByRole('heading').first().waitFor()
     await check(`${screen} sheet ${index + 1}`)

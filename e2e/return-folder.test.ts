@@ -8,6 +8,7 @@ import { paperPdf } from '#/demo/papers/paper-pdf'
 import { createOffice } from '#/testing/builders'
 import { cellOf, slipOf, zipOf } from '#/testing/returns'
 import { useServer } from '#/testing/use-server'
+import { asUpload } from './support/photos'
 import { useBrowser } from './support/use-browser'
 
 const server = await useServer()
@@ -21,11 +22,6 @@ beforeEach(async () => {
   owner = office.owner
 })
 
-const asUpload = ([name, buffer]) => ({
-  name,
-  buffer,
-  mimeType: 'application/pdf',
-})
 const addClient = (name) => office.addClient({ name, track_from: '2026-12' })
 
 test(

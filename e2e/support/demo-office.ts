@@ -16,5 +16,5 @@ export async function useDemoOffice() {
       return { ...body, ...callerFor(server.http, body.token) }
     }),
   )
-  return { browser, owner, staff, client }
+  return { server, browser, owner, staff, client }
 }

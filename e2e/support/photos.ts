@@ -1,9 +1,13 @@
 import sharp from 'sharp'
 
-interface ChosenFile {
+export interface ChosenFile {
   name: string
   mimeType: string
   buffer: Buffer
+}
+
+export function asUpload([name, bytes]: [string, Uint8Array]): ChosenFile {
+  return { name, mimeType: 'application/pdf', buffer: Buffer.from(bytes) }
 }
 
 /** A made-up till receipt, a little different for each number. */
