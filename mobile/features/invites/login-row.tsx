@@ -5,7 +5,7 @@ import { Row } from '@/components/data'
 import { Badge, Button, Text } from '@/components/ui'
 import { useWrite } from '@/lib/api'
 import { confirm, toast } from '@/lib/feedback'
-import { dotted, stacked, useCommonText, useFormat } from '@/lib/i18n'
+import { dotted, useCommonText, useFormat } from '@/lib/i18n'
 import { useProfile } from '@/lib/session'
 import { useInvitesText } from './invites-text'
 import { ResetCodeButton } from './reset-code-button'
@@ -51,9 +51,12 @@ export function LoginRow({
       icon="person-outline"
       tone={login.needs_review ? 'waiting' : 'good'}
       title={amongClients ? client : name}
-      subtitle={stacked(login.email, dotted(...history))}
+      subtitle={login.email}
       badges={explains && <Badge tone="waiting" label={t('logins.review')} />}
     >
+      <Text variant="small" tone="quiet">
+        {dotted(...history)}
+      </Text>
       {explains && (
         <Text variant="small" tone="quiet">
           {t('logins.reviewWhy')}

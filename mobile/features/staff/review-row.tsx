@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { listLoginsToReview } from '@portal/contract/invites'
 import { EmptyState, Row, ShowMore } from '@/components/data'
-import { Sheet } from '@/components/ui'
+import { Sheet, Text } from '@/components/ui'
 import { LoginRow } from '@/features/invites/login-row'
 import { usePagedRead } from '@/lib/api'
 import { useStaffText } from './staff-text'
@@ -25,13 +25,11 @@ export function ReviewRow(): ReactNode {
         />
       )}
       {open && (
-        <Sheet
-          title={t('reviewTitle')}
-          subtitle={t('reviewWhy')}
-          onClose={() => setOpen(false)}
-        >
-          {logins.items.length === 0 && (
+        <Sheet title={t('reviewTitle')} onClose={() => setOpen(false)}>
+          {logins.items.length === 0 ? (
             <EmptyState message={t('reviewDone')} />
+          ) : (
+            <Text tone="quiet">{t('reviewWhy')}</Text>
           )}
           {logins.items.map((login) => (
             <LoginRow
