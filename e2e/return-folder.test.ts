@@ -95,6 +95,38 @@ test('a doubtful file is matched beside its preview, and the confirmation can be
   expect((await cellOf(owner, kaya, '2026-12')).status).toBe('pending')
 })
 
+test('a staff member confirms the slips of their own clients only, also after losing one', async () => {
+  const clients = await Promise.all(['Kaya', 'Demir', 'Işık'].map(addClient))
+  const [kaya, demir] = clients
+  const slips = await Promise.all(clients.map((client) => slipOf(client)))
+  const staff = await office.addStaff([kaya, demir])
+  const app = await browser.open({ as: staff, path: '/office/returns', now })
+  await app.tap('Drop a folder')
+  await app.chooseFiles('Choose files', slips.map(asUpload))
+  await app.tap(/^Doubtful/)
+  await app.tap(/^Işık_THK.pdf.*No client of yours/)
+  await app.see(/^If the client is not assigned to you/)
+  await app.tap('Leave out')
+  await app.button(/^Demir VAT/).waitFor()
+
+  await owner.put(`/staff/${staff.id}/clients`, { client_ids: [kaya.id] })
+  await app.tap('Confirm 2 files')
+  await app.see('Nothing was confirmed')
+  await app.tap('Confirm 1 file')
+  await app.see('1 return is filed')
+  await app.seeNo('Nothing was confirmed')
+  await app.tap('See the table')
+  await app.button(/^Dec 1 \/ 1 filed/).waitFor()
+  const cells = await Promise.all(
+    clients.map((client) => cellOf(owner, client, '2026-12')),
+  )
+  expect(cells.map(({ status }) => status)).toEqual([
+    'filed',
+    'pending',
+    'pending',
+  ])
+})
+
 test('files that did not get through are kept for a retry', async () => {
   const slip = asUpload(await slipOf(await addClient('Kaya')))
   const app = await browser.open({

@@ -11,6 +11,7 @@ import { FormFooter, StackScreen } from '@/components/layout'
 import { Button, Notice } from '@/components/ui'
 import { useUndo } from '@/features/returns/cell/use-undo'
 import { useRead, useWrite } from '@/lib/api'
+import { isScreenBehind } from '@/lib/api/use-write'
 import { useDroppedFiles } from '@/lib/device/use-dropped-files'
 import { confirm } from '@/lib/feedback'
 import { errorMessage, useCommonText } from '@/lib/i18n'
@@ -70,6 +71,7 @@ export function FolderScreen(): ReactNode {
   const discard = useWrite(discardReviewFiles)
   const { progress, failure, ...upload } = useFolderUpload()
   const [confirmed, setConfirmed] = useState<Confirmed>()
+  const [wasBehind, setWasBehind] = useState(false)
   const items = review.data?.items ?? []
   const sure = items.flatMap(({ id, state, return_id }) =>
     state === 'sure' && return_id ? { id, return_id } : [],
@@ -78,14 +80,21 @@ export function FolderScreen(): ReactNode {
 
   function send(files: Array<LocalFile>): void {
     setConfirmed(undefined)
+    setWasBehind(false)
     void upload.send(files)
   }
   const hovering = useDroppedFiles(send, useIsFocused() && !progress)
 
   async function confirmSure(): Promise<void> {
-    const reply = await confirmation.run({ body: { items: sure } })
+    let reply: Confirmed | undefined
+    try {
+      reply = await confirmation.run({ body: { items: sure } })
+    } catch (error) {
+      if (!isScreenBehind(error)) throw error
+    }
     await refresh()
     setConfirmed(reply)
+    setWasBehind(!reply)
   }
 
   async function clear(): Promise<void> {
@@ -96,7 +105,9 @@ export function FolderScreen(): ReactNode {
       destructive: true,
     }
     if (await confirm(question))
-      await discard.fire({ body: { ids: items.map((item) => item.id) } })
+      await discard.fire({ body: { ids: items.map((item) => item.id) } }, () =>
+        setWasBehind(false),
+      )
   }
 
   return (
@@ -132,6 +143,13 @@ export function FolderScreen(): ReactNode {
           <Outcome
             confirmed={confirmed}
             onUndone={() => setConfirmed(undefined)}
+          />
+        )}
+        {wasBehind && (
+          <Notice
+            tone="bad"
+            title={t('behind.title')}
+            message={t('behind.why')}
           />
         )}
         {failure && (

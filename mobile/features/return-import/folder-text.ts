@@ -51,6 +51,10 @@ export const useFolderText = defineText('return-folder', {
     told_one: 'The client can see it now, and is notified if they have joined.',
     told_other:
       '{{count}} clients can see theirs now; those who have joined are notified.',
+    behind: {
+      title: 'Nothing was confirmed',
+      why: 'The files or your clients changed meanwhile. Check the list and try again.',
+    },
     toTable: 'See the table',
     clear: 'Clear all',
     clearQuestion_one: 'Clear the unconfirmed file?',
@@ -60,6 +64,8 @@ export const useFolderText = defineText('return-folder', {
     fix: 'Check the match',
     paperKind: 'Paper',
     read: 'Read from the file: {{what}}',
+    maybeUnassigned:
+      'If the client is not assigned to you, leave the file out and pass it to the owner.',
     couldBe: 'Could be',
     saveMatch: 'Save the match',
     leaveOut: 'Leave out',
@@ -131,6 +137,10 @@ export const useFolderText = defineText('return-folder', {
     told_one: 'Mükellef artık görebilir; uygulamaya katıldıysa bildirim aldı.',
     told_other:
       '{{count}} mükellef artık kendi beyannamesini görebilir; uygulamaya katılanlar bildirim aldı.',
+    behind: {
+      title: 'Hiçbir dosya onaylanmadı',
+      why: 'Bu arada dosyalar ya da mükellefleriniz değişti. Listeyi kontrol edip yeniden deneyin.',
+    },
     toTable: 'Tabloya git',
     clear: 'Temizle',
     clearQuestion_other: 'Onay bekleyen {{count}} dosya silinsin mi?',
@@ -140,6 +150,8 @@ export const useFolderText = defineText('return-folder', {
     fix: 'Eşleşmeyi kontrol edin',
     paperKind: 'Belge',
     read: 'Dosyadan okunan: {{what}}',
+    maybeUnassigned:
+      'Mükellef size atanmamışsa dosyayı çıkarın ve ofis sahibine iletin.',
     couldBe: 'Olası mükellefler',
     saveMatch: 'Eşleşmeyi kaydet',
     leaveOut: 'Çıkar',

@@ -21,6 +21,7 @@ import { useReturnNames } from '@/features/returns/use-return-names'
 import { useWrite } from '@/lib/api'
 import { useForm } from '@/lib/form'
 import { dotted, today, useFormat } from '@/lib/i18n'
+import { useProfile } from '@/lib/session'
 import { cn } from '@/lib/theme/cn'
 import { useFolderText } from './folder-text'
 import type { ReactNode } from 'react'
@@ -39,6 +40,7 @@ export function MatchSheet({
   const format = useFormat()
   const names = useReturnNames()
   const isWide = useIsWide()
+  const isStaff = useProfile().role === 'staff'
   const fix = useWrite(fixReviewMatch)
   const discard = useWrite(discardReviewFiles)
   const params = { id: item.id }
@@ -104,6 +106,9 @@ export function MatchSheet({
         >
           {item.reason && (
             <Notice tone="waiting" message={t(`reason.${item.reason}`)} />
+          )}
+          {isStaff && item.reason === 'no_client' && (
+            <Text variant="small">{t('maybeUnassigned')}</Text>
           )}
           {read ? (
             <Text variant="small" tone="quiet">

@@ -37,6 +37,11 @@ function senderOf(api: ApiClient): SendOnce {
   return sender
 }
 
+/** The write met a conflict, or a row that is gone. */
+export function isScreenBehind(error: unknown): boolean {
+  return (error instanceof ApiError && error.status === 409) || isRefused(error)
+}
+
 /** A change on the server: sent once, refused offline, and followed by a refresh of what is shown. */
 export function useWrite<T extends Route>(
   route: T,
@@ -72,9 +77,7 @@ export function useWrite<T extends Route>(
         if (refresh) void refreshShown()
         return reply as RouteReply<T>
       } catch (error) {
-        // A conflict, or a row that is gone, means that the screen is behind.
-        const isConflict = error instanceof ApiError && error.status === 409
-        if (isConflict || isRefused(error)) void refreshShown()
+        if (isScreenBehind(error)) void refreshShown()
         throw error
       }
     })
