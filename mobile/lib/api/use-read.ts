@@ -2,9 +2,9 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
 } from '@tanstack/react-query'
-import { use, useMemo } from 'react'
-import { whenIdle } from '@/lib/device/when-idle'
+import { use, useMemo, useRef } from 'react'
 import { ScreenShownContext } from '@/lib/screen-shown'
 import { useApi } from '@/lib/session/account'
 import { REPLIES, isRefused } from '@/lib/session/query-cache'
@@ -38,8 +38,8 @@ export interface PagedRead<TItem, TPage = Page<TItem>> extends Read<
   /** For what a list gives beside its items, such as totals. */
   firstPage: TPage | undefined
   hasMore: boolean
-  /** Ends when the page has come or has failed, which `error` then tells. */
-  loadMore: () => Promise<void>
+  /** Ends when the page has come or has failed, which `error` then tells. Once fetched, the page waits for `hold`. */
+  loadMore: (hold?: () => Promise<void>) => Promise<void>
 }
 
 type ItemOf<T extends Route> =
@@ -86,16 +86,19 @@ export function usePagedRead<T extends Route>(
 ): PagedRead<ItemOf<T>, RouteReply<T>> {
   const api = useApi()
   const { query } = input as { query?: object }
+  const queries = useQueryClient()
+  const queryKey = [...readKey(route, input), 'pages']
+  const holdNextPage = useRef<() => Promise<void>>(undefined)
   const result = useInfiniteQuery({
-    queryKey: [...readKey(route, input), 'pages'],
+    queryKey,
     async queryFn({ signal, pageParam: cursor }) {
       const page = await api.call(
         route,
         { ...(input as object), query: { ...query, cursor } } as RouteInput<T>,
         { signal },
       )
-      // A new page makes a list that is being scrolled finish its coming rows in the same task.
-      if (cursor) await whenIdle()
+      if (queries.getQueryState(queryKey)?.fetchMeta?.fetchMore)
+        await holdNextPage.current?.()
       return page as Page<ItemOf<T>>
     },
     initialPageParam: undefined as string | undefined,
@@ -120,9 +123,18 @@ export function usePagedRead<T extends Route>(
     isPlaceholderData: result.isPlaceholderData,
     refetch: result.refetch,
     hasMore: result.hasNextPage,
-    async loadMore() {
-      if (result.hasNextPage)
-        await result.fetchNextPage({ cancelRefetch: false })
+    async loadMore(hold) {
+      holdNextPage.current = hold
+      let isWanted = result.hasNextPage
+      while (isWanted) {
+        const after = await result.fetchNextPage({ cancelRefetch: false })
+        // A refresh takes the place of this call, and a list asks only once.
+        isWanted =
+          after.hasNextPage &&
+          !after.error &&
+          after.data?.pages.length === pages?.length &&
+          Boolean(queries.getQueryCache().find({ queryKey, type: 'active' }))
+      }
     },
   }
 }
