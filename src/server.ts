@@ -1,7 +1,6 @@
 import { createApp } from './app'
 import { keepUp } from './db/embedded/upkeep'
 import { readCertificate } from './integrations/http/transport-security'
-import { createSmtpTransport } from './integrations/mail/smtp-transport'
 import { OperatorError } from './operator-error'
 import { backUpIfDue } from './operations/backup/nightly'
 import { repeatEvery } from './operations/repeat'
@@ -10,19 +9,28 @@ import { upgradeDatabase } from './operations/upgrade'
 import type { Server as HttpsServer } from 'node:https'
 import type { App } from './app'
 import type { Settings } from './env'
+import type { MailTransport } from './integrations/mail/mail'
 import type { Installation } from './operations/installation'
 
 const MINUTE_MS = 60_000
+
+async function openMail({
+  smtp,
+}: Settings): Promise<MailTransport | undefined> {
+  if (!smtp) return undefined
+  const { createSmtpTransport } =
+    await import('./integrations/mail/smtp-transport')
+  return createSmtpTransport(smtp)
+}
 
 /** The app on an installation's real data, migrated and not yet listening. */
 export async function createInstalledApp(
   installation: Installation,
 ): Promise<App> {
   await upgradeDatabase(installation)
-  const { smtp } = installation.settings
   return createApp({
     ...installation,
-    mailTransport: smtp && createSmtpTransport(smtp),
+    mailTransport: await openMail(installation.settings),
     clock: () => new Date(),
   })
 }
