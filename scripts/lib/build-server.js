@@ -7,7 +7,26 @@ const OUTPUT = 'dist/server'
 const SOURCES = ['src', 'packages', 'scripts', 'package-lock.json']
 
 /**
- * Bundles our own code, the workspace packages included. Workers are found
+ * Libraries of many small files, which Node is slow to load one by one. Not
+ * drizzle-orm: the rate limiter would load a second copy at the first sign-in.
+ */
+const BUNDLED = [
+  'better-auth',
+  'csv-parse',
+  'csv-stringify',
+  'date-fns',
+  'fastify-type-provider-zod',
+  'file-type',
+  'write-excel-file',
+  'zod',
+]
+
+/** For the CommonJS packages that they bring along. */
+const DEFINE_REQUIRE =
+  'const require = process.getBuiltinModule("node:module").createRequire(import.meta.url);'
+
+/**
+ * Bundles our own code, the workspace packages and `BUNDLED`. Workers are found
  * beside whatever chunk starts them, so the output is one flat folder.
  * @returns {Promise<void>}
  */
@@ -29,7 +48,10 @@ export function buildServer() {
       format: 'esm',
       platform: 'node',
       target: 'node20.19',
-      external: Object.keys(dependencies),
+      external: Object.keys(dependencies).filter(
+        (name) => !BUNDLED.includes(name),
+      ),
+      banner: { js: DEFINE_REQUIRE },
     })
     await esbuild.stop()
   })
