@@ -1,3 +1,4 @@
+import { z } from 'zod'
 import { clientFields } from '@portal/contract/client-fields'
 import { check } from '@portal/contract/issues'
 import { readDay } from '@portal/domain/day-text'
@@ -41,7 +42,7 @@ const FREE_TEXT: ReadonlyArray<ImportField> = [
   'archived',
 ]
 
-const givenFields = clientFields.partial()
+const givenFields = z.compile(clientFields.partial())
 const kindNamed = meaningIn(kindWords)
 const bookNamed = meaningIn(bookWords)
 const answerNamed = meaningIn(answerWords)
