@@ -7,12 +7,35 @@ import { noSuchRoute } from '@portal/contract/common-refusals'
 import { sendError } from './errors'
 import { readCertificate, secureEveryReply } from './transport-security'
 import type { AddressInfo } from 'node:net'
-import type { FastifyBaseLogger, FastifyInstance } from 'fastify'
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  FastifyServerOptions,
+} from 'fastify'
 import type { Settings } from '#/env'
 
 const MAX_JSON_BYTES = 2 * 1024 * 1024
 const SILENT_CONNECTION_MS = 5 * 60_000
 const CLOSING_GRACE_MS = 10_000
+
+/** Parsing drops every member that the contract does not name. */
+function serializerFor({
+  schema,
+}: {
+  schema: z.ZodType
+}): (data: unknown) => string {
+  let compiled: z.ZodType | undefined
+  return (data) => JSON.stringify((compiled ??= z.compile(schema)).parse(data))
+}
+
+/** Given at creation, so that Fastify does not load its own compilers. Its types know only those. */
+const schemaController = {
+  compilersFactory: {
+    // The router validates, once it knows the caller.
+    buildValidator: () => () => () => true,
+    buildSerializer: () => serializerFor,
+  },
+} as unknown as FastifyServerOptions['schemaController']
 
 export function originOf(app: FastifyInstance, settings: Settings): string {
   if (settings.publicUrl) return settings.publicUrl
@@ -40,6 +63,7 @@ export async function createHttpServer(
     return503OnClosing: false,
     // A HEAD would run an export, and be audited as a view.
     exposeHeadRoutes: false,
+    schemaController,
     ...(settings.tls && { https: readCertificate(settings.tls) }),
   }) as FastifyInstance
   secureEveryReply(app, settings)
@@ -58,14 +82,6 @@ export async function createHttpServer(
       body ? parseJson(request, body, done) : done(null),
   )
 
-  // The router validates, once it knows the caller.
-  app.setValidatorCompiler(() => () => true)
-  // Parsing drops every member that the contract does not name.
-  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
-    let compiled: z.ZodType | undefined
-    return (data) =>
-      JSON.stringify((compiled ??= z.compile(schema)).parse(data))
-  })
   app.setErrorHandler(sendError)
   app.setNotFoundHandler((request, reply) =>
     sendError(noSuchRoute(), request, reply),
