@@ -24,8 +24,9 @@ export async function fileDocuments(
 ): Promise<void> {
   for (let start = 0; start < files.length; start += BATCH) {
     const rows = files.slice(start, start + BATCH)
-    await insertDocuments(scope, rows)
-    const [full] = await Promise.all([
+    // They travel together, and the database runs them in this order.
+    const [, full] = await Promise.all([
+      insertDocuments(scope, rows),
       storesMoreThan(scope, settings.officeStorageBytes),
       addWords(
         scope,

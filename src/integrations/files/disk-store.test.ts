@@ -39,6 +39,20 @@ test('a kept file reads back byte for byte, until it is removed', async () => {
   await expect(store.read(key)).rejects.toThrow(FileMissingError)
 })
 
+test('large files that arrive together each get their own checksum', async () => {
+  const files = [0, 1, 7, 15, 23].map((chunks) =>
+    Array.from({ length: chunks }, () => randomBytes(300_001)),
+  )
+  const staged = await Promise.all(
+    files.map((chunks) => store.stage(Readable.from(chunks))),
+  )
+  expect(staged.map(({ sha256 }) => sha256)).toEqual(
+    files.map((chunks) =>
+      createHash('sha256').update(Buffer.concat(chunks)).digest('hex'),
+    ),
+  )
+})
+
 test('a list holds kept files only, of one office or of all', async () => {
   const keys = [newFileKey(office), newFileKey(randomUUID())]
   for (const key of keys)

@@ -1,12 +1,15 @@
-import { mkdir, open, rename } from 'node:fs/promises'
+import { closeSync, fsync, openSync } from 'node:fs'
+import { mkdir, rename } from 'node:fs/promises'
 import { dirname, resolve } from 'node:path'
+import { promisify } from 'node:util'
 
+/** Opening what was just written takes less than a trip to the thread pool. Only `fsync` waits for the disk. */
 async function sync(path: string, flags: string): Promise<void> {
-  const handle = await open(path, flags)
+  const file = openSync(path, flags)
   try {
-    await handle.sync()
+    await promisify(fsync)(file)
   } finally {
-    await handle.close()
+    closeSync(file)
   }
 }
 

@@ -1,9 +1,7 @@
-import { createRequire } from 'node:module'
-import { extname } from 'node:path'
-import { pathToFileURL } from 'node:url'
 import pLimit from 'p-limit'
 import { Tinypool } from 'tinypool'
 import { Refusal } from '@portal/contract/refusal'
+import { workerFile } from './worker-file'
 
 interface WorkerSettings {
   /** `x` for the file `x.worker.ts`. Unique, because the build puts all workers in one folder. */
@@ -53,10 +51,9 @@ const GIVE_WAY = `data:text/javascript,import os from "node:os";
   try { os.setPriority(Math.min(os.getPriority() + 5, 19)) } catch {}`
 
 function startPool(settings: WorkerSettings, processes: number): Tinypool {
-  const extension = extname(new URL(settings.beside).pathname)
-  const fromSource = extension === '.ts'
+  const { filename, execArgv } = workerFile(settings.name, settings.beside)
   const pool = new Tinypool({
-    filename: new URL(`${settings.name}.worker${extension}`, settings.beside),
+    filename,
     // A process, unlike a thread, gives its memory back and can crash alone.
     runtime: 'child_process',
     serialization: 'advanced',
@@ -66,7 +63,7 @@ function startPool(settings: WorkerSettings, processes: number): Tinypool {
       '--v8-pool-size=1',
       ...['--import', END_WITH_SERVER],
       ...['--import', GIVE_WAY],
-      ...(fromSource ? ['--import', typeScriptLoader()] : []),
+      ...execArgv,
     ],
     env: process.env as Record<string, string>,
     minThreads: 0,
@@ -75,10 +72,6 @@ function startPool(settings: WorkerSettings, processes: number): Tinypool {
   })
   // A process that dies between calls harms none of them: the next call starts another.
   return pool.on('error', () => undefined)
-}
-
-function typeScriptLoader(): string {
-  return pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href
 }
 
 /** An error crosses the process boundary as a plain copy of its members. */
