@@ -13,11 +13,11 @@ const thread = new Tinypool({
   idleTimeout: IDLE_MS,
 }).on('error', () => undefined)
 
-/** Hashes what has been written so far, so that little is left for `sha256Of`, which reports any fault. */
+/** Hashes what has been written so far, so that little is left for `finishHash`, which reports any fault. */
 export function hashAhead(path: string): void {
   thread.run({ path, isWhole: false }).catch(() => undefined)
 }
 
-export function sha256Of(path: string): Promise<string> {
+export function finishHash(path: string): Promise<string> {
   return thread.run({ path, isWhole: true })
 }

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs'
 import { mkdir, statfs, unlink, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { Readable } from 'node:stream'
-import { hashAhead, sha256Of } from './checksum'
+import { hashAhead, finishHash } from './checksum'
 import { unlessMissing } from './durable'
 import type { FileSource, FileStore } from './file-store'
 
@@ -51,7 +51,7 @@ export function createStaging(folder: string): FileStore['stage'] {
     try {
       await makeRoom(folder)
       await writeFile(path, measured(), { flag: 'wx', mode: 0o600 })
-      return { path, size, sha256: await sha256Of(path), discard }
+      return { path, size, sha256: await finishHash(path), discard }
     } catch (error) {
       stream?.destroy()
       await discard()
