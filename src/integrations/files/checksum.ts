@@ -8,10 +8,17 @@ const thread = new Tinypool({
   ...workerFile('checksum', import.meta.url),
   minThreads: 0,
   maxThreads: 1,
-  // The thread then goes on to the next file without waiting for the request thread.
+  // A running thread then takes each call at once, and does not wait for the request thread between them.
   concurrentTasksPerWorker: 64,
   idleTimeout: IDLE_MS,
-}).on('error', () => undefined)
+})
+
+let lastFault: unknown
+// Calls that wait for a thread which could not start would never end.
+thread.on('error', (fault) => {
+  lastFault = fault
+  thread.cancelPendingTasks()
+})
 
 /** Hashes what has been written so far, so that little is left for `finishHash`, which reports any fault. */
 export function hashAhead(path: string): void {
@@ -19,5 +26,7 @@ export function hashAhead(path: string): void {
 }
 
 export function finishHash(path: string): Promise<string> {
-  return thread.run({ path, isWhole: true })
+  return thread.run({ path, isWhole: true }).catch((error: Error) => {
+    throw error.name === 'CancelError' ? lastFault : error
+  })
 }

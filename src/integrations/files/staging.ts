@@ -23,7 +23,7 @@ async function makeRoom(folder: string): Promise<void> {
   }
 }
 
-/** Streams into `folder`, measuring and hashing on the way. */
+/** Streams into `folder`, while a thread hashes what has been written. */
 export function createStaging(folder: string): FileStore['stage'] {
   return async (source: FileSource) => {
     const stream = source instanceof Readable ? source : undefined
