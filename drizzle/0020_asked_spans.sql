@@ -52,6 +52,15 @@ END $$;
 --> statement-breakpoint
 REVOKE ALL ON FUNCTION mark_unasked, rebuild_asked_spans FROM portal_app;
 --> statement-breakpoint
+-- Rebuilds the clients of the caller's office who were left such a span. For one who was never asked, it is their only span.
+CREATE FUNCTION settle_asked_spans() RETURNS void LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT rebuild_asked_spans(office_id, array_agg(client_id)) FROM (
+    SELECT s.office_id, client_id FROM asked_spans s JOIN clients c ON c.id = s.client_id
+     WHERE s.office_id = nullif(current_setting('app.office_id', true), '')::uuid GROUP BY s.office_id, client_id
+    HAVING bool_or(c.archived) OR (count(*) > 1 AND bool_or(int4range(first_month, last_month, '[]') = every_month()))) unsettled
+   GROUP BY office_id
+$$;
+--> statement-breakpoint
 CREATE FUNCTION follow_requests() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN

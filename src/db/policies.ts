@@ -23,7 +23,10 @@ export const IS_OFFICE = hasRole("'owner', 'system', 'staff'")
 /** Whose tallies the caller reads: the whole office's, or their own. */
 export const MY_READER = `(case when ${IS_OWNER} then ${MY_OFFICE} else ${ME} end)`
 
-/** Whether the caller may reach the client named in this column. */
+/**
+ * Whether the caller may reach the client named in this column. `subjects_in_reach` and
+ * `clients_with_trigrams` work past row security, so a change here must be made in them too.
+ */
 export function reaches(column = 'client_id'): string {
   return `(${IS_OWNER} or ${column} = ${MY_CLIENT} or ${column} in (select mine.client_id from staff_access mine where mine.staff_id = ${ME}))`
 }

@@ -12,6 +12,7 @@ export const bookTypes = [
 ] as const
 export type BookType = (typeof bookTypes)[number]
 
+/** The database's `category_bit` has them in the same order. */
 export const categories = [
   'receipt',
   'invoice',

@@ -165,7 +165,7 @@ export const documentRequests = pgTable(
 
 /**
  * Each run of months in which a live client was asked for the same categories, or for none.
- * A span may say too little and never too much. Triggers write them.
+ * Triggers write them. After two writers at once they can overlap, so they show who may not have been asked, and never who was.
  */
 export const askedSpans = pgTable(
   'asked_spans',

@@ -25,3 +25,8 @@ export function fewUnasked(
       where asked = wanted and month_number(${period}) between first_month and last_month offset 0) spans`,
   )
 }
+
+/** Makes exact what two writers at once have left saying too little. */
+export async function settleAskedSpans({ db }: Scope): Promise<void> {
+  await db.execute(sql`select settle_asked_spans()`)
+}

@@ -110,7 +110,7 @@ test.runIf(postgresUrl)(
     })
     expect(await unasked(owner, periods[0])).toEqual([ids[0]])
 
-    await ask(periods[1])
+    await server.jobs.runScheduled({ name: 'settle-asked-spans' })
     for (const period of periods) await expectExactSpans(owner, period)
   },
 )

@@ -1,4 +1,5 @@
 import * as api from '@portal/contract/board'
+import { settleAskedSpans } from './asked-spans-store'
 import { readBoard, readTotals } from './board-service'
 import type { Feature } from '#/integrations/feature'
 
@@ -8,4 +9,11 @@ export const boardFeature: Feature = {
     serve(api.getBoard, ({ scope, query }) => readBoard(scope, query))
     serve(api.getBoardTotals, ({ scope, query }) => readTotals(scope, query))
   },
+  jobs: [
+    {
+      name: 'settle-asked-spans',
+      cron: '45 * * * *',
+      run: ({ inScope }) => inScope(settleAskedSpans),
+    },
+  ],
 }

@@ -26,6 +26,7 @@ export const conditions = {
   patterns: (value) => sql`${clients.search_text} like all (${value}::text[])`,
 } satisfies Record<string, (value: SQLWrapper) => SQL>
 
+/** `candidates` are the clients who match `q`, in name order, which a cursor relies on. */
 export type NarrowedFilter = ClientFilter & { candidates?: Array<string> }
 type ConditionName = keyof typeof conditions
 export type ConditionValues = Partial<Record<ConditionName, unknown>>

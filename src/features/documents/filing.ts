@@ -25,7 +25,8 @@ export async function fileDocuments(
   for (let start = 0; start < files.length; start += BATCH) {
     const rows = files.slice(start, start + BATCH)
     // They travel together, and the database runs them in this order.
-    const [, full] = await Promise.all([
+    const [, , full] = await Promise.all([
+      jobs.add(scope, previewDocuments, { ids: rows.map(({ id }) => id) }),
       insertDocuments(scope, rows),
       storesMoreThan(scope, settings.officeStorageBytes),
       addWords(
@@ -33,7 +34,6 @@ export async function fileDocuments(
         rows.map((row) => ({ ...row, text: splitExtension(row.file_name)[0] })),
       ),
       audit(scope, 'create', 'document', rows),
-      jobs.add(scope, previewDocuments, { ids: rows.map(({ id }) => id) }),
     ])
     if (full) throw storageFull()
   }
