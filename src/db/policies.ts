@@ -28,7 +28,10 @@ export const MY_READER = `(case when ${IS_OWNER} then ${MY_OFFICE} else ${ME} en
  * `clients_with_trigrams` work past row security, so a change here must be made in them too.
  */
 export function reaches(column = 'client_id'): string {
-  return `(${IS_OWNER} or ${column} = ${MY_CLIENT} or ${column} in (select mine.client_id from staff_access mine where mine.staff_id = ${ME}))`
+  const mine = `select mine.client_id from staff_access mine where mine.staff_id = ${ME}`
+  // Both give the same answer, and the planner keeps one: see `FEW_ROWS`.
+  const isAssigned = `case when reads_few_rows() then exists (select from (${mine}) m (reached) where reached = ${column} offset 0) else ${column} in (${mine}) end`
+  return `(${IS_OWNER} or ${column} = ${MY_CLIENT} or ${isAssigned})`
 }
 
 /** Allows a command on the caller's office's rows where the condition holds. */

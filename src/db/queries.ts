@@ -58,6 +58,12 @@ export function isOneOfFew(column: SQLWrapper, ids: Array<string>): SQL {
   return sql`(${mayBeRare(column, inOrder[0], inOrder.at(-1))} and ${isAnyId(column, ids)})`
 }
 
+/**
+ * Marks a statement that reads about a page of rows, and changes no result. Its policies look up
+ * each row's client. Otherwise each of them first reads all of a staff member's clients.
+ */
+export const FEW_ROWS = sql`/* few rows */`
+
 /** The first row. Under row security, no row means foreign or unknown: both are 403. */
 export function found<T>(rows: ReadonlyArray<T>): T {
   if (rows[0] === undefined) throw forbidden()

@@ -26,7 +26,7 @@ export async function fewNamed(
         from (select id, sort_key from ${clients} where ${clientIsNamed(q)} limit ${FEW + 1}) named
         having count(*) <= ${FEW}))`
   const { rows } = await db.execute<{ ids: Array<string> | null }>(
-    sql`select ${ids} as ids`,
+    sql`select to_json(${ids}) as ids`,
   )
   return found(rows).ids ?? undefined
 }

@@ -6,6 +6,7 @@ import { madeUpClient } from '#/demo/made-up-clients'
 import { createOffice } from '#/testing/builders'
 import { useServer } from '#/testing/use-server'
 import { fewNamed } from './client-search-store'
+import { BEFORE_ALL } from './name-page-sql'
 
 const server = await useServer()
 const [office, other] = [await createOffice(server), await createOffice(server)]
@@ -120,6 +121,28 @@ test('a name too common for the index is still found, page after page', async ()
   expect(
     [...first.items, ...second.body.items].map(({ name }) => name),
   ).toEqual([1000, 1001, 1002, 1003].map((n) => `Ortak ${n}`))
+})
+
+test('a search too short for the index stays within reach, and apart from the archive', async () => {
+  const small = await createOffice(server)
+  const add = () => small.addClient({ name: 'Gıda' })
+  const [own, foreign, archived] = [await add(), await add(), await add()]
+  const member = await small.addStaff([own, archived])
+  const login = await small.addLogin(own)
+  await small.owner.patch(`/clients/${archived.id}`, { archived: true })
+  const foundBy = async (user, filter = '') =>
+    idsOf((await user.get(`/clients?q=gi${filter}`)).body.items)
+  expect(await foundBy(small.owner)).toEqual(idsOf([own, foreign]))
+  expect(await foundBy(member)).toEqual([own.id])
+  expect(await foundBy(member, '&archived=true')).toEqual([archived.id])
+  for (const user of [member, login]) {
+    const { rows } = await user.inScope(({ db }) =>
+      db.execute(
+        sql`select clients_with_trigrams('{}', '{}', 0, false, ${BEFORE_ALL[0]}, ${BEFORE_ALL[1]}, 10) as ids`,
+      ),
+    )
+    expect(rows[0].ids).toEqual([own.id])
+  }
 })
 
 test('a renamed client is found by the new name alone', async () => {

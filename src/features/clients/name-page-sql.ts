@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { id } from '@portal/contract/fields'
 import { readCursor } from '#/db/paging'
+import { FEW_ROWS } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { allConditions, conditionValues } from './client-filter-sql'
 import { searchTerms } from './client-lookup'
@@ -61,10 +62,8 @@ export const paramsOf =
     sql.param(values[name])
 
 export function isOnPage(values: PageValues, bind = paramsOf(values)): SQL {
-  const matches = sql`${allConditions(values, bind)} and ${isPastCursor(bind)}`
-  if (!values.parts) return matches
-  // The index gives the page itself, unless the search is too short or too common for it.
-  return sql`${clients.id} = any((select coalesce(
-    clients_with_trigrams(${bind('parts')}, ${bind('patterns')}, ${MOST_MATCHES}, ${bind('archived')}, ${cursorOf(bind)}, ${bind('rows')}::int),
-    array(select id from clients where ${matches} order by sort_key, id limit ${bind('rows')}::int)))::uuid[])`
+  if (!values.parts)
+    return sql`${allConditions(values, bind)} and ${isPastCursor(bind)}`
+  return sql`${FEW_ROWS} ${clients.id} = any((select clients_with_trigrams(
+    ${bind('parts')}, ${bind('patterns')}, ${MOST_MATCHES}, ${bind('archived')}, ${cursorOf(bind)}, ${bind('rows')}::int))::uuid[])`
 }

@@ -2,7 +2,13 @@ import { and, eq, inArray, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import { collectingStages, stageOf } from '@portal/domain/collection'
 import { keyset } from '#/db/keyset'
-import { arrayOf, isAmongIds, isOneOfFew, mayBeRare } from '#/db/queries'
+import {
+  FEW_ROWS,
+  arrayOf,
+  isAmongIds,
+  isOneOfFew,
+  mayBeRare,
+} from '#/db/queries'
 import { documentRequests } from '#/db/schema/requests'
 import { clientIsNamed } from '../clients/client-filter-sql'
 import { fewNamed } from '../clients/client-search-store'
@@ -92,7 +98,7 @@ async function ofClientsNamed(
   if (!ids)
     return sql`exists (select from clients where clients.id = r.client_id and ${clientIsNamed(filter.q)} offset 0)`
   if (ids.length > MOST_GATHERED) return isAmongIds(r.client_id, ids)
-  const gathered = isOneOfFew(r.client_id, ids)
+  const gathered = sql`${FEW_ROWS} ${isOneOfFew(r.client_id, ids)}`
   if (ids.length === 0 || filter.period || filter.batch_id) return gathered
   return and(
     gathered,

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { completeStages } from '@portal/domain/collection'
-import { arrayOf, isAmong } from '#/db/queries'
+import { FEW_ROWS, arrayOf, isAmong } from '#/db/queries'
 import { clients } from '#/db/schema/clients'
 import { clientMatches } from '../clients/client-filter-sql'
 import { papersState } from '../requests/papers-sql'
@@ -69,7 +69,7 @@ function whoIsPending({
   // Candidates come in name order too, so they are looked up only until the page is full.
   const [pending, order] = candidates
     ? [
-        sql`unnest(${arrayOf(candidates, 'uuid')}) with ordinality named (id, turn),
+        sql`${FEW_ROWS} unnest(${arrayOf(candidates, 'uuid')}) with ordinality named (id, turn),
           lateral (${pendingClients} and client_id = named.id offset 0) pending`,
         sql`turn`,
       ]

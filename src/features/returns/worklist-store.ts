@@ -7,7 +7,7 @@ import { shiftPeriod } from '@portal/domain/days'
 import { longestMonths, usualMonths } from '@portal/domain/return-cells'
 import { periodsBetween } from '@portal/domain/return-periods'
 import { readCursor, toPage } from '#/db/paging'
-import { columnsOf, isOneOfFew } from '#/db/queries'
+import { FEW_ROWS, columnsOf, isOneOfFew } from '#/db/queries'
 import { BEFORE_ALL, sortKey } from '../clients/name-page-sql'
 import { fewClientsAt } from '../requests/stage-store'
 import { recordColumns } from './cell-store'
@@ -127,7 +127,7 @@ export async function withPapers(
   if (papers) return cells.map((cell) => ({ ...cell, papers }))
   const columns = { client_id: 'uuid', period: 'text', months: 'int' }
   const { rows } = await db.execute<Pick<WorklistRow, 'papers'>>(sql`
-    select ${papersOf(today)} as papers from (
+    ${FEW_ROWS} select ${papersOf(today)} as papers from (
       select *, ${firstMonthOf(sql`period`)}
       from unnest(${columnsOf(cells, columns)}) with ordinality as given (client_id, period, months, place)
       offset 0) cell

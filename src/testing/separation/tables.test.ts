@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { describe, expect, test } from 'vitest'
-import { databaseErrorOf } from '#/db/queries'
+import { FEW_ROWS, databaseErrorOf } from '#/db/queries'
 import { inSystemTransaction } from '#/db/transaction'
 import { useServer } from '../use-server'
 import { rowText, rowsOf, rowsQuery, tablesOf } from './catalogue'
@@ -41,10 +41,14 @@ const DENIED = '42501'
 /** Staff add clients, and anyone in the office can cause a mail. */
 const ADDED_BY_COLLEAGUES = ['clients', 'mail_outbox']
 
-/** With no filter at all, as careless feature code might ask. */
+/** With no filter at all, as careless feature code might ask. Both forms of the policies must agree. */
 async function readAll(db, table) {
-  const { rows } = await db.execute(sql.raw(rowsQuery(table)))
-  return rows.map(({ row }) => row)
+  const query = sql.raw(rowsQuery(table))
+  const read = async (statement) =>
+    (await db.execute(statement)).rows.map(({ row }) => row).sort()
+  const rows = await read(query)
+  expect(await read(sql`${FEW_ROWS} ${query}`)).toEqual(rows)
+  return rows
 }
 
 /** Runs a statement and takes it back. Gives its error code, and the rows that it left as they were. */
@@ -121,6 +125,16 @@ test('the application role cannot alter the audit trail, or promote anyone', asy
       .catch(databaseErrorOf)
     expect(error.code, statement).toBe(DENIED)
   }
+})
+
+test("a statement of few rows does not read all of a staff member's clients", async () => {
+  const planOf = (mark) =>
+    target.staff.inScope(async ({ db }) => {
+      const plan = await db.execute(sql`explain ${mark} select from clients`)
+      return JSON.stringify(plan.rows)
+    })
+  expect(await planOf(sql``)).toContain('hashed')
+  expect(await planOf(FEW_ROWS)).not.toContain('hashed')
 })
 
 test('deactivated staff get no scope', async () => {
