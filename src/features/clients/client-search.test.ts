@@ -84,6 +84,8 @@ test.each([
   '/clients?q=ltd',
   '/board?period=2027-01&q=ltd',
   '/returns?type=vat&year=2027&q=ltd',
+  '/board?period=2027-01&q=td',
+  '/returns?type=vat&year=2027&q=td',
   `/clients?q=ltd&staff_id=${staff.id}`,
   `/board?period=2027-01&q=ltd&staff_id=${staff.id}`,
   `/returns?type=vat&year=2027&q=ltd&staff_id=${staff.id}`,

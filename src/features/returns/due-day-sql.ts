@@ -30,14 +30,16 @@ export function dueDayTable(days: Array<DueDay>): SQL {
     with ordinality as k (day, type, period, longest, usual, granted, later, place)`
 }
 
-const namedIn = (extensions: string): string =>
-  `(select client_id from return_extension_clients where extension_id = any(${extensions}))`
+/** One lookup. `in` would read the extension's clients again for each row. */
+const isNamedIn = (extensions: string): string =>
+  `exists (select from (select client_id as named from return_extension_clients where extension_id = any(${extensions})) e
+    where named = client_id offset 0)`
 
 /** A day is a client's unless it needs an extension that they lack, or they have a later one. */
 export function isTheirDay(days: Array<DueDay>): SQL {
   if (!days.some(({ term }) => isExtendedForSome(term))) return sql`true`
-  return sql.raw(`(k.granted is null or client_id in ${namedIn('k.granted')})
-    and (k.later is null or client_id not in ${namedIn('k.later')})`)
+  return sql.raw(`(k.granted is null or ${isNamedIn('k.granted')})
+    and (k.later is null or not ${isNamedIn('k.later')})`)
 }
 
 /** Whether a span holds the term of `k`. */

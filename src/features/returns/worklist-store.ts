@@ -127,7 +127,7 @@ export async function withPapers(
   if (papers) return cells.map((cell) => ({ ...cell, papers }))
   const columns = { client_id: 'uuid', period: 'text', months: 'int' }
   const { rows } = await db.execute<Pick<WorklistRow, 'papers'>>(sql`
-    ${FEW_ROWS} select ${papersOf(today)} as papers from (
+    select ${FEW_ROWS} ${papersOf(today)} as papers from (
       select *, ${firstMonthOf(sql`period`)}
       from unnest(${columnsOf(cells, columns)}) with ordinality as given (client_id, period, months, place)
       offset 0) cell
