@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs'
 import { mkdir, statfs, unlink, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { Readable } from 'node:stream'
-import { hashAhead, finishHash } from './checksum'
+import { finishHash, hashAhead } from './checksum'
 import { unlessMissing } from './durable'
 import type { FileSource, FileStore } from './file-store'
 
