@@ -78,6 +78,18 @@ export const returns = pgTable(
   (t) => [
     unique().on(t.id, t.office_id),
     unique().on(t.client_id, t.type, t.period),
+    // It holds all that a cell shows. In the table, each month of a client's is on another page.
+    index('returns_of_clients').on(
+      t.client_id,
+      t.type,
+      t.period,
+      t.office_id,
+      t.status,
+      t.filed_at,
+      t.amount,
+      t.pay_by,
+      t.version,
+    ),
     index('returns_filed')
       .on(t.office_id, t.type, t.period, t.client_id)
       .where(sql`status = 'filed'`),

@@ -45,7 +45,7 @@ export function recordColumns(
     array_to_json(array(select o from (
       select type, frequency, starts, ends from return_obligations
       where client_id = c.id and ${isOfType}) o)) as obligations,
-    (select string_agg(concat(type, ' ', period, ' ', status, ' ', filed_at, ' ', amount, ' ', pay_by, ' ', version, ';'), '')
+    (select string_agg(concat(type, ' ', period, ' ', status, ' ', filed_at, ' ', amount, ' ', pay_by, ' ', version), ' ')
       from returns where client_id = c.id and ${isOfType} and period between ${first} and ${last}) as marks`
 }
 

@@ -23,7 +23,7 @@ export type ClientRecord = TrackedClient & {
   tax_id: string
   sort_key: string
   extension_ids: Array<string>
-  /** Rows that end in `;`, with spaces between values. A page has hundreds, and JSON takes longer to write and read. */
+  /** Row after row, with spaces between values. A page has hundreds, and JSON takes longer to write and read. */
   marks: string | null
 }
 
@@ -31,16 +31,26 @@ export type ClientRecord = TrackedClient & {
 export type StoredCell = NamedCell &
   CellRuling & { stored_status: ReturnStatus | null }
 
-function markOf({ marks }: ClientRecord, { type, period }: Term): Mark {
-  const key = `${type} ${period} `
-  const at = marks?.indexOf(key) ?? -1
-  if (!marks || at < 0) return []
-  return marks.slice(at + key.length, marks.indexOf(';', at)).split(' ') as Mark
+const VALUES_A_ROW = 7
+
+const valuesOf = ({ marks }: ClientRecord): Array<string> =>
+  marks?.split(' ') ?? []
+
+function markOf(values: Array<string>, { type, period }: Term): Mark {
+  for (let at = 0; at < values.length; at += VALUES_A_ROW) {
+    if (values[at + 1] === period && values[at] === type)
+      return values.slice(at + 2, at + VALUES_A_ROW) as Mark
+  }
+  return []
 }
 
-export function cellOf(client: ClientRecord, term: Term): StoredCell {
+export function cellOf(
+  client: ClientRecord,
+  term: Term,
+  values = valuesOf(client),
+): StoredCell {
   const { type, period } = term
-  const [status, filed_at, amount, pay_by, version = 0] = markOf(client, term)
+  const [status, filed_at, amount, pay_by, version = 0] = markOf(values, term)
   const stored_status = status || null
   const ruling = ruleOnCell(client, term, stored_status)
   return {
@@ -56,7 +66,11 @@ export function cellOf(client: ClientRecord, term: Term): StoredCell {
     version: Number(version),
     due_date:
       ruling.status === 'n_a' ? null : dueDateOf(term, client.extension_ids),
-    ...ruling,
+    // Spreading these would nearly double this function's time.
+    status: ruling.status,
+    obliged: ruling.obliged,
+    months: ruling.months,
+    tracked: ruling.tracked,
   }
 }
 
@@ -64,7 +78,8 @@ export function trackedCellsOf(
   client: ClientRecord,
   terms: Array<Term>,
 ): Array<StoredCell> {
+  const values = valuesOf(client)
   return terms
-    .map((term) => cellOf(client, term))
+    .map((term) => cellOf(client, term, values))
     .filter((cell) => cell.tracked)
 }

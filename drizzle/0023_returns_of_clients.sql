@@ -1,0 +1,1 @@
+CREATE INDEX "returns_of_clients" ON "returns" USING btree ("client_id","type","period","office_id","status","filed_at","amount","pay_by","version");
