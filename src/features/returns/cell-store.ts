@@ -4,7 +4,7 @@ import { OFFICE_ZONE } from '@portal/domain/days'
 import { arrayOf, isAnyId } from '#/db/queries'
 import { CLIENT_PART_LENGTH, addressOf } from './cell-id'
 import { isExtendedForSome, loadOfficeCalendar } from './office-calendar'
-import { cellOf, trackedCellsOf } from './stored-cell'
+import { cellOf, trackedCellsOf, valuesOf } from './stored-cell'
 import type { SQL } from 'drizzle-orm'
 import type { Scope } from '#/db/scope'
 import type { Term } from './office-calendar'
@@ -62,11 +62,14 @@ export async function findCells(
     select ${recordColumns(terms)} from unnest(${arrayOf(parts, 'text')}) part, lateral (
       select * from clients where id between (part || '0000000')::uuid and (part || 'fffffff')::uuid limit 1) c`)
   const clients = new Map(
-    rows.map((client) => [client.id.slice(0, CLIENT_PART_LENGTH), client]),
+    rows.map((client) => [
+      client.id.slice(0, CLIENT_PART_LENGTH),
+      { client, values: valuesOf(client) },
+    ]),
   )
   const cells = addresses.flatMap(({ clientPart, type, period }) => {
-    const client = clients.get(clientPart)
-    return client ? cellOf(client, termOf(type, period)) : []
+    const own = clients.get(clientPart)
+    return own ? cellOf(own.client, termOf(type, period), own.values) : []
   })
   return new Map(cells.map((cell) => [cell.id, cell]))
 }

@@ -33,7 +33,8 @@ export type StoredCell = NamedCell &
 
 const VALUES_A_ROW = 7
 
-const valuesOf = ({ marks }: ClientRecord): Array<string> =>
+/** Give it to `cellOf` where many cells are of one client. */
+export const valuesOf = ({ marks }: ClientRecord): Array<string> =>
   marks?.split(' ') ?? []
 
 function markOf(values: Array<string>, { type, period }: Term): Mark {
